@@ -1,0 +1,44 @@
+import moment from "moment-timezone";
+
+export const MINUTE_MS = 60 * 1000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Calendar dates are "YYYY-MM-DD" strings. They parse as UTC, where every day has 24 hours.
+const formatUtcDate = (timestamp) => new Date(timestamp).toISOString().slice(0, 10);
+
+export const addDays = (date, dayCount) => formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
+
+/** Returns `to` minus `from` in days. */
+export const countDaysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** Lists the dates of the inclusive range. */
+export const listDates = (from, to) =>
+  Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+
+/** Returns the inclusive range of `dayCount` days that ends on `to`. */
+export const getRecentPeriod = (to, dayCount) => ({ from: addDays(to, 1 - dayCount), to });
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export const getWeekday = (date) => new Date(date).getUTCDay();
+
+export const getWeekStart = (date, firstWeekday = 1) => addDays(date, -((getWeekday(date) - firstWeekday + 7) % 7));
+
+/** Converts "HH:mm" to minutes after midnight. */
+export const parseTimeOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+
+/** Returns the instant at which the wall clock in `timezone` shows `date` and `time` ("HH:mm"). */
+export const resolveLocalTime = (date, time, timezone) => moment.tz(`${date}T${time}`, timezone).toDate();
+
+/** Returns the business date of `instant` at a node. Wall-clock times before `dayStart` belong to the previous date. */
+export const getBusinessDate = (instant, { timezone, dayStart = "00:00" }) => {
+  const timestamp = new Date(instant).getTime();
+  const offsetMinutes = moment.tz.zone(timezone).utcOffset(timestamp) + parseTimeOfDay(dayStart);
+  return formatUtcDate(timestamp - offsetMinutes * MINUTE_MS);
+};
+
+/** Returns the first instant of business date `date` at a node. */
+export const getBusinessDayStart = (date, { timezone, dayStart = "00:00" }) =>
+  resolveLocalTime(date, dayStart, timezone);
+
+export const isTimezone = (name) => moment.tz.names().includes(name);

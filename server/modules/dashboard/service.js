@@ -1,0 +1,14 @@
+import { importModuleFiles } from "#server/platform/modules.js";
+
+// A module adds its tiles by exporting `dashboardTile = { permission, readTile(context, { nodeId }) }`.
+const tiles = (await importModuleFiles("dashboard.js")).map((module) => module.dashboardTile);
+
+/** Merges the fields of every tile that the caller's role may see. */
+export const readDashboard = async (context, query) => {
+  const { id: nodeId } = context.scope.requireNode(query.nodeId);
+  const dashboard = {};
+  for (const { permission, readTile } of tiles) {
+    if (context.hasPermission(permission)) Object.assign(dashboard, await readTile(context, { nodeId }));
+  }
+  return dashboard;
+};
