@@ -1,0 +1,7 @@
+import { defineQuery } from "#src/store/requests.js";
+
+export const useDashboard = defineQuery({
+  request: (nodeId) => ({ url: "/dashboard", params: { nodeId } }),
+  topics: ["salesDay", "stock", "punch", "employee", "shift", "formAssignment", "asset", "repairTicket", "channel"],
+  offline: true,
+});

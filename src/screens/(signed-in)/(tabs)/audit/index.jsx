@@ -1,0 +1,6 @@
+import { useTranslation } from "react-i18next";
+import Screen from "#shell/Screen";
+
+const IndexScreen = () => <Screen title={useTranslation().t("navigation.audit")} />;
+
+export default IndexScreen;

@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import RecordCard from "#molecules/RecordCard";
+import RecordList from "#molecules/RecordList";
+import Screen from "#shell/Screen";
+import { useAction } from "#src/hooks/useAction.js";
+import { useFormat } from "#src/hooks/useFormat.js";
+import { useSession } from "#src/store/session.js";
+import { describeNotice } from "#src/utils/notices.js";
+import { useMarkNoticesRead, useNotices } from "./api.js";
+
+const InboxScreen = () => {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormat();
+  const { nodes } = useSession().scope;
+  const query = useNotices();
+  const [markRead] = useAction(useMarkNoticesRead());
+  const markAllAction = query.firstPage?.unreadCount > 0 && {
+    icon: "checkmark-done-outline",
+    label: t("inbox.markAllRead"),
+    onPress: markRead,
+  };
+
+  const openNotice = (notice) => {
+    if (!notice.readAt) markRead(notice.id);
+    router.push(notice.link);
+  };
+  const renderNotice = (notice) => {
+    const nodeName = nodes.length > 1 && nodes.find((node) => node.id === notice.nodeId)?.name;
+    return (
+      <RecordCard
+        title={describeNotice(notice)}
+        subtitle={[nodeName, formatRelativeTime(notice.createdAt)].filter(Boolean).join(" · ")}
+        tone={notice.readAt ? "neutral" : "warning"}
+        tags={[!notice.readAt && { label: t("inbox.new"), tone: "warning" }]}
+        onPress={() => openNotice(notice)}
+      />
+    );
+  };
+
+  return (
+    <Screen title={t("navigation.inbox")} back width="form" scroll={false} actions={[markAllAction]}>
+      <RecordList
+        query={query}
+        empty={{ icon: "notifications-outline", text: t("inbox.empty") }}
+        renderCard={renderNotice}
+      />
+    </Screen>
+  );
+};
+
+export default InboxScreen;

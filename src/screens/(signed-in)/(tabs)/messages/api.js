@@ -1,0 +1,1 @@
+export const useUnreadMessageCount = () => 0;

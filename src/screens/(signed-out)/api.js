@@ -1,0 +1,7 @@
+import { defineRequest } from "#src/store/requests.js";
+
+export const useRequestCode = defineRequest((body) => ({ method: "POST", url: "/auth/request-code", body }));
+
+export const useVerifyCode = defineRequest((body) => ({ method: "POST", url: "/auth/verify", body }));
+
+export const useCreateOrganization = defineRequest((body) => ({ method: "POST", url: "/organizations", body }));

@@ -1,0 +1,5 @@
+import { Redirect } from "expo-router";
+
+const NotFoundScreen = () => <Redirect href="/" />;
+
+export default NotFoundScreen;

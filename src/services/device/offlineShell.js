@@ -1,0 +1,2 @@
+/** A phone app carries its own code, so it has nothing to cache. */
+export const registerOfflineShell = () => {};

@@ -1,0 +1,33 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+const initialState = {
+  // "signedOut", "newcomer" (a verified email with no organization) or "member".
+  status: "signedOut",
+  user: null,
+  role: null,
+  scope: null,
+  organization: null,
+  selectedNodeId: null,
+  restaurantId: null,
+};
+
+export const sessionSlice = createSlice({
+  name: "session",
+  initialState,
+  reducers: {
+    sessionReceived: (state, { payload: { user, role, scope, organization } }) => {
+      Object.assign(state, { status: user ? "member" : "newcomer", user, role, scope, organization });
+    },
+    // The user's data stays until sessionCleared, so that screens can unmount without reading null.
+    sessionEnded: (state) => {
+      state.status = "signedOut";
+    },
+    sessionCleared: () => initialState,
+    nodeSelected: (state, { payload: nodeId }) => {
+      state.selectedNodeId = nodeId;
+      if (state.scope.nodes.find((node) => node.id === nodeId)?.type === "restaurant") state.restaurantId = nodeId;
+    },
+  },
+});
+
+export const { sessionReceived, sessionEnded, sessionCleared, nodeSelected } = sessionSlice.actions;
