@@ -1,5 +1,21 @@
 import * as yup from "yup";
-import { createListField, dateField, idField, pageQuerySchema, signedAmountField } from "../common/fields.js";
+import {
+  createDecimalField,
+  createListField,
+  createPatchSchema,
+  dateField,
+  idField,
+  nameField,
+  pageQuerySchema,
+  signedAmountField,
+} from "../common/fields.js";
+
+const itemSoldSchema = yup.object({
+  name: nameField.required(),
+  // A refund has a negative quantity.
+  qty: createDecimalField({ scale: 4, min: "-9999999" }).required(),
+  sales: signedAmountField.required(),
+});
 
 export const salesDaySchema = yup.object({
   id: idField,
@@ -7,6 +23,11 @@ export const salesDaySchema = yup.object({
   date: dateField.required(),
   sales: signedAmountField.required(),
   hourly: createListField(signedAmountField, 24).min(24).nullable(),
+  items: createListField(itemSoldSchema),
 });
 
+export const salesDayPatchSchema = createPatchSchema(salesDaySchema.pick(["sales", "hourly", "items"]));
+
 export const salesDayQuerySchema = pageQuerySchema.shape({ from: dateField, to: dateField });
+
+export const apiKeySchema = yup.object({ id: idField, nodeId: idField.required(), name: nameField.required() });

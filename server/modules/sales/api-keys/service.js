@@ -1,0 +1,46 @@
+import { indexBy } from "#core/common/collections.js";
+import { createCollection } from "#server/platform/collection.js";
+import { issueCredential, revokeCredential } from "#server/platform/credentials.js";
+import { listCredentialUses, markCredentialUnused } from "./queries.js";
+
+const TOKEN_SUFFIX_LENGTH = 4;
+
+const collection = createCollection({ table: "api_keys", kind: "apiKey" });
+
+const addLastUse = async ({ db }, keys) => {
+  const credentialIds = keys.map((key) => key.credentialId);
+  const uses = indexBy(await listCredentialUses(db, credentialIds));
+  return keys.map((key) => ({ ...key, lastUsedAt: uses.get(key.credentialId)?.lastUsedAt ?? null }));
+};
+
+const listApiKeys = async (context, query) => {
+  const page = await collection.listRecords(context, query);
+  return { ...page, data: await addLastUse(context, page.data) };
+};
+
+const readApiKey = async (context, id) => (await addLastUse(context, [await collection.readRecord(context, id)]))[0];
+
+/** The result is the only place where `token` appears: the server keeps its hash. */
+export const createApiKey = async (context, values) => {
+  const { nodeId, name } = values;
+  context.scope.requireNode(nodeId);
+  const credential = { kind: "apiKey", name, nodeId, permissions: ["sales.edit"] };
+  const { token, credentialId } = await issueCredential(context, credential);
+  await markCredentialUnused(context.db, credentialId);
+  const key = await collection.createRecord(context, {
+    ...values,
+    credentialId,
+    tokenSuffix: token.slice(-TOKEN_SUFFIX_LENGTH),
+    createdBy: context.caller.userId,
+    createdAt: context.now,
+  });
+  return { ...key, lastUsedAt: null, token };
+};
+
+const revokeApiKey = async (context, id, body) => {
+  const key = await collection.voidRecord(context, id, body);
+  await revokeCredential(context, key.credentialId);
+  return key;
+};
+
+export const apiKeyService = { listRecords: listApiKeys, readRecord: readApiKey, voidRecord: revokeApiKey };
