@@ -69,6 +69,8 @@ CREATE TABLE users (
   language text,
   muted_notice_kinds text[] NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL,
+  -- NULL until the first sign-in.
+  joined_at timestamptz,
   UNIQUE (email, org_id)
 );
 CREATE INDEX ON users (node_id);
@@ -90,6 +92,7 @@ CREATE TABLE credentials (
   last_used_at timestamptz NOT NULL
 );
 CREATE INDEX ON credentials (user_id);
+CREATE INDEX ON credentials (org_id, email);
 CALL protect_table('credentials');
 CREATE POLICY newcomer ON credentials USING (org_id IS NULL);
 
@@ -117,7 +120,8 @@ BEGIN
   LEFT JOIN roles r ON r.id = u.role_id
   LEFT JOIN organizations o ON o.id = c.org_id
   WHERE c.token_hash = hash AND u.status IS DISTINCT FROM 'disabled'
-    AND (c.kind <> 'user' OR c.last_used_at > request_time - interval '720 hours');
+    AND (c.kind <> 'user' OR c.last_used_at > request_time - interval '720 hours')
+    AND (c.node_id IS NULL OR (SELECT voided_at FROM nodes WHERE id = c.node_id) IS NULL);
   IF NOT FOUND THEN
     RETURN NULL;
   END IF;
@@ -130,11 +134,13 @@ BEGIN
   RETURN row_to_json(caller);
 END $$;
 
--- An email in several organizations signs in to its active one, else to the oldest invitation.
+-- An email in several organizations signs in to the active one that it joined last, else to its oldest invitation.
+-- A withdrawn invitation is no membership. The row lock orders a sign-in against a concurrent disabling.
 CREATE FUNCTION find_membership(address text) RETURNS SETOF users
-LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public AS $$
-  SELECT * FROM users WHERE email = address
-  ORDER BY array_position(ARRAY['active', 'invited', 'disabled'], status), created_at LIMIT 1
+LANGUAGE sql SECURITY DEFINER SET search_path = public AS $$
+  SELECT * FROM users WHERE email = address AND (status <> 'disabled' OR joined_at IS NOT NULL)
+  ORDER BY array_position(ARRAY['active', 'invited', 'disabled'], status), joined_at DESC, created_at
+  LIMIT 1 FOR NO KEY UPDATE
 $$;
 REVOKE EXECUTE ON FUNCTION authenticate_token, find_membership FROM PUBLIC;
 GRANT EXECUTE ON FUNCTION authenticate_token, find_membership TO pg_database_owner;

@@ -15,5 +15,3 @@ export const consumeCode = async (db, { email, codeHash, now, maxFailureCount })
 
 export const countCodeFailure = (db, email) =>
   db.execute(sql`UPDATE sign_in_codes SET failure_count = failure_count + 1 WHERE email = ${email}`);
-
-export const findMembership = (db, email) => db.queryRow(sql`SELECT * FROM find_membership(${email})`);

@@ -1,8 +1,14 @@
 import { requestCodeSchema, verifyCodeSchema } from "#core/organization/schemas.js";
-import { revokeCredential } from "#server/platform/credentials.js";
-import { readSession, requestCode, verifyCode } from "./service.js";
+import { requestCode, verifyCode } from "./service.js";
 
 export const routes = [
+  {
+    method: "GET",
+    url: "/auth/options",
+    summary: "Tell whether this server can send sign-in codes by SMS",
+    access: "public",
+    handler: ({ services }) => ({ hasSms: Boolean(services.sms) }),
+  },
   {
     method: "POST",
     url: "/auth/request-code",
@@ -18,19 +24,5 @@ export const routes = [
     access: "public",
     body: verifyCodeSchema,
     handler: (context, { body, request }) => verifyCode(context, body, request.ip),
-  },
-  {
-    method: "GET",
-    url: "/auth/session",
-    summary: "Read the caller's user, role, scope and organization",
-    access: "newcomer",
-    handler: (context) => readSession(context, context.caller.userId),
-  },
-  {
-    method: "POST",
-    url: "/auth/sign-out",
-    summary: "Revoke the caller's token",
-    access: "newcomer",
-    handler: (context) => revokeCredential(context, context.caller.credentialId),
   },
 ];

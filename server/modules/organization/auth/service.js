@@ -3,19 +3,36 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "#core/common/time.js";
 import { countAttempt, requireAttemptsLeft } from "#server/platform/attempts.js";
 import { issueCredential, signText } from "#server/platform/credentials.js";
 import { logFailure } from "#server/platform/errorHandler.js";
-import { findRow, updateRow } from "#server/platform/rows.js";
-import { createScope } from "#server/platform/scope.js";
 import { createOrganizationProblem } from "../problems.js";
+import { findMembership } from "../sessions/queries.js";
+import { joinOrganization, readSession } from "../sessions/service.js";
 import { buildCodeMessage } from "./messages.js";
-import { consumeCode, countCodeFailure, findMembership, upsertCode } from "./queries.js";
+import { consumeCode, countCodeFailure, upsertCode } from "./queries.js";
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_FAILURES_PER_CODE = 5;
-const NEWCOMER_SESSION = { user: null, role: null, scope: null, organization: null };
 
 const hashCode = ({ services }, email, code) => signText(services.config, `sign-in:${email}:${code}`);
 
-export const requestCode = async (context, { email, language }, ipAddress) => {
+/** Sends `message` by SMS when `phone` is set, and by mail otherwise or when the SMS sender fails. */
+const deliverCode = async ({ mail, sms, log }, { email, phone, message }) => {
+  if (phone) {
+    try {
+      return await sms.send({ to: phone, text: message.text });
+    } catch (error) {
+      logFailure(log, error, "sign-in SMS");
+    }
+  }
+  try {
+    return await mail.send({ to: email, ...message });
+  } catch (error) {
+    logFailure(log, error, "sign-in mail");
+    throw createOrganizationProblem("mail_unavailable");
+  }
+};
+
+export const requestCode = async (context, { email, language, channel }, ipAddress) => {
+  const { db, services, now } = context;
   // The limit per IP address allows for 60 staff behind one router.
   for (const counter of [
     { key: `code-requests:ip:${ipAddress}`, limit: 600, windowMs: HOUR_MS },
@@ -25,33 +42,13 @@ export const requestCode = async (context, { email, language }, ipAddress) => {
     await countAttempt(context, counter);
   }
   const code = String(randomInt(1000000)).padStart(6, "0");
-  const expiresAt = new Date(context.now.getTime() + CODE_LIFETIME_MS);
-  await upsertCode(context.db, { email, codeHash: hashCode(context, email, code), expiresAt });
+  const expiresAt = new Date(now.getTime() + CODE_LIFETIME_MS);
+  await upsertCode(db, { email, codeHash: hashCode(context, email, code), expiresAt });
 
+  const smsUser = channel === "sms" && services.sms ? await findMembership(db, email) : undefined;
+  const phone = smsUser?.status === "active" ? smsUser.phone : null;
   // Sent directly: a queued job would store the code in clear, and could not tell the user of a failure.
-  context.runAfterCommit(async () => {
-    try {
-      await context.services.mail.send({ to: email, ...buildCodeMessage(language, code) });
-    } catch (error) {
-      logFailure(context.services.log, error, "sign-in mail");
-      throw createOrganizationProblem("mail_unavailable");
-    }
-  });
-};
-
-/** Returns `{ user, role, scope, organization }`, all null when `userId` is. */
-export const readSession = async ({ db, tree }, userId) => {
-  if (!userId) return NEWCOMER_SESSION;
-  const user = await findRow(db, "users", userId);
-  const nodes = createScope(tree, user.nodeId)
-    .listNodes()
-    .filter((node) => !node.voidedAt);
-  return {
-    user,
-    role: await findRow(db, "roles", user.roleId),
-    scope: { nodeId: user.nodeId, nodeIds: nodes.map((node) => node.id), nodes },
-    organization: tree.organization,
-  };
+  context.runAfterCommit(() => deliverCode(services, { email, phone, message: buildCodeMessage(language, code) }));
 };
 
 export const verifyCode = async (context, { email, code, deviceName }, ipAddress) => {
@@ -68,16 +65,8 @@ export const verifyCode = async (context, { email, code, deviceName }, ipAddress
     return createOrganizationProblem("invalid_code", { errors: { code: { code: "invalid_code" } } });
   }
 
-  const user = await findMembership(db, email);
+  const user = await joinOrganization(context, email);
   if (user?.status === "disabled") return createOrganizationProblem("account_disabled");
-  if (user) {
-    await context.bindOrganization(user.orgId);
-    await context.loadScope();
-  }
-  if (user?.status === "invited") {
-    await updateRow(db, "users", user.id, { status: "active" });
-    context.publishChange("user", { nodeId: user.nodeId });
-  }
   const { token } = await issueCredential(context, { kind: "user", email, userId: user?.id, name: deviceName });
   return { token, ...(await readSession(context, user?.id)) };
 };

@@ -1,31 +1,37 @@
-import { nodeQuerySchema } from "#core/common/fields.js";
-import { nodeSchema } from "#core/organization/schemas.js";
-import { createNode, listNodes, updateNode } from "./service.js";
+import { nodeListQuerySchema, nodePatchSchema, nodeSchema } from "#core/organization/schemas.js";
+import { createCollectionRoutes } from "#server/platform/collection.js";
+import { archiveNode, createNode, listNodes, previewMove, restoreNode, updateNode } from "./service.js";
+
+const collectionRoutes = createCollectionRoutes({
+  url: "/nodes",
+  noun: "node",
+  service: {
+    listRecords: listNodes,
+    readRecord: ({ scope }, nodeId) => scope.requireNode(nodeId),
+    createRecord: createNode,
+    updateRecord: updateNode,
+    voidRecord: archiveNode,
+  },
+  writePermission: "hierarchy.edit",
+  schemas: { query: nodeListQuerySchema, create: nodeSchema, update: nodePatchSchema },
+});
 
 export const routes = [
+  // Every member may read the nodes in their scope.
+  ...collectionRoutes.map((route) => (route.method === "GET" ? { ...route, access: "member" } : route)),
   {
     method: "GET",
-    url: "/nodes",
-    summary: "List the nodes in scope",
-    access: "member",
-    query: nodeQuerySchema,
-    handler: (context, { query }) => listNodes(context, query),
+    url: "/nodes/:id/move-preview",
+    summary: "List the users who would gain and lose access if the node moved",
+    permission: "hierarchy.edit",
+    query: nodeSchema.pick(["parentId"]),
+    handler: (context, { params, query }) => previewMove(context, params.id, query),
   },
   {
     method: "POST",
-    url: "/nodes",
-    summary: "Create an area or a restaurant",
+    url: "/nodes/:id/restore",
+    summary: "Restore an archived node",
     permission: "hierarchy.edit",
-    body: nodeSchema,
-    status: 201,
-    handler: (context, { body }) => createNode(context, body),
-  },
-  {
-    method: "PATCH",
-    url: "/nodes/:id",
-    summary: "Move a node",
-    permission: "hierarchy.edit",
-    body: nodeSchema.pick(["parentId"]),
-    handler: (context, { params, body }) => updateNode(context, params.id, body),
+    handler: (context, { params }) => restoreNode(context, params.id),
   },
 ];

@@ -1,15 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_ROLES } from "#core/organization/permissions.js";
-import { insertRow } from "#server/platform/rows.js";
-import { findMembership } from "../auth/queries.js";
-import { readSession } from "../auth/service.js";
+import { insertRow, updateRow } from "#server/platform/rows.js";
+import { getRootNode, lockAccess } from "../access/service.js";
 import { createOrganizationProblem } from "../problems.js";
-import { linkNewcomerCredentials, lockEmail } from "./queries.js";
+import { linkNewcomerCredentials } from "../sessions/queries.js";
+import { readCallerSession, readSession } from "../sessions/service.js";
 
 export const createOrganization = async (context, { name, timezone, restaurantName, displayName }) => {
   const { db, caller, now } = context;
-  await lockEmail(db, caller.email);
-  if (await findMembership(db, caller.email)) throw createOrganizationProblem("already_member");
+  // An invitation wins. The problem is returned, not thrown, so that accepting the invitation commits.
+  const session = await readCallerSession(context);
+  if (session.user) return createOrganizationProblem("already_member", { current: session });
 
   const orgId = randomUUID();
   await context.bindOrganization(orgId);
@@ -25,6 +26,7 @@ export const createOrganization = async (context, { name, timezone, restaurantNa
     nodeId: root.id,
     status: "active",
     createdAt: now,
+    joinedAt: now,
   });
   await linkNewcomerCredentials(db, user);
   await context.loadScope();
@@ -32,4 +34,20 @@ export const createOrganization = async (context, { name, timezone, restaurantNa
   const subject = { kind: "organization", nodeId: root.id, recordId: orgId, label: name };
   context.recordChange({ ...subject, action: "create", actorId: user.id, after: context.organization });
   return { restaurant: context.scope.requireNode(restaurant.id), ...(await readSession(context, user.id)) };
+};
+
+/** The settings apply to every restaurant, so the caller's scope must be the whole organization. */
+export const updateOrganization = async (context, values) => {
+  await lockAccess(context);
+  const root = context.scope.requireNode(getRootNode(context).id);
+  const before = context.organization;
+  await updateRow(context.db, "organizations", before.id, values);
+  await updateRow(context.db, "nodes", root.id, { name: values.name });
+  await context.loadScope();
+
+  const after = context.organization;
+  const subject = { kind: "organization", nodeId: root.id, recordId: after.id, label: after.name };
+  context.recordChange({ ...subject, action: "update", before, after });
+  context.publishAccessChange();
+  return after;
 };

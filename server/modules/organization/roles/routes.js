@@ -1,11 +1,18 @@
-import { listRoles } from "./queries.js";
+import { rolePatchSchema, roleSchema } from "#core/organization/schemas.js";
+import { createCollectionRoutes } from "#server/platform/collection.js";
+import { createRole, listRoles, readRole, updateRole, voidRole } from "./service.js";
 
-export const routes = [
-  {
-    method: "GET",
-    url: "/roles",
-    summary: "List the roles",
-    permission: ["users.edit", "roles.edit"],
-    handler: async ({ db }) => ({ data: await listRoles(db), next: null }),
+export const routes = createCollectionRoutes({
+  url: "/roles",
+  noun: "role",
+  service: {
+    listRecords: listRoles,
+    readRecord: readRole,
+    createRecord: createRole,
+    updateRecord: updateRole,
+    voidRecord: voidRole,
   },
-];
+  readPermission: ["users.edit", "roles.edit"],
+  writePermission: "roles.edit",
+  schemas: { create: roleSchema, update: rolePatchSchema },
+});

@@ -1,0 +1,3 @@
+import { deleteExpiredTokens } from "./service.js";
+
+export const recurringTasks = [deleteExpiredTokens];
