@@ -16,7 +16,16 @@ export const recordOwnPunch = async (context, { id, nodeId, type, at = context.n
   const clockState = getClockState(await findLastPunch(db, { userId, until: at }));
   const held = !isPunchAllowed(clockState, type);
   if (held && !isQueued) throw createTimeClockProblem("punch_out_of_order", { punchType: type, clockState });
-  const punch = await insertRow(db, "punches", { id, nodeId, employeeId, type, at, receivedAt: now, held });
+  const punch = await insertRow(db, "punches", {
+    id,
+    nodeId,
+    employeeId,
+    type,
+    at,
+    date: hireDate,
+    receivedAt: now,
+    heldReason: held ? "outOfOrder" : null,
+  });
   context.recordChange({ kind: "punch", action: type, nodeId, recordId: punch.id, label: displayName, after: punch });
   return punch;
 };

@@ -1,0 +1,31 @@
+-- Up Migration
+
+-- A closed pay period. Voiding it reopens the period.
+CREATE TABLE payroll_periods (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL DEFAULT current_org_id(),
+  node_id uuid NOT NULL REFERENCES nodes,
+  -- The restaurants under node_id at closing, so that moving one later does not unlock it.
+  restaurant_ids uuid[] NOT NULL,
+  "from" date NOT NULL,
+  "to" date NOT NULL,
+  closed_by_name text NOT NULL,
+  closed_at timestamptz NOT NULL,
+  voided_at timestamptz,
+  void_reason text
+);
+CREATE INDEX ON payroll_periods (org_id, "to", id) WHERE voided_at IS NULL;
+CALL protect_table('payroll_periods');
+
+-- Derived from punches and safe to truncate. A row is used only while its fingerprint matches its inputs.
+CREATE UNLOGGED TABLE labor_day_cache (
+  org_id uuid NOT NULL DEFAULT current_org_id(),
+  node_id uuid NOT NULL,
+  date date NOT NULL,
+  fingerprint text NOT NULL,
+  hours numeric NOT NULL,
+  overtime_hours numeric NOT NULL,
+  cost numeric NOT NULL,
+  PRIMARY KEY (node_id, date)
+);
+CALL protect_table('labor_day_cache');

@@ -1,0 +1,125 @@
+import { roundAmount } from "#core/common/decimal.js";
+import { createFieldProblem, createProblem, requireFound } from "#server/platform/problems.js";
+import { findRow, insertRow, updateRow } from "#server/platform/rows.js";
+import { inviteUser } from "../../organization/users/service.js";
+import { reviseEmployeeTimesheets } from "../../time-clock/revisions/service.js";
+import { createPeopleProblem } from "../problems.js";
+import { loadPayRates, removePayRate, savePayRates } from "../rates/service.js";
+import { findEmployeeByUserId, queryEmployeePage } from "./queries.js";
+import {
+  buildCurrentRateChange,
+  findCurrentRate,
+  getHomeDate,
+  lockEmployee,
+  presentEmployee,
+  presentEmployees,
+  recordEmployeeChange,
+} from "./records.js";
+
+export { importEmployees } from "./importing.js";
+export { loadPayRates };
+
+/** Whether the employee's home restaurant, or one of their other restaurants, is in the caller's scope. */
+export const isEmployeeInScope = ({ scope }, employee) =>
+  [employee.nodeId, ...employee.otherNodeIds].some(scope.hasNode);
+
+export const listEmployees = async (context, query) => {
+  const page = await queryEmployeePage(context.db, context.scope.listNodeIds(query.nodeId), query);
+  return { ...page, data: await presentEmployees(context, page.data) };
+};
+
+export const readEmployee = async (context, id) => {
+  const employee = requireFound(await findRow(context.db, "employees", id));
+  if (!isEmployeeInScope(context, employee)) throw createProblem("out_of_scope");
+  return presentEmployee(context, employee);
+};
+
+const requireLinkableUser = async (context, userId) => {
+  context.scope.requireNode(requireFound(await findRow(context.db, "users", userId)).nodeId);
+  // An employee sees their own pay, so linking a record to oneself reveals it.
+  if (userId === context.caller.userId) context.requirePermission("people.pay");
+  if (await findEmployeeByUserId(context.db, userId)) throw createFieldProblem("userId", "user_already_linked");
+};
+
+/** Restaurants outside the caller's scope can be neither added nor removed. */
+const resolveOtherNodeIds = ({ scope }, values, before) => {
+  const previousIds = before.otherNodeIds ?? [];
+  const requestedIds = values.otherNodeIds ?? previousIds;
+  for (const nodeId of requestedIds) if (!previousIds.includes(nodeId)) scope.requireRestaurant(nodeId);
+  const nodeIds = new Set([...requestedIds, ...previousIds.filter((nodeId) => !scope.hasNode(nodeId))]);
+  nodeIds.delete(values.nodeId ?? before.nodeId);
+  return [...nodeIds];
+};
+
+/** Checks the ids in `values` against the caller's scope and returns the column values. */
+const buildColumns = async (context, values, before = {}) => {
+  if (values.nodeId && values.nodeId !== before.nodeId) context.scope.requireRestaurant(values.nodeId);
+  if (values.userId !== undefined && values.userId !== before.userId) {
+    if (before.userId) context.scope.requireNode((await findRow(context.db, "users", before.userId)).nodeId);
+    if (values.userId) await requireLinkableUser(context, values.userId);
+  }
+  return {
+    ...values,
+    otherNodeIds: resolveOtherNodeIds(context, values, before),
+    availability: values.availability && JSON.stringify(values.availability),
+  };
+};
+
+const setCurrentRate = async (context, employee, rate) => {
+  context.requirePermission("people.pay");
+  const rates = (await loadPayRates(context, [employee.id])).get(employee.id);
+  if (roundAmount(rate) === findCurrentRate(context, employee, rates)) return;
+  await savePayRates(context, [buildCurrentRateChange(context, employee, rates, rate)]);
+};
+
+export const createEmployee = async (context, { payRate, ...values }) => {
+  const columns = await buildColumns(context, values);
+  const hireDate = values.hireDate ?? getHomeDate(context, values);
+  const after = await insertRow(context.db, "employees", { ...columns, hireDate });
+  recordEmployeeChange(context, "create", { after });
+  if (payRate) await setCurrentRate(context, after, payRate);
+  return presentEmployee(context, after);
+};
+
+/** A changed `payRate` applies from today. Earlier work keeps its rate. */
+export const updateEmployee = async (context, id, { payRate, ...values }) => {
+  const before = await lockEmployee(context, id);
+  const after = await updateRow(context.db, "employees", id, await buildColumns(context, values, before));
+  recordEmployeeChange(context, "update", { before, after });
+  for (const nodeId of [before.nodeId, ...before.otherNodeIds, ...after.otherNodeIds]) {
+    context.publishChange("employee", { nodeId });
+  }
+  if (after.nodeId !== before.nodeId) await reviseEmployeeTimesheets(context, [id]);
+  if (payRate) await setCurrentRate(context, after, payRate);
+  return presentEmployee(context, after);
+};
+
+export const addEmployeeRate = async (context, id, values) => {
+  const employee = await lockEmployee(context, id);
+  if (values.nodeId) context.scope.requireRestaurant(values.nodeId);
+  await savePayRates(context, [{ ...values, employee }]);
+  return presentEmployee(context, employee);
+};
+
+export const removeEmployeeRate = async (context, id, rateId) => {
+  const employee = await lockEmployee(context, id);
+  const rates = (await loadPayRates(context, [id])).get(id);
+  const { nodeId } = requireFound(rates.find((rate) => rate.id === rateId));
+  if (nodeId) context.scope.requireNode(nodeId);
+  await removePayRate(context, employee, rateId);
+  return presentEmployee(context, employee);
+};
+
+/** Invites the employee to the app at their home restaurant, and links the new user. */
+export const inviteEmployee = async (context, id, { email, roleId }) => {
+  context.requirePermission("people.edit");
+  const before = await lockEmployee(context, id);
+  if (before.userId || before.status === "terminated") {
+    const code = before.userId ? "employee_has_account" : "employee_terminated";
+    throw createPeopleProblem(code, { current: await presentEmployee(context, before) });
+  }
+  const user = await inviteUser(context, { email, roleId, displayName: before.name, nodeId: before.nodeId });
+  const after = await updateRow(context.db, "employees", id, { userId: user.id, email });
+  recordEmployeeChange(context, "invite", { before, after });
+  return presentEmployee(context, after);
+};

@@ -1,0 +1,10 @@
+import sql from "sql-template-tag";
+
+/** Builds the statement that increments the revision of each (node_id, date) row of `selectDays`. */
+export const buildRevisionUpsert = (selectDays) => sql`
+  INSERT INTO timesheet_revisions AS existing (node_id, date)
+  SELECT DISTINCT node_id, date FROM (${selectDays}) AS day ORDER BY node_id, date
+  ON CONFLICT (node_id, date) DO UPDATE SET revision = existing.revision + 1`;
+
+export const incrementEmployeeRevisions = (db, employeeIds) =>
+  db.execute(buildRevisionUpsert(sql`SELECT node_id, date FROM punches WHERE employee_id = ANY(${employeeIds})`));
