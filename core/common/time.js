@@ -30,15 +30,20 @@ export const parseTimeOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(t
 /** Returns the instant at which the wall clock in `timezone` shows `date` and `time` ("HH:mm"). */
 export const resolveLocalTime = (date, time, timezone) => moment.tz(`${date}T${time}`, timezone).toDate();
 
-/** Returns the business date of `instant` at a node. Wall-clock times before `dayStart` belong to the previous date. */
-export const getBusinessDate = (instant, { timezone, dayStart = "00:00" }) => {
-  const timestamp = new Date(instant).getTime();
-  const offsetMinutes = moment.tz.zone(timezone).utcOffset(timestamp) + parseTimeOfDay(dayStart);
-  return formatUtcDate(timestamp - offsetMinutes * MINUTE_MS);
-};
-
 /** Returns the first instant of business date `date` at a node. */
 export const getBusinessDayStart = (date, { timezone, dayStart = "00:00" }) =>
   resolveLocalTime(date, dayStart, timezone);
+
+/** Returns the business date of `instant` at a node. Wall-clock times before `dayStart` belong to the previous date. */
+export const getBusinessDate = (instant, { timezone, dayStart = "00:00" }) => {
+  const timestamp = new Date(instant).getTime();
+  const zone = moment.tz.zone(timezone);
+  const date = formatUtcDate(timestamp - (zone.utcOffset(timestamp) + parseTimeOfDay(dayStart)) * MINUTE_MS);
+  if (zone.utcOffset(timestamp - 2 * HOUR_MS) === zone.utcOffset(timestamp)) return date;
+
+  // Just after a clock change `dayStart` may have been skipped or repeated, so the day's boundary instants decide.
+  if (timestamp < resolveLocalTime(date, dayStart, timezone)) return addDays(date, -1);
+  return timestamp < resolveLocalTime(addDays(date, 1), dayStart, timezone) ? date : addDays(date, 1);
+};
 
 export const isTimezone = (name) => moment.tz.names().includes(name);

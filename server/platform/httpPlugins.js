@@ -12,6 +12,11 @@ export const registerHttpPlugins = async (app, config) => {
     reply.header("trivet-time", app.services.clock.now().toISOString());
     done();
   });
+  // Many HTTP clients label every POST as JSON, including actions that have no body.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+    parseJson(request, body || "{}", done),
+  );
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {

@@ -11,6 +11,7 @@ import { sessionSlice } from "./sessionSlice.js";
 
 // Smaller differences are within the error of the measurement.
 const CLOCK_OFFSET_STEP_MS = 2000;
+const PROBE_INTERVAL_MS = 10000;
 
 // `timeout: 0` waits for a slow read instead of starting empty.
 const PERSIST_CONFIG = {
@@ -32,10 +33,19 @@ export const createStore = (services) => {
       ),
   });
 
+  const recoverFromOutage = () => {
+    const failedQueries = Object.values(store.getState().server.queries).filter((query) => query.error?.status === 0);
+    extra.runtime?.invalidateTopics(failedQueries.flatMap((query) => query.originalArgs.topics));
+    extra.runtime?.resume();
+  };
+
+  let probeTimer;
   services.dataAccess.onStatusChange(({ isOnline, clockOffsetMs }) => {
     const { device, preferences } = store.getState();
     if (isOnline !== device.isOnline) store.dispatch(deviceStateChanged({ isOnline }));
-    if (isOnline && !device.isOnline) extra.runtime?.resume();
+    if (isOnline && !device.isOnline) recoverFromOutage();
+    clearTimeout(probeTimer);
+    if (!isOnline) probeTimer = setTimeout(() => store.dispatch(refreshSession()), PROBE_INTERVAL_MS);
     if (Math.abs(clockOffsetMs - preferences.clockOffsetMs) > CLOCK_OFFSET_STEP_MS) {
       store.dispatch(preferencesChanged({ clockOffsetMs }));
     }

@@ -4,7 +4,9 @@ import { SMTPServer } from "smtp-server";
 import { createMailbox } from "../../dev/stand-ins/mailbox.js";
 
 /** Starts an SMTP server on the loopback interface that delivers to `mailbox`. */
-export const startSmtpServer = async ({ port = 0, mailbox = createMailbox() } = {}) => {
+export const startSmtpServer = async () => {
+  const mailbox = createMailbox();
+  let isAvailable = true;
   const smtp = new SMTPServer({
     authOptional: true,
     disabledCommands: ["STARTTLS"],
@@ -21,11 +23,15 @@ export const startSmtpServer = async ({ port = 0, mailbox = createMailbox() } = 
     },
   });
   smtp.on("error", () => {});
-  await once(smtp.listen(port, "127.0.0.1"), "listening");
+  smtp.server.on("connection", (socket) => isAvailable || socket.destroy());
+  await once(smtp.listen(0, "127.0.0.1"), "listening");
   const boundPort = smtp.server.address().port;
   return {
     mailbox,
-    port: boundPort,
+    /** While unavailable, the server drops every connection and keeps its port. */
+    setAvailable: (value) => {
+      isAvailable = value;
+    },
     url: `smtp://127.0.0.1:${boundPort}`,
     stop: () => new Promise((resolve) => smtp.close(resolve)),
   };
