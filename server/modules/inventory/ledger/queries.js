@@ -1,0 +1,84 @@
+import sql from "sql-template-tag";
+
+/** Locks the items in id order, which keeps concurrent postings from deadlocking. */
+export const lockItemRows = (db, itemIds) =>
+  db.queryRows(sql`
+    SELECT id, node_id, catalog_entry_id, name, unit, opening_cost, unit_cost, purchase_cost, on_hand, value,
+      last_sequence, baseline_sequence, last_moved_at, last_count_at, needs_recount, voided_at
+    FROM items WHERE id = ANY(${itemIds}) ORDER BY id FOR NO KEY UPDATE`);
+
+/** Lists, in posting order, the movements of each `{ itemId, since }` dated at or after `since`. */
+export const listMovementsSince = (db, ranges) =>
+  db.queryRows(sql`
+    SELECT movement.*
+    FROM json_to_recordset(${JSON.stringify(ranges)}) AS range("itemId" uuid, since timestamptz),
+    LATERAL (
+      SELECT id, item_id, at, date, sequence, entry_sequence, kind, role, account, source_id, level, qty, unit_cost,
+        value, residue
+      FROM stock_movements WHERE item_id = range."itemId" AND at >= range.since ORDER BY at
+    ) movement
+    ORDER BY movement.id`);
+
+/** Appends `movements`, adds them to both rollups and stores the state of `items`, in one round trip. */
+export const writePosting = (db, { movements, items }) =>
+  db.execute(sql`
+    WITH posted AS (
+      INSERT INTO stock_movements (node_id, item_id, at, date, sequence, entry_sequence, kind, role, account,
+        source_id, level, qty, unit_cost, value, residue)
+      SELECT * FROM json_to_recordset(${JSON.stringify(movements)}) AS movement("nodeId" uuid, "itemId" uuid,
+        at timestamptz, date date, sequence integer, "entrySequence" integer, kind text, role text, account text,
+        "sourceId" uuid, level numeric, qty numeric, "unitCost" numeric, value numeric, residue numeric)
+      RETURNING node_id, item_id, date, account, qty, value, residue
+    ), days AS (
+      INSERT INTO stock_days AS day (node_id, date, opening, received, transfer_in, transfer_out, waste, variance,
+        net_change)
+      SELECT node_id, date,
+        coalesce(sum(value) FILTER (WHERE account = 'opening'), 0),
+        coalesce(sum(value) FILTER (WHERE account = 'received'), 0),
+        coalesce(sum(value) FILTER (WHERE account = 'transferIn'), 0),
+        coalesce(sum(value) FILTER (WHERE account = 'transferOut'), 0),
+        coalesce(sum(value) FILTER (WHERE account = 'waste'), 0),
+        coalesce(sum(value) FILTER (WHERE account = 'variance'), 0),
+        sum(value + residue)
+      FROM posted GROUP BY node_id, date ORDER BY node_id, date
+      ON CONFLICT (node_id, date) DO UPDATE SET
+        opening = day.opening + excluded.opening, received = day.received + excluded.received,
+        transfer_in = day.transfer_in + excluded.transfer_in, transfer_out = day.transfer_out + excluded.transfer_out,
+        waste = day.waste + excluded.waste, variance = day.variance + excluded.variance,
+        net_change = day.net_change + excluded.net_change
+    ), months AS (
+      INSERT INTO stock_variance_months AS total (node_id, month, item_id, qty, value)
+      SELECT node_id, date_trunc('month', date::timestamp)::date AS month, item_id, sum(qty), sum(value)
+      FROM posted WHERE account = 'variance' GROUP BY node_id, month, item_id
+      ON CONFLICT (node_id, month, item_id)
+      DO UPDATE SET qty = total.qty + excluded.qty, value = total.value + excluded.value
+    )
+    UPDATE items SET on_hand = state."onHand", opening_cost = state."openingCost", unit_cost = state."unitCost",
+      purchase_cost = state."purchaseCost", last_sequence = state."lastSequence",
+      baseline_sequence = state."baselineSequence", last_moved_at = state."lastMovedAt",
+      last_count_at = state."lastCountAt", needs_recount = state."needsRecount"
+    FROM json_to_recordset(${JSON.stringify(items)}) AS state(id uuid, "onHand" numeric, "openingCost" numeric,
+      "unitCost" numeric, "purchaseCost" numeric, "lastSequence" integer, "baselineSequence" integer,
+      "lastMovedAt" timestamptz, "lastCountAt" timestamptz, "needsRecount" boolean)
+    -- ANY cannot be hashed, so the join reads each item by its key whatever the table's size was when it was planned.
+    WHERE items.id = ANY(ARRAY[state.id])`);
+
+/** The condition that the stock_movements row aliased `movement` is an original that has not been voided. */
+export const IS_UNVOIDED_ORIGINAL = sql`
+  movement.role = 'original' AND NOT EXISTS (
+    SELECT FROM stock_movements reversal
+    WHERE reversal.item_id = movement.item_id AND reversal.at = movement.at
+      AND reversal.entry_sequence = movement.entry_sequence AND reversal.role = 'reversal')`;
+
+export const refreshLastCountTimes = (db, itemIds) =>
+  db.execute(sql`
+    UPDATE items SET last_count_at = (
+      SELECT at FROM stock_movements movement
+      WHERE item_id = items.id AND level IS NOT NULL AND ${IS_UNVOIDED_ORIGINAL} ORDER BY at DESC LIMIT 1)
+    WHERE id = ANY(${itemIds})`);
+
+export const repriceWasteEntries = (db, movements) =>
+  db.execute(sql`
+    UPDATE waste_entries SET cost = round(qty * movement."unitCost", 2)
+    FROM json_to_recordset(${JSON.stringify(movements)}) AS movement("sourceId" uuid, "unitCost" numeric)
+    WHERE id = movement."sourceId"`);

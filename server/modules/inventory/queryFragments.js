@@ -1,0 +1,11 @@
+import sql, { raw } from "sql-template-tag";
+
+/** Matches `column` with `nodeIds`. An index returns rows in order for `=` but not for `= ANY`. */
+export const matchNodes = (column, nodeIds) =>
+  nodeIds.length === 1 ? sql`${raw(column)} = ${nodeIds[0]}` : sql`${raw(column)} = ANY(${nodeIds})`;
+
+/** A list filtered by status leaves out voided records. */
+export const matchStatus = (status) => (status ? sql`status = ${status} AND voided_at IS NULL` : sql`true`);
+
+/** The display name of the user in `column`. */
+export const selectUserName = (column) => sql`(SELECT display_name FROM users WHERE users.id = ${raw(column)})`;
