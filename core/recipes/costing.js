@@ -14,7 +14,7 @@ const findCostIssue = (stockQty, { unitCost, isIncomplete }) => {
   if (stockQty === null) return "unitMismatch";
   if (unitCost === null) return "notStocked";
   if (isIncomplete) return "incomplete";
-  return new Big(unitCost).eq(0) && isIncomplete === undefined ? "noCost" : null;
+  return new Big(unitCost).eq(0) ? "noCost" : null;
 };
 
 /** Adds the ingredient's details, the quantity in its unit and the cost to `line`. */

@@ -1,5 +1,8 @@
 import { RECIPE_LIMITS } from "./limits.js";
 
+// Far above the nesting limit. It keeps an imported chain of thousands of recipes from overflowing the stack.
+const MAX_RECURSION_DEPTH = 100;
+
 export const listSubRecipeIds = (recipe) => recipe.lines.map((line) => line.recipeId).filter(Boolean);
 
 /** Returns `measure(id)`: the length of the longest chain of `listNextIds` from `id`, or Infinity if it has a cycle. */
@@ -7,8 +10,7 @@ const createChainMeasurer = (listNextIds) => {
   const lengthById = new Map();
   const measure = (id, visitedCount = 0) => {
     if (lengthById.has(id)) return lengthById.get(id);
-    // A chain this long is already over the limit. Stopping keeps the recursion shallow.
-    if (visitedCount > RECIPE_LIMITS.lineCount) return visitedCount;
+    if (visitedCount > MAX_RECURSION_DEPTH) return visitedCount;
     // A cycle reaches `id` again while this value is still in the map.
     lengthById.set(id, Infinity);
     const length = listNextIds(id).reduce((max, nextId) => Math.max(max, 1 + measure(nextId, visitedCount + 1)), 0);
