@@ -1,0 +1,3 @@
+import { generateDueAssignments } from "./repeats/generation.js";
+
+export const recurringTasks = [generateDueAssignments];
