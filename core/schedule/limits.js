@@ -5,6 +5,8 @@ export const SCHEDULE_LIMITS = {
   preferredShiftHours: 3,
   restHours: 10,
   weeklyHours: 40,
+  /** Auto-schedule leaves shifts open instead of taking anyone past this. */
+  autoWeeklyHours: 48,
   /** The daily overtime threshold at restaurants with `dailyOvertime`. */
   dailyHours: 8,
   forecastDays: 92,
