@@ -17,6 +17,19 @@ CREATE TABLE payroll_periods (
 CREATE INDEX ON payroll_periods (org_id, "to", id) WHERE voided_at IS NULL;
 CALL protect_table('payroll_periods');
 
+CREATE FUNCTION get_period_lock_key() RETURNS bigint LANGUAGE sql STABLE
+  RETURN hashtextextended('payroll_periods:' || current_org_id(), 0);
+
+-- Lists the closed periods that end on or after `since`, and keeps others from closing until the transaction ends.
+-- The function is volatile, so its query sees a period whose closing it had to wait for.
+CREATE FUNCTION lock_closed_periods(since date) RETURNS json LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_advisory_xact_lock_shared(get_period_lock_key());
+  RETURN (
+    SELECT coalesce(json_agg(json_build_object('from', "from", 'to', "to", 'restaurantIds', restaurant_ids)), '[]')
+    FROM payroll_periods WHERE voided_at IS NULL AND "to" >= since);
+END $$;
+
 -- Derived from punches and safe to truncate. A row is used only while its fingerprint matches its inputs.
 CREATE UNLOGGED TABLE labor_day_cache (
   org_id uuid NOT NULL DEFAULT current_org_id(),

@@ -15,9 +15,13 @@ const applyChange = async (context, before, { action, values, reason }) => {
   return presentEmployee(context, after);
 };
 
+export const requireActiveEmployee = async (context, employee) => {
+  if (employee.status === "terminated") throw await createConflict(context, "employee_terminated", employee);
+};
+
 export const markTerminated = async (context, id, { terminationDate, reason }) => {
   const employee = await lockEmployee(context, id);
-  if (employee.status === "terminated") throw await createConflict(context, "employee_terminated", employee);
+  await requireActiveEmployee(context, employee);
   const today = getHomeDate(context, employee);
   if (terminationDate > today) throw createFieldProblem("terminationDate", "in_future");
   const values = { status: "terminated", terminationDate: terminationDate ?? today, terminationReason: reason };

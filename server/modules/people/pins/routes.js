@@ -8,7 +8,6 @@ export const routes = [
     summary: "Set the caller's kiosk PIN",
     permission: "time.punch",
     body: pinSchema,
-    idempotent: false,
     handler: (context, { body }) => setOwnPin(context, body),
   },
   {
@@ -17,7 +16,6 @@ export const routes = [
     summary: "Set an employee's kiosk PIN and end any lockout",
     permission: "people.edit",
     body: pinSchema,
-    idempotent: false,
     handler: (context, { params, body }) => setEmployeePin(context, params.id, body),
   },
 ];

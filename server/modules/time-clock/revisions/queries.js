@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { MAX_SPAN_DAYS } from "#core/time-clock/punchOrder.js";
 
 /** Builds the statement that increments the revision of each (node_id, date) row of `selectDays`. */
 export const buildRevisionUpsert = (selectDays) => sql`
@@ -7,4 +8,8 @@ export const buildRevisionUpsert = (selectDays) => sql`
   ON CONFLICT (node_id, date) DO UPDATE SET revision = existing.revision + 1`;
 
 export const incrementEmployeeRevisions = (db, employeeIds) =>
-  db.execute(buildRevisionUpsert(sql`SELECT node_id, date FROM punches WHERE employee_id = ANY(${employeeIds})`));
+  db.execute(
+    buildRevisionUpsert(sql`
+      SELECT node_id, date + generate_series(0, ${MAX_SPAN_DAYS}::int) AS date
+      FROM punches WHERE employee_id = ANY(${employeeIds}) AND type = 'in'`),
+  );

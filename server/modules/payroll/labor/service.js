@@ -1,0 +1,66 @@
+import { indexBy } from "#core/common/collections.js";
+import { calculatePercent, roundAmount, sumDecimals } from "#core/common/decimal.js";
+import { addDays, getBusinessDate, listDates } from "#core/common/time.js";
+import { findSalesCutoff } from "#core/payroll/salesCutoff.js";
+import { loadLaborDays } from "./cache.js";
+import { selectSalesDays } from "./queries.js";
+
+const listTodays = ({ now }, restaurants) =>
+  restaurants.map((restaurant) => ({ nodeId: restaurant.id, date: getBusinessDate(now, restaurant) }));
+
+const loadSalesByNodeId = async ({ db }, days) => indexBy(await selectSalesDays(db, days), (day) => day.nodeId);
+
+/**
+ * Builds a restaurant's days for loadLaborDays. Today counts up to its last hour with sales, or else up to now.
+ * Yesterday can still have a running span. Earlier days hold closed spans only, exactly as the payroll does.
+ */
+const buildDays = (context, restaurant, dates, salesDay) => {
+  const now = context.now.getTime();
+  const today = getBusinessDate(now, restaurant);
+  const salesCutoff = salesDay?.date === today ? findSalesCutoff(salesDay, restaurant) : null;
+  const cutoffsByDate = { [today]: Math.min(now, salesCutoff ?? now), [addDays(today, -1)]: now };
+  return dates
+    .filter((date) => date <= today)
+    .map((date) => ({ nodeId: restaurant.id, date, until: cutoffsByDate[date] }));
+};
+
+/**
+ * Lists `{ nodeId, date, hours, overtimeHours, cost }` for the days with hours at a node's restaurants.
+ * Hours without a pay rate add no cost. It checks scope, but no permission.
+ */
+export const listLaborDays = async (context, { nodeId, from, to }) => {
+  const restaurants = context.scope.listRestaurants(nodeId);
+  const salesByNodeId = await loadSalesByNodeId(context, listTodays(context, restaurants));
+  const dates = listDates(from, to);
+  const days = restaurants.flatMap((node) => buildDays(context, node, dates, salesByNodeId.get(node.id)));
+  return (await loadLaborDays(context, days)).filter((day) => Number(day.hours) > 0);
+};
+
+/**
+ * Returns labor % with its working, for `date` or else for each restaurant's current business date.
+ * The totals leave out restaurants with no sales that day: their labor has nothing to be compared with.
+ */
+export const readLabor = async (context, { nodeId, date }) => {
+  const restaurants = context.scope.listRestaurants(nodeId);
+  const requestedDays = listTodays(context, restaurants).map((day) => ({ ...day, date: date ?? day.date }));
+  const salesByNodeId = await loadSalesByNodeId(context, requestedDays);
+  const days = restaurants.flatMap((restaurant, index) =>
+    buildDays(context, restaurant, [requestedDays[index].date], salesByNodeId.get(restaurant.id)),
+  );
+
+  const data = (await loadLaborDays(context, days)).flatMap((labor, index) => {
+    const { name, laborTargetPct, voidedAt } = context.tree.nodesById.get(labor.nodeId);
+    const sales = salesByNodeId.get(labor.nodeId)?.sales ?? null;
+    if (voidedAt && sales === null) return [];
+    const until = days[index].until ? new Date(days[index].until) : null;
+    const laborPct = calculatePercent(labor.cost, sales ?? 0);
+    return [{ ...labor, nodeName: name, sales, until, laborPct, targetPct: laborTargetPct }];
+  });
+
+  const comparedRows = data.filter((row) => row.sales !== null);
+  const [cost, hours, sales] = ["cost", "hours", "sales"].map((key) =>
+    roundAmount(sumDecimals(comparedRows.map((row) => row[key]))),
+  );
+  const targetPct = context.scope.requireNode(nodeId).laborTargetPct;
+  return { laborPct: calculatePercent(cost, sales), targetPct, cost, hours, sales, data };
+};

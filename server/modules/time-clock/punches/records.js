@@ -1,0 +1,35 @@
+// Building, auditing and presenting punch rows, for the services of this module.
+import { randomUUID } from "node:crypto";
+import { getBusinessDate } from "#core/common/time.js";
+
+/** Builds an unsaved punch at `restaurant`, stamped with its business date. `at` is a Date. */
+export const buildPunch = (context, { employee, restaurant }, { id = randomUUID(), ...values }) => ({
+  versions: [],
+  ...values,
+  id,
+  nodeId: restaurant.id,
+  employeeId: employee.id,
+  date: getBusinessDate(values.at, restaurant),
+  dayStart: restaurant.dayStart,
+  receivedAt: context.now,
+});
+
+/** A manager's edit or approval settles the clock drift flag. */
+export const presentPunch = ({ orgId, seq, dayStart, ...punch }) => ({
+  ...punch,
+  flags: [punch.held && "held", punch.clockDriftMinutes !== null && !punch.editedBy && "clockDrift"].filter(Boolean),
+});
+
+const buildAuditPayload = (punch) => punch && { type: punch.type, at: punch.at, heldReason: punch.heldReason };
+
+export const recordPunchChange = (context, employee, { action, before, after, reason }) =>
+  context.recordChange({
+    kind: "punch",
+    action,
+    nodeId: after.nodeId,
+    recordId: after.id,
+    label: employee.name,
+    reason,
+    before: buildAuditPayload(before),
+    after: buildAuditPayload(after),
+  });

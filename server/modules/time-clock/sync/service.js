@@ -1,0 +1,73 @@
+// Queued punches have already happened, so they are never refused for their order or date: they are held for review.
+import { indexBy } from "#core/common/collections.js";
+import { resolveDeviceTime } from "#core/time-clock/deviceTime.js";
+import { sortPunches } from "#core/time-clock/spans.js";
+import { createFieldProblem } from "#server/platform/problems.js";
+import { sendNotice } from "../../inbox/service.js";
+import { lockOwnEmployee } from "../../people/self/service.js";
+import { selectPunchesById } from "../punches/queries.js";
+import { buildPunch, presentPunch, recordPunchChange } from "../punches/records.js";
+import { loadTimeline } from "../timeline/service.js";
+
+/** Adds `punches` to `timeline` and returns null, or returns the reason for holding them. */
+const tryAcceptPunches = (timeline, punches) => {
+  const change = timeline.checkChange(punches);
+  if (change.closedPeriod) return "periodClosed";
+  if (change.conflict) return timeline.isInClosedPeriod(change.conflict) ? "periodClosed" : "outOfOrder";
+  timeline.acceptChange(change);
+  return null;
+};
+
+/** The batch is tried as a whole first: a late shift can fit where its "in" alone would not. */
+const holdInvalidPunches = (timeline, punches) => {
+  if (tryAcceptPunches(timeline, punches) === null) return punches;
+  return punches.map((punch) => ({ ...punch, heldReason: punch.heldReason ?? tryAcceptPunches(timeline, [punch]) }));
+};
+
+const notifyOfHeldPunch = (context, employee, punch) =>
+  sendNotice(context, {
+    kind: "punchHeld",
+    params: { name: employee.name },
+    link: `/time-clock/timesheet?employeeId=${employee.id}&date=${punch.date}`,
+    nodeId: punch.nodeId,
+    recordId: punch.id,
+  });
+
+const loadRepeatedPunches = async (context, employee, ids) => {
+  const rows = ids.length > 0 ? await selectPunchesById(context.db, ids) : [];
+  if (rows.some((row) => row.employeeId !== employee.id)) throw createFieldProblem("punches", "invalid");
+  return rows;
+};
+
+/**
+ * Stores the queued punches of `employee`, whose row must be locked. An id that is already stored is left as it is.
+ * `heldReason` holds all of them. Returns `{ data }` in the order of `punches`.
+ */
+export const recordQueuedPunches = async (context, employee, { punches, sentAt, source, heldReason }) => {
+  const receivedPunches = punches.map(({ id, nodeId, type, at }) => {
+    const restaurant = context.scope.requireRestaurant(nodeId);
+    const deviceAt = new Date(at);
+    const time = resolveDeviceTime({ deviceAt, sentAt: new Date(sentAt), now: context.now });
+    const punch = buildPunch(context, { employee, restaurant }, { id, type, source, deviceAt, ...time });
+    const isAfterTermination = employee.status === "terminated" && punch.date >= employee.terminationDate;
+    return { ...punch, heldReason: heldReason ?? (isAfterTermination ? "terminated" : null) };
+  });
+  const punchIds = punches.map((punch) => punch.id);
+  const timeline = await loadTimeline(context, employee, { times: receivedPunches.map(({ at }) => at), punchIds });
+  const repeatedRows = await loadRepeatedPunches(context, employee, timeline.existingIds);
+
+  const newPunches = [...indexBy(receivedPunches).values()].filter(({ id }) => !timeline.existingIds.includes(id));
+  const rows = await timeline.insertPunches(holdInvalidPunches(timeline, sortPunches(newPunches)));
+  for (const after of rows) recordPunchChange(context, employee, { action: after.held ? "hold" : after.type, after });
+  const firstHeldRows = indexBy(rows.filter((row) => row.held).reverse(), (row) => row.nodeId);
+  for (const row of firstHeldRows.values()) await notifyOfHeldPunch(context, employee, row);
+
+  const rowsById = indexBy([...repeatedRows, ...rows]);
+  return { data: punchIds.map((id) => presentPunch(rowsById.get(id))) };
+};
+
+export const syncOwnPunches = async (context, { punches, sentAt }) => {
+  if (punches.length === 0) return { data: [] };
+  const employee = await lockOwnEmployee(context, punches[0].nodeId);
+  return recordQueuedPunches(context, employee, { punches, sentAt, source: "app" });
+};

@@ -1,0 +1,40 @@
+import sql from "sql-template-tag";
+import { buildRevisionUpsert } from "../revisions/queries.js";
+
+/** Reads in one round trip all that a change to an employee's punches is checked against. */
+export const selectTimeline = (db, { employeeId, start, end, punchIds }) =>
+  db.queryRow(sql`
+    SELECT
+      (SELECT coalesce(json_agg(json_build_object(
+          'id', id, 'nodeId', node_id, 'type', type, 'at', round(date_part('epoch', at) * 1000), 'date', date,
+          'dayStart', day_start) ORDER BY at, seq), '[]')
+        FROM punches
+        WHERE employee_id = ${employeeId} AND at BETWEEN ${start} AND ${end} AND NOT held AND voided_at IS NULL
+      ) AS punches,
+      lock_closed_periods(${start.toISOString().slice(0, 10)}) AS closed_periods,
+      ARRAY(SELECT id FROM punches WHERE id = ANY(${punchIds})) AS existing_ids`);
+
+const buildPunchRows = (punches) => sql`
+  json_to_recordset(${JSON.stringify(punches)}) AS input(
+    id uuid, "nodeId" uuid, "employeeId" uuid, type text, at timestamptz, date date, "dayStart" text, source text,
+    "deviceAt" timestamptz, "receivedAt" timestamptz, "clockDriftMinutes" integer, "heldReason" text, "editedBy" uuid,
+    "editReason" text, versions jsonb, "voidedAt" timestamptz, "voidReason" text)`;
+
+const buildRevisions = (days) =>
+  buildRevisionUpsert(sql`
+    SELECT "nodeId" AS node_id, date FROM json_to_recordset(${JSON.stringify(days)}) AS day("nodeId" uuid, date date)`);
+
+export const insertPunches = (db, punches, revisedDays) =>
+  db.queryRows(sql`
+    WITH revisions AS (${buildRevisions(revisedDays)})
+    INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, source, device_at, received_at,
+      clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
+    SELECT * FROM ${buildPunchRows(punches)} RETURNING *`);
+
+export const updatePunches = (db, punches, revisedDays) =>
+  db.queryRows(sql`
+    WITH revisions AS (${buildRevisions(revisedDays)})
+    UPDATE punches SET type = input.type, at = input.at, date = input.date, held_reason = input."heldReason",
+      edited_by = input."editedBy", edit_reason = input."editReason", versions = input.versions,
+      voided_at = input."voidedAt", void_reason = input."voidReason"
+    FROM ${buildPunchRows(punches)} WHERE punches.id = input.id RETURNING punches.*`);

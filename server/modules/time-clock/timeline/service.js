@@ -1,0 +1,61 @@
+// Every write to punches passes through a timeline, which enforces punch order and closed periods.
+import { listDates } from "#core/common/time.js";
+import { MAX_SPAN_MS } from "#core/time-clock/punchOrder.js";
+import { applyPunchChanges, getSpanDates } from "#core/time-clock/spans.js";
+import { getPayCalendar } from "../spans/service.js";
+import { insertPunches, selectTimeline, updatePunches } from "./queries.js";
+
+/**
+ * Loads the punches of `employee`, whose row must be locked, in the workweeks around `times`.
+ * `existingIds` are those of `punchIds` that are already stored.
+ */
+export const loadTimeline = async (context, employee, { times, punchIds = [] }) => {
+  const { db, tree } = context;
+  const getTimezone = (nodeId) => tree.nodesById.get(nodeId).timezone;
+  const findWorkweek = (time) => getPayCalendar(context).findWorkweek(Number(time), getTimezone(employee.nodeId));
+
+  // A changed span can reach into the adjacent workweek, and that week's first and last spans beyond it.
+  const stored = await selectTimeline(db, {
+    employeeId: employee.id,
+    start: new Date(findWorkweek(Math.min(...times) - MAX_SPAN_MS).start - MAX_SPAN_MS),
+    end: new Date(findWorkweek(Math.max(...times) + MAX_SPAN_MS).end + MAX_SPAN_MS),
+    punchIds,
+  });
+  let { punches } = stored;
+  const revisedDays = new Map();
+
+  const findClosedPeriod = (nodeId, { from, to }) =>
+    stored.closedPeriods.find(
+      (period) => period.from <= to && period.to >= from && period.restaurantIds.includes(nodeId),
+    );
+
+  const findSpanPeriod = (span) => findClosedPeriod(span.nodeId, getSpanDates(span, getTimezone(span.nodeId)));
+
+  /** Overtime and the average rate tie each day's cost to the rest of its workweek, at every restaurant. */
+  const listAffectedSpans = ({ spans, changedSpans }) => {
+    const start = Math.min(...changedSpans.map((span) => findWorkweek(span.start).start));
+    const end = Math.max(...changedSpans.map((span) => findWorkweek(span.punches.at(-1).at).end));
+    return [...changedSpans, ...spans.filter((span) => span.start < end && span.punches.at(-1).at >= start)];
+  };
+
+  return {
+    existingIds: stored.existingIds,
+    listPunches: () => punches,
+    isInClosedPeriod: ({ nodeId, date }) => Boolean(findClosedPeriod(nodeId, { from: date, to: date })),
+    /** Returns applyPunchChanges' result, with the `closedPeriod` that the change would alter, if any. */
+    checkChange: (changedPunches) => {
+      const change = applyPunchChanges(punches, changedPunches);
+      return { ...change, closedPeriod: change.changedSpans.map(findSpanPeriod).find(Boolean) };
+    },
+    /** Makes a checked `change` the basis of later checks. */
+    acceptChange: (change) => {
+      punches = change.punches;
+      for (const span of listAffectedSpans(change)) {
+        const { from, to } = getSpanDates(span, getTimezone(span.nodeId));
+        for (const date of listDates(from, to)) revisedDays.set(span.nodeId + date, { nodeId: span.nodeId, date });
+      }
+    },
+    insertPunches: (newPunches) => insertPunches(db, newPunches, [...revisedDays.values()]),
+    updatePunches: (changedPunches) => updatePunches(db, changedPunches, [...revisedDays.values()]),
+  };
+};
