@@ -48,4 +48,7 @@ export const folderMoveSchema = folderSchema.shape({
 });
 
 /** The app's folder dialog, whose two fields join into one path. */
-export const folderFormSchema = yup.object({ parent: folderField.default(""), name: folderField.required() });
+export const folderFormSchema = yup.object({
+  parent: folderField.default(""),
+  name: folderField.required().when("parent", ([parent], field) => field.max(MAX_FOLDER_LENGTH - parent.length - 1)),
+});

@@ -21,7 +21,7 @@ const parseRows = (rows) => {
 };
 
 /** Adds the row's stored `line`, or its `problem`. A catalog entry wins over a recipe of the same name. */
-const resolveRow = (row, entriesByKey, subRecipesByKey) => {
+const resolveRow = ({ line: previousLine, ...row }, entriesByKey, subRecipesByKey) => {
   const { ingredient, qty, unit } = row;
   const key = getNameKey(ingredient);
   const subRecipe = subRecipesByKey.get(key);

@@ -1,0 +1,44 @@
+import { useCorrectedClock } from "#src/store/device.js";
+import { useEnqueueEntry } from "#src/store/outbox/hooks.js";
+import { defineQuery, defineRequest } from "#src/store/requests.js";
+
+export const useAgendaQuery = defineQuery({
+  request: (params) => ({ url: "/calendar", params }),
+  topics: ["calendarEntry", "shift", "formAssignment", "asset"],
+});
+
+export const useCalendarEntry = defineQuery({
+  request: ({ id, date }) => ({ url: `/calendar-entries/${id}`, params: { date } }),
+  topics: ["calendarEntry"],
+});
+
+export const useSaveEntry = defineRequest((id, body) =>
+  id ? { method: "PATCH", url: `/calendar-entries/${id}`, body } : { method: "POST", url: "/calendar-entries", body },
+);
+
+export const useSkipOccurrence = defineRequest((id, body) => ({
+  method: "POST",
+  url: `/calendar-entries/${id}/skip`,
+  body,
+}));
+
+export const useVoidEntry = defineRequest((id, reason) => ({
+  method: "POST",
+  url: `/calendar-entries/${id}/void`,
+  body: { reason },
+}));
+
+/** Returns `enqueueMark({ entryId, date, nodeId, done }, title)`. Every mark goes through the outbox, online or not. */
+export const useEnqueueMark = () => {
+  const enqueueEntry = useEnqueueEntry();
+  const getCorrectedTime = useCorrectedClock();
+  return (mark, title) => {
+    const { entryId, ...body } = mark;
+    return enqueueEntry({
+      kind: "taskMark",
+      meta: mark,
+      summary: { key: mark.done ? "calendar.doneSummary" : "calendar.reopenSummary", params: { title } },
+      request: { method: "POST", url: `/calendar-entries/${entryId}/done`, body: { ...body, at: getCorrectedTime() } },
+    });
+  };
+};
