@@ -21,11 +21,19 @@ export const idField = createStringField("invalid", (text) => ID_PATTERN.test(te
   typeof value === "string" ? value.toLowerCase() : value,
 );
 
-export const nameField = yup.string().trim().max(LIMITS.nameLength);
+// yup's own trim() and lowercase() throw on an array or object, where these leave it to fail the type check.
+const applyToString = (convert) => (value) => (typeof value === "string" ? convert(value) : value);
 
-export const textField = yup.string().trim().max(LIMITS.textLength);
+export const trimmedField = yup.string().transform(applyToString((text) => text.trim()));
 
-export const emailField = yup.string().trim().lowercase().max(254).email();
+export const nameField = trimmedField.max(LIMITS.nameLength);
+
+export const textField = trimmedField.max(LIMITS.textLength);
+
+export const emailField = trimmedField
+  .transform(applyToString((text) => text.toLowerCase()))
+  .max(254)
+  .email();
 
 /** "YYYY-MM-DD". */
 export const dateField = createStringField("invalid_date", isDate);

@@ -1,0 +1,26 @@
+// These packages ship untranspiled sources or ES modules for React Native.
+const TRANSFORMED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@?expo",
+  "@react-navigation",
+  "@reduxjs",
+  "@shopify/flash-list",
+  "react-redux",
+  "immer",
+  "d3-",
+  "internmap",
+];
+
+const createProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/test/app/*.test.jsx"],
+  setupFilesAfterEnv: ["<rootDir>/test/app/support/nativeModules.js"],
+  transformIgnorePatterns: [
+    `node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+    "react-native-(reanimated|worklets)/plugin/",
+  ],
+});
+
+export default { projects: ["ios", "android"].map(createProject), testTimeout: 180000 };
