@@ -1,4 +1,8 @@
-import { defineRequest } from "#src/store/requests.js";
+import { defineQuery, defineRequest } from "#src/store/requests.js";
+
+export const useSignInOptions = defineQuery({ request: () => ({ url: "/auth/options" }), topics: [] });
+
+export const useServerSession = defineQuery({ request: () => ({ url: "/auth/session" }), topics: [] });
 
 export const useRequestCode = defineRequest((body) => ({ method: "POST", url: "/auth/request-code", body }));
 

@@ -1,4 +1,5 @@
 import { getCalendars } from "expo-localization";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
 import Button from "#atoms/Button";
@@ -8,17 +9,42 @@ import RetryBanner from "#molecules/RetryBanner";
 import TimezoneField from "#molecules/TimezoneField";
 import WelcomeFrame from "#molecules/WelcomeFrame";
 import { useSchemaForm } from "#src/hooks/useSchemaForm.js";
+import { useToast } from "#src/store/device.js";
 import { signOut, startSession } from "#src/store/sessionActions.js";
-import { useCreateOrganization } from "./api.js";
+import { useCreateOrganization, useServerSession } from "./api.js";
+
+const INVITATION_POLL_INTERVAL_MS = 5000;
+
+/** Enters the organization that invites this email while the screen is open. Returns `checkNow()`. */
+const useInvitationCheck = () => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const { data: session, refetch } = useServerSession(undefined, { pollingInterval: INVITATION_POLL_INTERVAL_MS });
+  useEffect(() => {
+    if (!session?.user) return;
+    showToast(t("newOrganization.joined", { name: session.organization.name }));
+    dispatch(startSession(session));
+  }, [session, dispatch, showToast, t]);
+  return refetch;
+};
 
 const NewOrganizationScreen = () => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const createOrganization = useCreateOrganization();
+  const checkInvitation = useInvitationCheck();
   const form = useSchemaForm({
     schema: newOrganizationSchema,
     defaultValues: { displayName: "", name: "", restaurantName: "", timezone: getCalendars()[0].timeZone },
-    onSubmit: async (values) => dispatch(startSession(await createOrganization(values))),
+    onSubmit: async (values) => {
+      try {
+        await dispatch(startSession(await createOrganization(values)));
+      } catch (problem) {
+        if (problem.code !== "already_member") throw problem;
+        await checkInvitation();
+      }
+    },
   });
   return (
     <WelcomeFrame title={t("newOrganization.title")} description={t("newOrganization.description")}>

@@ -13,7 +13,7 @@ import { useAction } from "#src/hooks/useAction.js";
 import { useSchemaForm } from "#src/hooks/useSchemaForm.js";
 import { useToast } from "#src/store/device.js";
 import { clearSessionData, startSession } from "#src/store/sessionActions.js";
-import { useRequestCode, useVerifyCode } from "./api.js";
+import { useRequestCode, useSignInOptions, useVerifyCode } from "./api.js";
 
 const EmailStep = ({ onSent }) => {
   const { t, i18n } = useTranslation();
@@ -59,12 +59,17 @@ const CodeStep = ({ email, onChangeEmail }) => {
     defaultValues: { email, code: "", deviceName: Constants.deviceName ?? undefined },
     onSubmit: async (values) => dispatch(startSession(await verifyCode(values))),
   });
-  const [resendCode, isResending] = useAction(async () => {
-    await requestCode({ email, language: i18n.language });
+  const hasSms = useSignInOptions().data?.hasSms;
+  const [lastChannel, setLastChannel] = useState("email");
+  const [resendCode, isResending] = useAction(async (channel) => {
+    await requestCode({ email, channel, language: i18n.language });
+    setLastChannel(channel);
     showToast(t("signIn.codeResent"));
   });
+  const description =
+    lastChannel === "sms" ? t("signIn.smsDescription", { email }) : t("signIn.codeDescription", { email });
   return (
-    <WelcomeFrame title={t("signIn.codeTitle")} description={t("signIn.codeDescription", { email })}>
+    <WelcomeFrame title={t("signIn.codeTitle")} description={description}>
       <RetryBanner form={form} />
       <FormField
         form={form}
@@ -77,7 +82,15 @@ const CodeStep = ({ email, onChangeEmail }) => {
       />
       <Button label={t("signIn.submit")} loading={form.isSubmitting} onPress={form.submit} />
       <Row wrap justify="center" gap={0}>
-        <Button variant="plain" label={t("signIn.resend")} loading={isResending} onPress={resendCode} />
+        <Button variant="plain" label={t("signIn.resend")} disabled={isResending} onPress={() => resendCode("email")} />
+        {hasSms && (
+          <Button
+            variant="plain"
+            label={t("signIn.sendSms")}
+            disabled={isResending}
+            onPress={() => resendCode("sms")}
+          />
+        )}
         <Button variant="plain" label={t("signIn.changeEmail")} onPress={onChangeEmail} />
       </Row>
     </WelcomeFrame>

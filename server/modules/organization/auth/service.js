@@ -68,5 +68,6 @@ export const verifyCode = async (context, { email, code, deviceName }, ipAddress
   const user = await joinOrganization(context, email);
   if (user?.status === "disabled") return createOrganizationProblem("account_disabled");
   const { token } = await issueCredential(context, { kind: "user", email, userId: user?.id, name: deviceName });
+  if (user) context.publishChange("signIn", { userIds: [user.id] });
   return { token, ...(await readSession(context, user?.id)) };
 };

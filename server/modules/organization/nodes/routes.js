@@ -1,6 +1,6 @@
 import { nodeListQuerySchema, nodePatchSchema, nodeSchema } from "#core/organization/schemas.js";
 import { createCollectionRoutes } from "#server/platform/collection.js";
-import { archiveNode, createNode, listNodes, previewMove, restoreNode, updateNode } from "./service.js";
+import { archiveNode, createNode, listNodes, previewMove, readUserCounts, restoreNode, updateNode } from "./service.js";
 
 const collectionRoutes = createCollectionRoutes({
   url: "/nodes",
@@ -19,6 +19,13 @@ const collectionRoutes = createCollectionRoutes({
 export const routes = [
   // Every member may read the nodes in their scope.
   ...collectionRoutes.map((route) => (route.method === "GET" ? { ...route, access: "member" } : route)),
+  {
+    method: "GET",
+    url: "/nodes/user-counts",
+    summary: "Count the users assigned to each node in scope",
+    permission: ["hierarchy.edit", "roles.edit", "users.edit"],
+    handler: readUserCounts,
+  },
   {
     method: "GET",
     url: "/nodes/:id/move-preview",

@@ -3,7 +3,7 @@ import { createFieldProblem, createProblem } from "#server/platform/problems.js"
 import { insertRow, updateRow } from "#server/platform/rows.js";
 import { lockAccess } from "../access/service.js";
 import { createOrganizationProblem } from "../problems.js";
-import { listAssignedUsers } from "./queries.js";
+import { countPendingTransfers, countUsersByNode, listAssignedUsers } from "./queries.js";
 
 const MAX_NODE_COUNT = 2000;
 
@@ -41,6 +41,12 @@ export const listNodes = ({ scope }, { nodeId, archived, limit, after }) => {
   const remaining = nodes.slice(cursorIndex + 1).filter((node) => Boolean(node.voidedAt) === archived);
   const data = remaining.slice(0, limit);
   return { data, next: remaining.length > limit ? data.at(-1).id : null };
+};
+
+/** Returns `{ counts }`: the number of active and invited users by node id. Nodes without any are left out. */
+export const readUserCounts = async ({ db, scope }) => {
+  const rows = await countUsersByNode(db, scope.listNodeIds());
+  return { counts: Object.fromEntries(rows.map(({ nodeId, userCount }) => [nodeId, userCount])) };
 };
 
 export const createNode = async (context, values) => {
@@ -92,6 +98,7 @@ export const archiveNode = async (context, nodeId, { reason }) => {
   const dependentCounts = {
     node_has_children: context.tree.nodes.filter((node) => node.parentId === nodeId && !node.voidedAt).length,
     node_has_users: (await listAssignedUsers(context.db, [nodeId])).length,
+    node_has_transfers: await countPendingTransfers(context.db, nodeId),
   };
   for (const [problemCode, count] of Object.entries(dependentCounts)) {
     if (count > 0) throw createOrganizationProblem(problemCode, { current: before, count });

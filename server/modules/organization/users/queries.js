@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
 import { joinConditions } from "#server/platform/rows.js";
 
@@ -25,10 +25,7 @@ export const hasActiveOwner = async (db, rootId) =>
       WHERE users.node_id = ${rootId} AND users.status = 'active' AND roles.key = 'owner' LIMIT 1`),
   );
 
-/**
- * A request of this user that waits for the access lock may hold its credential's row, so waiting here could deadlock.
- * A skipped token is refused while the user is disabled, and is deleted when they are enabled.
- */
-export const deleteUserCredentials = (db, userId) =>
+export const deleteUserCredentials = (db, userId, { skipLocked = false } = {}) =>
   db.execute(sql`
-    DELETE FROM credentials WHERE id IN (SELECT id FROM credentials WHERE user_id = ${userId} FOR UPDATE SKIP LOCKED)`);
+    DELETE FROM credentials
+    WHERE id IN (SELECT id FROM credentials WHERE user_id = ${userId} FOR UPDATE ${skipLocked ? sql`SKIP LOCKED` : empty})`);

@@ -61,7 +61,9 @@ const saveUser = async (context, before, { action, values, reason }) => {
     throw createOrganizationProblem("last_owner", { current: before });
   }
   const after = await findUser(context.db, before.id);
-  if (after.status !== before.status) await deleteUserCredentials(context.db, after.id);
+  // A request of this user that waits for the access lock may hold its credential's row, so waiting could deadlock.
+  // A skipped token is refused while the user is disabled, and is deleted when they are enabled.
+  if (after.status !== before.status) await deleteUserCredentials(context.db, after.id, { skipLocked: true });
   recordUserChange(context, action, { before, after, reason });
   context.publishChange("user", { nodeId: before.nodeId });
   context.publishAccessChange([after.id]);

@@ -1,0 +1,65 @@
+import { useMemo, useRef, useState } from "react";
+import { Animated } from "react-native";
+
+const MIN_SCALE = 0.1;
+const MAX_SCALE = 2;
+const MARGIN = 20;
+// The part of the chart, in points, that panning always leaves on screen.
+const MIN_VISIBLE_SIZE = 60;
+
+const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
+
+/** Pans and zooms a chart of `width` by `height` inside a frame of `frameSize`, without re-rendering it. */
+export const useViewport = ({ width, height }, frameSize) => {
+  const transformRef = useRef({ x: 0, y: 0, scale: 1 });
+  const [animated] = useState(() => ({ position: new Animated.ValueXY(), scale: new Animated.Value(1) }));
+  const chartStyle = { transform: [...animated.position.getTranslateTransform(), { scale: animated.scale }] };
+
+  const viewport = useMemo(() => {
+    const setTransform = ({ x, y, scale }) => {
+      transformRef.current = {
+        x: clampValue(x, MIN_VISIBLE_SIZE - width * scale, frameSize.width - MIN_VISIBLE_SIZE),
+        y: clampValue(y, MIN_VISIBLE_SIZE - height * scale, frameSize.height - MIN_VISIBLE_SIZE),
+        scale,
+      };
+      animated.position.setValue(transformRef.current);
+      animated.scale.setValue(scale);
+    };
+    const convertToChartPoint = (point) => {
+      const { x, y, scale } = transformRef.current;
+      return { x: (point.x - x) / scale, y: (point.y - y) / scale };
+    };
+    const frameCenter = { x: frameSize.width / 2, y: frameSize.height / 2 };
+
+    return {
+      convertToChartPoint,
+      isChartWithinFrame: () => {
+        const { scale } = transformRef.current;
+        return width * scale <= frameSize.width && height * scale <= frameSize.height;
+      },
+      panBy: (deltaX, deltaY) => {
+        const { x, y, scale } = transformRef.current;
+        setTransform({ x: x + deltaX, y: y + deltaY, scale });
+      },
+      /** The chart point under `focus` stays where it is. */
+      zoomBy: (factor, focus = frameCenter) => {
+        const anchor = convertToChartPoint(focus);
+        const scale = clampValue(transformRef.current.scale * factor, MIN_SCALE, MAX_SCALE);
+        setTransform({ x: focus.x - anchor.x * scale, y: focus.y - anchor.y * scale, scale });
+      },
+      fitChart: (minScale = MIN_SCALE) => {
+        const fittingScale = Math.min((frameSize.width - MARGIN) / width, (frameSize.height - 2 * MARGIN) / height);
+        const scale = clampValue(fittingScale, minScale, 1);
+        setTransform({ x: frameCenter.x - (width * scale) / 2, y: MARGIN, scale });
+      },
+      centerCard: (card) =>
+        setTransform({
+          x: frameCenter.x - card.x - card.width / 2,
+          y: frameCenter.y - card.y - card.height / 2,
+          scale: 1,
+        }),
+    };
+  }, [width, height, frameSize, animated]);
+
+  return { viewport, chartStyle };
+};

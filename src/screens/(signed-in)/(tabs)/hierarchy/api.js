@@ -1,0 +1,44 @@
+import { defineQuery, defineRequest } from "#src/store/requests.js";
+
+const defineSaveRequest = (url) =>
+  defineRequest((id, body) => (id ? { method: "PATCH", url: `${url}/${id}`, body } : { method: "POST", url, body }));
+
+const defineVoidRequest = (url) =>
+  defineRequest((id, reason) => ({ method: "POST", url: `${url}/${id}/void`, body: { reason } }));
+
+export const useUserCounts = defineQuery({ request: () => ({ url: "/nodes/user-counts" }), topics: ["user"] });
+
+export const useArchivedNodes = defineQuery({
+  request: () => ({ url: "/nodes", params: { archived: true } }),
+  topics: ["node"],
+  allPages: true,
+});
+
+export const useMovePreview = defineQuery({
+  request: ({ nodeId, parentId }) => ({ url: `/nodes/${nodeId}/move-preview`, params: { parentId } }),
+  topics: ["user"],
+});
+
+export const useSaveNode = defineSaveRequest("/nodes");
+
+export const useArchiveNode = defineVoidRequest("/nodes");
+
+export const useRestoreNode = defineRequest((id) => ({ method: "POST", url: `/nodes/${id}/restore`, body: {} }));
+
+export const useUsers = defineQuery({
+  request: (params) => ({ url: "/users", params }),
+  topics: ["user"],
+  allPages: true,
+});
+
+export const useSaveUser = defineSaveRequest("/users");
+
+export const useDisableUser = defineVoidRequest("/users");
+
+export const useResendInvitation = defineRequest((id, body) => ({ method: "POST", url: `/users/${id}/resend`, body }));
+
+export const useRoles = defineQuery({ request: () => ({ url: "/roles" }), topics: ["role", "user"], allPages: true });
+
+export const useSaveRole = defineSaveRequest("/roles");
+
+export const useRemoveRole = defineVoidRequest("/roles");
