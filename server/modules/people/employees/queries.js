@@ -21,6 +21,8 @@ export const selectAccessDetails = (db, employeeIds) =>
 
 export const findEmployeeByUserId = (db, userId) => db.queryRow(sql`SELECT * FROM employees WHERE user_id = ${userId}`);
 
+export const findUserByEmail = (db, email) => db.queryRow(sql`SELECT id FROM users WHERE email = ${email}`);
+
 export const lockEmployeeByUserId = (db, userId) =>
   db.queryRow(sql`SELECT * FROM employees WHERE user_id = ${userId} FOR NO KEY UPDATE`);
 

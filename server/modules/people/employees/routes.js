@@ -66,7 +66,7 @@ export const routes = [
   {
     method: "POST",
     url: "/employees/:id/invite",
-    summary: "Invite an employee to the app; also requires people.edit",
+    summary: "Invite an employee, or link their existing user; also requires people.edit and people.pay",
     permission: "users.edit",
     body: invitationSchema,
     handler: (context, { params, body }) => inviteEmployee(context, params.id, body),

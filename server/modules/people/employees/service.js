@@ -5,7 +5,7 @@ import { inviteUser } from "../../organization/users/service.js";
 import { reviseEmployeeTimesheets } from "../../time-clock/revisions/service.js";
 import { createPeopleProblem } from "../problems.js";
 import { loadPayRates, removePayRate, savePayRates } from "../rates/service.js";
-import { findEmployeeByUserId, queryEmployeePage } from "./queries.js";
+import { findEmployeeByUserId, findUserByEmail, queryEmployeePage } from "./queries.js";
 import {
   buildCurrentRateChange,
   findCurrentRate,
@@ -34,11 +34,10 @@ export const readEmployee = async (context, id) => {
   return presentEmployee(context, employee);
 };
 
-const requireLinkableUser = async (context, userId) => {
+const requireLinkableUser = async (context, userId, path) => {
   context.scope.requireNode(requireFound(await findRow(context.db, "users", userId)).nodeId);
-  // An employee sees their own pay, so linking a record to oneself reveals it.
-  if (userId === context.caller.userId) context.requirePermission("people.pay");
-  if (await findEmployeeByUserId(context.db, userId)) throw createFieldProblem("userId", "user_already_linked");
+
+  if (await findEmployeeByUserId(context.db, userId)) throw createFieldProblem(path, "user_already_linked");
 };
 
 /** Restaurants outside the caller's scope can be neither added nor removed. */
@@ -55,8 +54,10 @@ const resolveOtherNodeIds = ({ scope }, values, before) => {
 const buildColumns = async (context, values, before = {}) => {
   if (values.nodeId && values.nodeId !== before.nodeId) context.scope.requireRestaurant(values.nodeId);
   if (values.userId !== undefined && values.userId !== before.userId) {
+    // An employee sees their own pay, so whoever links an existing record decides who sees it.
+    if (before.id) context.requirePermission("people.pay");
     if (before.userId) context.scope.requireNode((await findRow(context.db, "users", before.userId)).nodeId);
-    if (values.userId) await requireLinkableUser(context, values.userId);
+    if (values.userId) await requireLinkableUser(context, values.userId, "userId");
   }
   return {
     ...values,
@@ -110,15 +111,19 @@ export const removeEmployeeRate = async (context, id, rateId) => {
   return presentEmployee(context, employee);
 };
 
-/** Invites the employee to the app at their home restaurant, and links the new user. */
+/** Links the user who has `email`. If there is none, it first invites one at the employee's home restaurant. */
 export const inviteEmployee = async (context, id, { email, roleId }) => {
   context.requirePermission("people.edit");
+  context.requirePermission("people.pay");
   const before = await lockEmployee(context, id);
   if (before.userId || before.status === "terminated") {
     const code = before.userId ? "employee_has_account" : "employee_terminated";
     throw createPeopleProblem(code, { current: await presentEmployee(context, before) });
   }
-  const user = await inviteUser(context, { email, roleId, displayName: before.name, nodeId: before.nodeId });
+  const user =
+    (await findUserByEmail(context.db, email)) ??
+    (await inviteUser(context, { email, roleId, displayName: before.name, nodeId: before.nodeId }));
+  await requireLinkableUser(context, user.id, "email");
   const after = await updateRow(context.db, "employees", id, { userId: user.id, email });
   recordEmployeeChange(context, "invite", { before, after });
   return presentEmployee(context, after);

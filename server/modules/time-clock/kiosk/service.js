@@ -1,0 +1,74 @@
+import { DAY_MS } from "#core/common/time.js";
+import { derivePublicKey, unsealPin } from "#core/time-clock/pinSealing.js";
+import { signText } from "#server/platform/credentials.js";
+import { createProblem, requireFound } from "#server/platform/problems.js";
+import { findRow } from "#server/platform/rows.js";
+import { isEmployeeInScope } from "../../people/employees/service.js";
+import { verifyPin } from "../../people/pins/service.js";
+import { listPublishedShifts } from "../../schedule/shifts/service.js";
+import { createTimeClockProblem } from "../problems.js";
+import { attachSpans } from "../spans/service.js";
+import { recordQueuedPunches } from "../sync/service.js";
+import { selectRoster } from "./queries.js";
+
+const NEXT_SHIFT_COUNT = 3;
+const NEXT_SHIFT_WINDOW_MS = 14 * DAY_MS;
+const HELD_REASONS = { wrong: "wrongPin", locked: "pinLocked" };
+
+const getSecretKey = ({ services }) => signText(services.config, "kiosk-pin-sealing-key");
+
+/** Adds the punches of each employee's open span: all that a kiosk needs to offer the right buttons. */
+const attachOpenPunches = async (context, employees) => {
+  const now = context.now.getTime();
+  return (await attachSpans(context, employees, { start: now, end: now })).map(({ spans, ...employee }) => {
+    const punches = spans.at(-1)?.end === null ? spans.at(-1).punches : [];
+    return { ...employee, openPunches: punches.map(({ type, at }) => ({ type, at: new Date(at) })) };
+  });
+};
+
+export const readRoster = async (context) => {
+  const { id, name, timezone } = context.scope.requireRestaurant();
+  return {
+    restaurant: { id, name, timezone },
+    publicKey: derivePublicKey(getSecretKey(context)),
+    employees: await attachOpenPunches(context, await selectRoster(context.db, id)),
+  };
+};
+
+const lockRosterEmployee = async (context, employeeId) => {
+  const employee = requireFound(await findRow(context.db, "employees", employeeId, { lock: true }));
+  if (!isEmployeeInScope(context, employee)) throw createProblem("out_of_scope");
+  if (employee.voidedAt) throw createProblem("not_found");
+  return employee;
+};
+
+/** Checks a PIN and returns the employee's open punches and next shifts. It issues no token. */
+export const unlockKiosk = async (context, { employeeId, pin }) => {
+  const employee = await lockRosterEmployee(context, employeeId);
+  if (employee.status === "terminated") throw createProblem("not_found");
+  const outcome = await verifyPin(context, employeeId, pin);
+  // Returned instead of thrown, so that the attempt count commits.
+  if (outcome !== "correct") return createTimeClockProblem(outcome === "wrong" ? "wrong_pin" : "pin_locked");
+
+  const [{ openPunches }] = await attachOpenPunches(context, [{ id: employeeId }]);
+  const to = new Date(context.now.getTime() + NEXT_SHIFT_WINDOW_MS);
+  const shifts = await listPublishedShifts(context, { employeeId, from: context.now, to });
+  const nextShifts = shifts.slice(0, NEXT_SHIFT_COUNT).map(({ id, nodeId, position, start, end }) => {
+    const { name, timezone } = context.tree.nodesById.get(nodeId);
+    return { id, position, start, end, nodeName: name, timezone };
+  });
+  return { openPunches, nextShifts };
+};
+
+export const syncKioskPunches = async (context, { sentAt, ...request }) => {
+  const restaurant = context.scope.requireRestaurant();
+  const employee = await lockRosterEmployee(context, request.employeeId);
+  const outcome = await verifyPin(context, employee.id, unsealPin(request, getSecretKey(context)));
+  const { data } = await recordQueuedPunches(context, employee, {
+    punches: request.punches.map((punch) => ({ ...punch, nodeId: restaurant.id })),
+    sentAt,
+    source: "kiosk",
+    heldReason: HELD_REASONS[outcome],
+  });
+  return { data: data.map(({ id, heldReason }) => ({ id, heldReason })) };
+};
