@@ -25,6 +25,11 @@ export const recipeLineSchema = yup.object({
   unitsPer: positiveQuantityField.nullable(),
 });
 
+/** The app's line dialog, which picks a catalog entry or a recipe in one field. */
+export const lineFormSchema = recipeLineSchema
+  .pick(["qty", "unit", "unitsPer"])
+  .shape({ ingredientId: idField.required() });
+
 export const recipeSchema = yup.object({
   id: idField,
   nodeId: idField.required(),

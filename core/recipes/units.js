@@ -26,8 +26,6 @@ const UNITS = [
   { symbol: "dozen", dimension: "count", size: "12", aliases: ["dz", "doz", "docena"] },
 ];
 
-export const UNIT_SYMBOLS = UNITS.map((unit) => unit.symbol);
-
 const getUnitKey = (name) => normalizeSearchText(name).replace(/[\s.-]/g, "");
 
 const listInflections = (key) => [key, `${key}s`, `${key}es`];
@@ -50,6 +48,15 @@ export const convertQuantity = (qty, fromUnit, toUnit) => {
   const source = UNITS_BY_KEY.get(isFluidOunce ? "floz" : fromKey);
   if (!source || source.dimension !== target?.dimension) return null;
   return new Big(qty).times(source.size).div(target.size);
+};
+
+/** Lists `stockUnit`, then the other standard units that convert to it. */
+export const listCompatibleUnits = (stockUnit) => {
+  const stock = UNITS_BY_KEY.get(getUnitKey(stockUnit));
+  return [
+    stockUnit,
+    ...UNITS.filter((unit) => unit !== stock && unit.dimension === stock?.dimension).map((unit) => unit.symbol),
+  ];
 };
 
 /**

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { costLine, summarizeCost } from "#core/recipes/costing.js";
-import { convertQuantity, UNIT_SYMBOLS } from "#core/recipes/units.js";
+import { convertQuantity, listCompatibleUnits } from "#core/recipes/units.js";
 
 const CONVERSIONS = [
   ["6", "oz", "lb", "0.375"],
@@ -35,7 +35,7 @@ for (const [fromUnit, toUnit] of [
 }
 
 test("converting there and back gives the original quantity", () => {
-  const unit = fc.constantFrom(...UNIT_SYMBOLS);
+  const unit = fc.constantFrom(...["lb", "gal", "each"].flatMap(listCompatibleUnits));
   const property = fc.property(fc.integer({ min: 1, max: 1e6 }), unit, unit, (qty, fromUnit, toUnit) => {
     fc.pre(convertQuantity(1, fromUnit, toUnit) !== null && convertQuantity(1, toUnit, fromUnit) !== null);
     const restoredQty = convertQuantity(convertQuantity(qty, fromUnit, toUnit), toUnit, fromUnit);

@@ -1,0 +1,52 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import InlineMessage from "#molecules/InlineMessage";
+import SummaryBanner from "#molecules/SummaryBanner";
+import WorkingDialog from "#molecules/WorkingDialog";
+import { useFormat } from "#src/hooks/useFormat.js";
+
+/** Theoretical food cost % and the share of sales that recipes cover. Each opens its working. */
+const TheoreticalBanner = ({ report, period }) => {
+  const { t } = useTranslation();
+  const { formatDate, formatMoney, formatPercent } = useFormat();
+  const [openIndex, setOpenIndex] = useState(null);
+  const coveredRow = { label: t("recipes.coveredSales"), value: formatMoney(report.coveredSales) };
+  const figures = [
+    {
+      label: t("recipes.theoreticalCost"),
+      value: formatPercent(report.theoreticalPct ?? 0),
+      caption: report.theoreticalPct === null ? t("recipes.nothingSold") : formatMoney(report.theoreticalCost),
+      formula: t("recipes.formulas.theoreticalCost"),
+      rows: [{ label: t("recipes.ingredientCost"), value: formatMoney(report.theoreticalCost) }, coveredRow],
+    },
+    {
+      label: t("recipes.coverage"),
+      value: formatPercent(report.coveragePct ?? 0),
+      caption: `${formatDate(period.from, "short")} – ${formatDate(period.to, "short")}`,
+      formula: t("recipes.formulas.coverage"),
+      rows: [coveredRow, { label: t("recipes.totalSales"), value: formatMoney(report.totalSales) }],
+    },
+  ];
+  const openFigure = figures[openIndex];
+
+  return (
+    <>
+      <SummaryBanner
+        icon="pie-chart-outline"
+        figures={figures.map((figure, index) => ({ ...figure, onPress: () => setOpenIndex(index) }))}
+      />
+      {report.isIncomplete && <InlineMessage tone="warning" text={t("recipes.incompleteCost")} />}
+      {openFigure && (
+        <WorkingDialog
+          title={openFigure.label}
+          formula={openFigure.formula}
+          rows={openFigure.rows}
+          result={openFigure}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default TheoreticalBanner;
