@@ -105,6 +105,8 @@ export const orderPatchSchema = createPatchSchema(orderContentSchema);
 
 export const orderQuerySchema = createStatusQuerySchema(["draft", "submitted", "received"]);
 
+export const orderSheetSchema = yup.object({ language: yup.string().oneOf(["en", "es"]).default("en") });
+
 const receivedLinesField = createLinesField({ qty: quantityField.required(), unitCost: rateField });
 
 export const receiptSchema = yup.object({ at: instantField, lines: receivedLinesField.min(1) });

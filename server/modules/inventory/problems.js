@@ -9,7 +9,7 @@ export const createInventoryProblem = defineProblems({
       `sentQty of "${itemName}" exceeds the quantity on hand at ${nodeName} by ${missingQty} ${unit}`,
   ],
   count_empty: [422, "The count has no counted line"],
-  not_own_draft: [403, "Only the user who created a draft can delete it"],
+  stock_draft_not_own: [403, "Only the user who created a draft can delete it"],
   order_not_submitted: [409, "The order is a draft and must be submitted first"],
   supplier_email_missing: [422, "The order has no supplier with an email address"],
   not_receiving_restaurant: [403, "nodeId must be the toNodeId of the transfer"],

@@ -1,7 +1,7 @@
 import sql from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
-import { matchNodes } from "../queryFragments.js";
+import { matchNodes } from "../queries.js";
 
 const PRICE_HISTORY_LENGTH = 60;
 
@@ -26,6 +26,9 @@ export const listItemsByIds = (db, itemIds) =>
   db.queryRows(sql`
     SELECT id, node_id, name, unit, on_hand, purchase_cost, product_code, pack_name, pack_size, voided_at
     FROM items WHERE id = ANY(${itemIds})`);
+
+export const listItemNames = (db, itemIds) =>
+  db.queryRows(sql`SELECT id, node_id, catalog_entry_id, name, unit FROM items WHERE id = ANY(${itemIds})`);
 
 const selectSetups = (rows) => sql`
   json_to_recordset(${JSON.stringify(rows)}) AS setup(id uuid, "catalogEntryId" uuid, name text, unit text,

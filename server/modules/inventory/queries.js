@@ -1,4 +1,5 @@
 import sql, { raw } from "sql-template-tag";
+import { quoteName } from "#server/platform/rows.js";
 
 /** Matches `column` with `nodeIds`. An index returns rows in order for `=` but not for `= ANY`. */
 export const matchNodes = (column, nodeIds) =>
@@ -9,3 +10,5 @@ export const matchStatus = (status) => (status ? sql`status = ${status} AND void
 
 /** The display name of the user in `column`. */
 export const selectUserName = (column) => sql`(SELECT display_name FROM users WHERE users.id = ${raw(column)})`;
+
+export const deleteRow = (db, table, id) => db.execute(sql`DELETE FROM ${quoteName(table)} WHERE id = ${id}`);

@@ -1,0 +1,31 @@
+import Big from "big.js";
+import { roundQuantity } from "../common/decimal.js";
+import { addDays, getWeekday, listDates } from "../common/time.js";
+
+const clampToZero = (value) => (new Big(value).lt(0) ? new Big(0) : new Big(value));
+
+/** Returns the first delivery date that an order placed on `today` can make. With no supplier that is tomorrow. */
+export const findNextDeliveryDate = (today, { leadDays = 1, deliveryWeekdays = [] } = {}) => {
+  const earliest = addDays(today, leadDays);
+  const candidates = listDates(earliest, addDays(earliest, 6));
+  return candidates.find((date) => deliveryWeekdays.includes(getWeekday(date))) ?? earliest;
+};
+
+/** Rounds `neededQty` up to a whole unit (`qty`) and, given a `packSize`, to whole packs (`packCount`, `orderQty`). */
+export const roundUpOrder = (neededQty, packSize) => {
+  const qty = clampToZero(neededQty).round(0, Big.roundUp);
+  if (!packSize) return { qty: roundQuantity(qty), packCount: null, orderQty: roundQuantity(qty) };
+  const packCount = qty.div(packSize).round(0, Big.roundUp);
+  return {
+    qty: roundQuantity(qty),
+    packCount: packCount.toNumber(),
+    orderQty: roundQuantity(packCount.times(packSize)),
+  };
+};
+
+/** max(0, par level + forecast usage - on hand), rounded up. Negative stock counts as zero. */
+export const calculateOrderQty = ({ parLevel, forecastUsage, onHand, packSize }) =>
+  roundUpOrder(new Big(parLevel).plus(forecastUsage).minus(clampToZero(onHand)), packSize);
+
+/** Returns the order quantities of `suggestion` less what is already on order. */
+export const subtractOnOrder = ({ qty, onOrder, packSize }) => roundUpOrder(new Big(qty).minus(onOrder), packSize);

@@ -1,0 +1,117 @@
+import { groupBy } from "#core/common/collections.js";
+import { addDays, getBusinessDate, getRecentPeriod } from "#core/common/time.js";
+import { createPositionResolver, formatDayNumber, getDayNumber } from "#core/inventory/usage/dayPosition.js";
+import { estimateUse, explainVariance, USAGE_HISTORY_DAY_COUNT } from "#core/inventory/usage/estimates.js";
+import { buildIntervals } from "#core/inventory/usage/intervals.js";
+import { createSalesForecast, sumSales } from "#core/inventory/usage/salesSeries.js";
+import { calculateRecipeUse } from "#server/modules/recipes/usage/service.js";
+import { listDailySales, listItemLevels } from "./queries.js";
+
+const RECIPE_RATE_DAY_COUNT = 14;
+
+/** Groups `intervals` by their sales days. Items that were counted together share one window. */
+const groupByWindow = (intervals) => [
+  ...groupBy(intervals, ({ firstDay, lastDay }) => `${firstDay}/${lastDay}`).values(),
+];
+
+/** Returns, per restaurant, `{ node, getPosition, salesByDay, items }`. Each item has its `intervals` with sales. */
+const loadUsageHistory = async ({ db }, nodes, { from, to }) => {
+  const nodeIds = nodes.map((node) => node.id);
+  // The two extra days cover a morning count, which belongs to the day before, and any offset from UTC.
+  const historyStart = addDays(from, -USAGE_HISTORY_DAY_COUNT - 2);
+  const allItems = await listItemLevels(db, { nodeIds, since: new Date(historyStart), to });
+  const [firstDate] = [...new Set(allItems.map((item) => item.levels[0]?.date)), historyStart].sort();
+  const salesByNodeId = groupBy(await listDailySales(db, { nodeIds, from: firstDate, to }), (day) => day.nodeId);
+  const itemsByNodeId = groupBy(allItems, (item) => item.nodeId);
+
+  return nodes.map((node) => {
+    const getPosition = createPositionResolver(node);
+    const salesDays = salesByNodeId.get(node.id) ?? [];
+    const salesByDay = new Map(salesDays.map(({ date, sales }) => [getDayNumber(date), Number(sales)]));
+    const items = itemsByNodeId.get(node.id) ?? [];
+    for (const item of items) item.intervals = buildIntervals(item.levels, getPosition);
+    for (const group of groupByWindow(items.flatMap((item) => item.intervals))) {
+      const sales = sumSales(salesByDay, group[0].firstDay, group[0].lastDay);
+      for (const interval of group) interval.sales = sales;
+    }
+    return { node, getPosition, salesByDay, items };
+  });
+};
+
+/** Returns the item's use in a calculateRecipeUse result, or null unless every day with sales lists its items sold. */
+const findRecipeUse = (result, { catalogEntryId }) => {
+  const isItemized = result.itemizedDayCount > 0 && result.itemizedDayCount === result.dayCount;
+  if (!isItemized || !result.menuEntryIds.has(catalogEntryId)) return null;
+  return result.useByCatalogEntryId.get(catalogEntryId) ?? "0";
+};
+
+const addRecipeUse = async (context, restaurants, from) => {
+  const listIntervals = (item) => item.intervals.filter((interval) => interval.level.date >= from);
+  const windows = restaurants.flatMap(({ node, items }) =>
+    groupByWindow(items.flatMap(listIntervals)).map((intervals) => ({
+      nodeId: node.id,
+      from: formatDayNumber(intervals[0].firstDay),
+      to: formatDayNumber(intervals[0].lastDay),
+      intervals,
+    })),
+  );
+  const results = await calculateRecipeUse(context, windows);
+  for (const [index, { intervals }] of windows.entries()) {
+    for (const interval of intervals) interval.recipeResult = results[index];
+  }
+  for (const item of restaurants.flatMap((restaurant) => restaurant.items)) {
+    for (const interval of listIntervals(item)) {
+      const { recipeResult, firstDay, lastDay } = interval;
+      // Nothing is sold between two counts that have no sales day between them.
+      const isRecount = lastDay < firstDay && recipeResult.menuEntryIds.has(item.catalogEntryId);
+      interval.recipeUse = isRecount ? "0" : findRecipeUse(recipeResult, item);
+    }
+  }
+};
+
+/**
+ * Lists every active item that was counted in the period and whose use can be estimated, largest unexplained loss
+ * first: `{ itemId, nodeId, catalogEntryId, name, unit, methods, variance, value, expectedUse, unexplained,
+ * unexplainedValue }`.
+ */
+export const listItemUsage = async (context, { nodeId, from, to }) => {
+  const restaurants = await loadUsageHistory(context, context.scope.listRestaurants(nodeId), { from, to });
+  await addRecipeUse(context, restaurants, from);
+  return restaurants
+    .flatMap((restaurant) => restaurant.items)
+    .flatMap((item) => {
+      const { id, catalogEntryId, name, unit, intervals, dailyUse } = item;
+      const figures = explainVariance(intervals, { from, dailyUse });
+      return figures ? { itemId: id, nodeId: item.nodeId, catalogEntryId, name, unit, ...figures } : [];
+    })
+    .sort((left, right) => left.unexplainedValue - right.unexplainedValue);
+};
+
+/**
+ * Forecasts the use of each active item of `restaurant` from its last count to the start of the business date
+ * `getEndDate(item)`, or to now if that is later. Returns `{ item, method, qty, dayCount }` per item.
+ */
+export const forecastItemUse = async (context, restaurant, getEndDate) => {
+  const today = getBusinessDate(context.now, restaurant);
+  const lastDay = getDayNumber(today);
+  const [{ getPosition, salesByDay, items }] = await loadUsageHistory(context, [restaurant], {
+    from: today,
+    to: today,
+  });
+  const recipeWindow = { nodeId: restaurant.id, ...getRecentPeriod(today, RECIPE_RATE_DAY_COUNT) };
+  const [recipeResult] = await calculateRecipeUse(context, [recipeWindow]);
+  const recipeSales = Number(recipeResult.totalSales);
+  const forecastSales = createSalesForecast(salesByDay, lastDay);
+  const currentPosition = getPosition(context.now.getTime(), today);
+
+  return items.map((item) => {
+    const lastLevel = item.levels.at(-1);
+    const start = lastLevel ? getPosition(lastLevel.timestamp, lastLevel.date) : currentPosition;
+    const end = Math.max(getDayNumber(getEndDate(item)), currentPosition, start);
+    const sales = forecastSales?.(start, end) ?? null;
+    const recentUse = sales !== null && recipeSales > 0 ? findRecipeUse(recipeResult, item) : null;
+    const recipeUse = recentUse === null ? null : (Number(recentUse) * sales) / recipeSales;
+    const span = { recipeUse, sales, dayCount: end - start, lastDay };
+    return { item, dayCount: span.dayCount, ...estimateUse(span, item.intervals, item.dailyUse) };
+  });
+};
