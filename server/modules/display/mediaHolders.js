@@ -1,0 +1,8 @@
+import { postService } from "./posts/service.js";
+
+export const mediaHolders = {
+  displayPost: (context, postId) => {
+    context.requirePermission("display.edit");
+    return postService.readRecord(context, postId);
+  },
+};

@@ -1,0 +1,43 @@
+import { StyleSheet } from "react-native";
+import { colors } from "#src/theme/palette.js";
+import { accents } from "../DisplayBoard/theme.js";
+
+export const styles = StyleSheet.create({
+  slide: { flex: 1, flexDirection: "row", gap: 56 },
+  slidePortrait: { flexDirection: "column", gap: 28 },
+  stage: { flex: 1 },
+  podium: { flex: 1, flexDirection: "row", alignItems: "flex-end", justifyContent: "center", gap: 18 },
+  podiumPortrait: { gap: 12 },
+  column: { width: 330, alignItems: "center", gap: 12 },
+  columnPortrait: { width: 280 },
+  name: { flexShrink: 0, fontSize: 58, lineHeight: 72, fontWeight: "800" },
+  namePortrait: { fontSize: 50, lineHeight: 62 },
+  step: { alignSelf: "stretch", borderRadius: 28, overflow: "hidden", backgroundColor: colors.card },
+  stepTop: { height: 70, alignItems: "center", justifyContent: "center" },
+  stepTopPortrait: { height: 58 },
+  stepRank: { fontSize: 42, fontWeight: "800", color: colors.night },
+  stepBody: { flex: 1, alignItems: "center", justifyContent: "center" },
+  score: { fontSize: 92, fontWeight: "800", color: colors.title },
+  scorePortrait: { fontSize: 76 },
+  topScore: { fontSize: 112 },
+  topScorePortrait: { fontSize: 94 },
+  unit: { fontSize: 32, fontWeight: "600", color: colors.muted },
+  list: { width: 670, justifyContent: "flex-end", gap: 16 },
+  listPortrait: { width: "100%", gap: 12 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 28,
+    height: 137,
+    paddingHorizontal: 36,
+    borderRadius: 28,
+    backgroundColor: accents.panel,
+  },
+  rowPortrait: { height: 110 },
+  rowRank: { width: 44, fontSize: 56, fontWeight: "800", color: accents.sky },
+  rowBody: { flex: 1, gap: 10 },
+  rowName: { fontSize: 54 },
+  rowNamePortrait: { fontSize: 48 },
+  rowBar: { height: 10, borderRadius: 5 },
+  rowScore: { flexShrink: 0, minWidth: 120, fontSize: 60, fontWeight: "800", textAlign: "right" },
+});

@@ -1,0 +1,2 @@
+// A phone app already fills the screen.
+export const fullScreen = null;

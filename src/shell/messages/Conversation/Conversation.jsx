@@ -1,0 +1,110 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, FlatList, View } from "react-native";
+import IconButton from "#atoms/IconButton";
+import EmptyState from "#molecules/EmptyState";
+import InlineMessage from "#molecules/InlineMessage";
+import QueryState from "#molecules/QueryState";
+import MediaImage from "#shell/MediaImage";
+import MessageRow from "#src/components/molecules/messages/MessageRow/MessageRow.jsx";
+import { useSession } from "#src/store/session.js";
+import { colors } from "#src/theme/palette.js";
+import { describeProblem } from "#src/utils/problems.js";
+import DraftComposer from "./DraftComposer.jsx";
+import MessageDialog from "./MessageDialog.jsx";
+import SeenReceipt from "./SeenReceipt.jsx";
+import { styles } from "./styles.js";
+import UnsentMessageDialog from "./UnsentMessageDialog.jsx";
+import { useConversation } from "./useConversation.js";
+
+const SCROLLED_BACK_OFFSET = 400;
+// The list is inverted: offset 0 is the newest message, and a reader who has scrolled back stays in place.
+const POSITION_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+
+// A sent message keeps the key that it had as an outbox entry.
+const getRowKey = ({ message }) => message.clientId ?? message.id;
+
+/** The messages of `channel` and its composer. Key it by the channel's id. */
+const Conversation = ({ channel }) => {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  const { rows, messages, problem, isLoadingOlder, catchUp, loadOlderMessages } = useConversation(channel);
+  const listRef = useRef(null);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [selectedId, setSelectedId] = useState(null);
+  const selectedMessage = rows.find(({ message }) => message.id === selectedId && !message.deleted)?.message;
+  const lastMessage = rows[0]?.message;
+  const showsReceipt = lastMessage?.from === user.id && !lastMessage.entry && !lastMessage.deleted;
+
+  const scrollToNewest = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  const closeDialog = () => setSelectedId(null);
+  const renderRow = ({ item: row }) => (
+    <MessageRow
+      {...row}
+      isOwn={row.message.from === user.id}
+      showsSender={channel.type !== "direct"}
+      Photo={MediaImage}
+      onSelect={setSelectedId}
+    />
+  );
+
+  return (
+    <View style={styles.fill}>
+      {problem?.status > 0 && rows.length > 0 && (
+        <InlineMessage tone="danger" text={describeProblem(problem)} action={{ label: t("retry"), onPress: catchUp }} />
+      )}
+      <View role="log" aria-label={channel.title} style={styles.fill}>
+        {rows.length === 0 ? (
+          <QueryState query={{ data: messages, problem, refetch: catchUp }}>
+            {() => (
+              <EmptyState
+                icon="chatbubbles-outline"
+                text={t(`messages.empty.${channel.type}`, { name: channel.title })}
+              />
+            )}
+          </QueryState>
+        ) : (
+          <FlatList
+            ref={listRef}
+            inverted
+            data={rows}
+            keyExtractor={getRowKey}
+            renderItem={renderRow}
+            initialNumToRender={20}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={POSITION_ANCHOR}
+            tabIndex={0}
+            scrollEventThrottle={100}
+            onScroll={({ nativeEvent }) => setIsScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_OFFSET)}
+            onEndReached={loadOlderMessages}
+            onEndReachedThreshold={1}
+            contentContainerStyle={styles.list}
+            ListHeaderComponent={
+              <View>
+                {showsReceipt && <SeenReceipt messageId={lastMessage.id} isDirect={channel.type === "direct"} />}
+              </View>
+            }
+            ListFooterComponent={
+              isLoadingOlder ? <ActivityIndicator aria-label={t("loading")} color={colors.action} /> : null
+            }
+          />
+        )}
+        {isScrolledBack && (
+          <IconButton
+            icon="arrow-down"
+            label={t("messages.jumpToNewest")}
+            onPress={scrollToNewest}
+            style={styles.jump}
+          />
+        )}
+      </View>
+      <DraftComposer channel={channel} onSent={scrollToNewest} />
+      {selectedMessage?.entry && <UnsentMessageDialog entry={selectedMessage.entry} onClose={closeDialog} />}
+      {selectedMessage && !selectedMessage.entry && (
+        <MessageDialog message={selectedMessage} channel={channel} onClose={closeDialog} />
+      )}
+    </View>
+  );
+};
+
+export default Conversation;
