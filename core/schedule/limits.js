@@ -11,7 +11,7 @@ export const SCHEDULE_LIMITS = {
   dailyHours: 8,
   forecastDays: 92,
   timeOffDays: 366,
-  minimumCrewPositions: 12,
+  minimumCrewPositions: 40,
   minimumCrewCount: 50,
   solverEmployees: 500,
   /** The highest hourly forecast, in people, that auto-schedule accepts. */

@@ -19,7 +19,7 @@ const COSTS = {
   missingCrewSlot: 16,
   slotOutsideDayTolerance: 12,
   // Below 1, so that a day is not overstaffed in the morning to make up for an evening that nobody can work.
-  slotUnderDayTolerance: 0.9,
+  slotUnderDayTolerance: 0.65,
   unattendedSlot: 2.6,
   slotWithoutSales: 1,
   unevenHalfHours: 0.1,

@@ -74,7 +74,7 @@ export const solveShifts = (problem, { effort = 1 } = {}) => {
 
   // Pass 4 leaves the workers as they are, and fits open shifts to what is still missing.
   const openShifts = listUnderstaffedDays().flatMap((day) => createOpenShifts(problem, coverage, day));
-  runPass(openShifts, { costs: STRICT_COSTS, initialTemperature: 1, moveShare: 0.15 });
+  runPass(openShifts, { costs: STRICT_COSTS, initialTemperature: 2, moveShare: 0.3 });
 
   const usedShifts = [...workerShifts, ...openShifts].filter((shift) => shift.start < shift.end);
   restoreMainPositions(coverage, usedShifts);
