@@ -34,7 +34,11 @@ export const createApiKey = async (context, values) => {
     createdBy: context.caller.userId,
     createdAt: context.now,
   });
-  return { ...key, lastUsedAt: null, token };
+  const restaurants = context.scope
+    .listRestaurants(nodeId)
+    .filter((restaurant) => !restaurant.voidedAt)
+    .map((restaurant) => ({ id: restaurant.id, name: restaurant.name }));
+  return { ...key, lastUsedAt: null, token, endpoint: `${context.services.config.publicUrl}/sales-days`, restaurants };
 };
 
 const revokeApiKey = async (context, id, body) => {

@@ -17,13 +17,11 @@ export const listStoredTotals = (db, days) =>
     SELECT node_id, date, sales FROM sales_days
     WHERE voided_at IS NULL AND (node_id, date) IN (${selectDayKeys(days)})`);
 
-/** Lists each restaurant's latest days whose hours were recorded and not estimated. */
-export const listRecentHourlyDays = (db, nodeIds) =>
+/** Lists the restaurant's latest days whose hours were recorded and not estimated. */
+export const listRecentHourlyDays = (db, nodeId) =>
   db.queryRows(sql`
-    SELECT day.* FROM unnest(${nodeIds}::uuid[]) AS node(id), LATERAL (
-      SELECT node_id, date, hourly FROM sales_days
-      WHERE node_id = node.id AND voided_at IS NULL AND NOT estimated
-      ORDER BY date DESC LIMIT ${CURVE_DAY_COUNT}) AS day`);
+    SELECT date, hourly FROM sales_days WHERE node_id = ${nodeId} AND voided_at IS NULL AND NOT estimated
+    ORDER BY date DESC LIMIT ${CURVE_DAY_COUNT}`);
 
 /** Returns the `{ id }` of each written row. */
 export const upsertSalesDays = (db, days) =>

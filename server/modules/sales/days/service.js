@@ -1,4 +1,3 @@
-import { groupBy } from "#core/common/collections.js";
 import { roundAmount, sumDecimals } from "#core/common/decimal.js";
 import { getBusinessDate, getWeekday } from "#core/common/time.js";
 import { mergeItemsSold } from "#core/sales/itemsSold.js";
@@ -17,19 +16,13 @@ const collection = createCollection({
   buildFilters: queries.buildDateFilters,
 });
 
-/** Returns a Map from each of `nodeIds` to its seven weekday curves. */
-const loadCurves = async ({ db, scope }, nodeIds) => {
-  if (nodeIds.length === 0) return new Map();
-  const recentDays = groupBy(await queries.listRecentHourlyDays(db, nodeIds), (day) => day.nodeId);
-  return new Map(nodeIds.map((id) => [id, buildWeekdayCurves(scope.requireNode(id), recentDays.get(id) ?? [])]));
-};
-
-const estimateMissingHours = async (context, days) => {
-  const curves = await loadCurves(context, [...new Set(days.filter((day) => !day.hourly).map((day) => day.nodeId))]);
+const estimateMissingHours = async (db, restaurant, days) => {
+  const needsCurves = days.some((day) => !day.hourly);
+  const curves = needsCurves && buildWeekdayCurves(restaurant, await queries.listRecentHourlyDays(db, restaurant.id));
   return days.map((day) => ({
     ...day,
     estimated: !day.hourly,
-    hourly: day.hourly ?? spreadAmount(day.sales, curves.get(day.nodeId)[getWeekday(day.date)]),
+    hourly: day.hourly ?? spreadAmount(day.sales, curves[getWeekday(day.date)]),
   }));
 };
 
@@ -46,9 +39,8 @@ const replaceItemsSold = async (db, days) => {
  * Creates or replaces `days`, each `{ nodeId, date, sales, hourly?, items? }`, and returns the `{ id }` of each row.
  * A day without `hourly` is spread, and a day without `items` keeps those it has. The caller audits the change.
  */
-export const writeSalesDays = async (context, days) => {
-  for (const nodeId of new Set(days.map((day) => day.nodeId))) context.scope.requireRestaurant(nodeId);
-  const rows = await queries.upsertSalesDays(context.db, await estimateMissingHours(context, days));
+const writeSalesDays = async (context, restaurant, days) => {
+  const rows = await queries.upsertSalesDays(context.db, await estimateMissingHours(context.db, restaurant, days));
   await replaceItemsSold(
     context.db,
     days.filter((day) => day.items),
@@ -59,6 +51,18 @@ export const writeSalesDays = async (context, days) => {
 /** Lists `{ nodeId, date, sales }` for those of `days` that already have sales. */
 export const listStoredTotals = (context, days) => queries.listStoredTotals(context.db, days);
 
+const mapSalesByDate = (days) => Object.fromEntries(days.map((day) => [day.date, day.sales]));
+
+/** Creates or replaces many `days` of one restaurant under one audit entry. Returns `{ createdCount, updatedCount }`. */
+export const importSalesDays = async (context, nodeId, days) => {
+  const restaurant = context.scope.requireRestaurant(nodeId);
+  const replacedDays = await listStoredTotals(context, days);
+  await writeSalesDays(context, restaurant, days);
+  const change = { before: mapSalesByDate(replacedDays), after: mapSalesByDate(days) };
+  context.recordChange({ kind: "salesDay", action: "import", nodeId, label: restaurant.name, ...change });
+  return { createdCount: days.length - replacedDays.length, updatedCount: replacedDays.length };
+};
+
 const saveSalesDay = async (context, values) => {
   const restaurant = context.scope.requireRestaurant(values.nodeId);
   if (values.date > getBusinessDate(context.now, restaurant)) throw createFieldProblem("date", "in_future");
@@ -66,7 +70,7 @@ const saveSalesDay = async (context, values) => {
     throw createFieldProblem("sales", "hourly_sum_differs", { sum: roundAmount(sumDecimals(values.hourly)) });
   }
   const before = await queries.findSalesDay(context.db, values);
-  const [{ id }] = await writeSalesDays(context, [values]);
+  const [{ id }] = await writeSalesDays(context, restaurant, [values]);
   const after = await findRow(context.db, "sales_days", id);
   return collection.recordChange(context, before ? "update" : "create", { before, after });
 };

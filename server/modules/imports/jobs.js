@@ -1,0 +1,3 @@
+import { deleteExpiredImports } from "./previews/service.js";
+
+export const recurringTasks = [deleteExpiredImports];
