@@ -10,6 +10,7 @@ import {
   pageQuerySchema,
   timeField,
   timezoneField,
+  trimmedField,
 } from "../common/fields.js";
 import { NOTICE_KINDS } from "../inbox/noticeKinds.js";
 import { CURRENCIES } from "./currencies.js";
@@ -42,7 +43,7 @@ export const requestCodeSchema = yup.object({
 
 export const verifyCodeSchema = yup.object({
   email: emailField.required(),
-  code: yup.string().trim().max(20).required(),
+  code: trimmedField.max(20).required(),
   deviceName: nameField,
 });
 

@@ -39,4 +39,7 @@ export const listRecordNames = (db, ids) =>
   db.queryRows(sql`
     SELECT id, display_name AS name FROM users WHERE id = ANY(${ids})
     UNION ALL SELECT id, name FROM roles WHERE id = ANY(${ids})
-    UNION ALL SELECT id, name FROM employees WHERE id = ANY(${ids})`);
+    UNION ALL SELECT id, name FROM employees WHERE id = ANY(${ids})
+    UNION ALL SELECT id, name FROM items WHERE id = ANY(${ids})
+    UNION ALL SELECT id, name FROM suppliers WHERE id = ANY(${ids})
+    UNION ALL SELECT id, name FROM assets WHERE id = ANY(${ids})`);

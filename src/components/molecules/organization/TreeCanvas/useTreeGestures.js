@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { Animated } from "react-native";
 import { listMoveTargets } from "#core/organization/placement.js";
 import { findCardAt } from "#core/organization/treeLayout.js";
@@ -41,6 +41,12 @@ export const useTreeGestures = ({ nodes, cards, viewport, frameRef, frameSize, o
   const convertToFramePoint = ({ pageX, pageY }) => ({ x: pageX - state.frameX, y: pageY - state.frameY });
   const convertToChartPoint = (pointers) => viewport.convertToChartPoint(convertToFramePoint(pointers));
 
+  // A browser reports the measurement after a timer, which it delays during a touch, so it is also taken in advance.
+  const measureFrame = useCallback(() => {
+    frameRef.current.measure((_x, _y, _width, _height, frameX, frameY) => Object.assign(state, { frameX, frameY }));
+  }, [frameRef, state]);
+  useEffect(measureFrame, [measureFrame, frameSize]);
+
   const updateDrag = (value) => {
     state.drag = value;
     setDrag(value);
@@ -68,7 +74,7 @@ export const useTreeGestures = ({ nodes, cards, viewport, frameRef, frameSize, o
   const recordPress = (event) => {
     state.pointers = readPointers(event);
     state.press = { ...state.pointers, at: Date.now(), isMouse: event.nativeEvent.type === "mousedown" };
-    frameRef.current.measure((_x, _y, _width, _height, frameX, frameY) => Object.assign(state, { frameX, frameY }));
+    measureFrame();
   };
 
   const hasLeftPressPoint = (event) => {
