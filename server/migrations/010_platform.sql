@@ -37,7 +37,6 @@ CREATE TABLE audit_entries (
   after json,
   PRIMARY KEY (org_id, id)
 );
-CREATE INDEX ON audit_entries (node_id, id);
 CALL protect_table('audit_entries');
 REVOKE UPDATE, DELETE ON audit_entries FROM pg_database_owner;
 

@@ -34,6 +34,7 @@ export const createCollection = ({
   const recordChange = (context, action, { before, after, reason }) => {
     const subject = { kind, nodeId: after.nodeId, recordId: after.id, label: getLabel(after) };
     context.recordChange({ ...subject, action, reason, before, after });
+    if (before && before.nodeId !== after.nodeId) context.publishChange(kind, { nodeId: before.nodeId });
     return presentRecord(context, after);
   };
 

@@ -24,6 +24,7 @@
  * @property {() => Promise<void>} register Called after sign-in.
  * @property {(handler: (notice: LocalNotice) => void) => () => void} onReceive
  * @property {(notice: LocalNotice & { id: string, at: string }) => void} schedule Replaces a notice with that id.
+ *   One whose `at` has passed is not delivered.
  * @typedef {{ text: string, link?: string }} LocalNotice
  *
  * @typedef {{ dataAccess: DataAccess, chat: Chat, mediaStorage: MediaStorage, notifications?: NotificationService }}

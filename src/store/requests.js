@@ -36,10 +36,19 @@ export const definePagedQuery = ({ request, topics }) =>
     const query = serverApi.useReadPagesInfiniteQuery({ ...request(argument), topics }, options);
     const pages = isRefusal(query.error) ? undefined : query.currentData?.pages;
     const data = useMemo(() => pages?.flatMap((page) => page.data), [pages]);
-    const { error: problem, isFetching, refetch } = query;
-    const fetchNextPage = () => query.hasNextPage && !isFetching && query.fetchNextPage();
+    const { error: problem, isFetching, refetch, hasNextPage } = query;
+    const fetchNextPage = () => hasNextPage && !isFetching && query.fetchNextPage();
     const firstPage = pages?.[0];
-    return { data, firstPage, requestedAt: firstPage?.requestedAt, problem, isFetching, refetch, fetchNextPage };
+    return {
+      data,
+      firstPage,
+      requestedAt: firstPage?.requestedAt,
+      problem,
+      isFetching,
+      refetch,
+      hasNextPage,
+      fetchNextPage,
+    };
   };
 
 /**

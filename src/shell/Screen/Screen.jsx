@@ -21,7 +21,10 @@ const Screen = ({ nodePicker, scroll = true, width = "content", footer, children
   const insets = useSafeAreaInsets();
   const canAddRestaurant = usePermission("hierarchy.edit");
   const lacksRestaurant = useRestaurant().type !== "restaurant" && nodePicker === "restaurant";
-  const addAction = canAddRestaurant && { label: t("addRestaurant"), onPress: () => router.navigate("/hierarchy") };
+  const addAction = canAddRestaurant && {
+    label: t("addRestaurant"),
+    onPress: () => router.navigate("/hierarchy?add=restaurant"),
+  };
   const content = lacksRestaurant ? (
     <EmptyState icon="storefront-outline" text={t("noRestaurant")} action={addAction} />
   ) : (

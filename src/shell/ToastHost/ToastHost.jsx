@@ -17,7 +17,7 @@ const ToastHost = () => {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
   const toast = useSelector((state) => state.device.toast);
-  const isError = toast?.tone === "danger";
+  const isError = ["danger", "warning"].includes(toast?.tone);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -33,10 +33,7 @@ const ToastHost = () => {
   const successIcon = toast.link ? "notifications" : "checkmark-circle";
   return (
     <View style={[styles.host, !toast.link && styles.passive, { top: insets.top + HEADER_HEIGHT }]}>
-      <Touchable
-        onPress={toast.link && (() => router.push(toast.link))}
-        style={[styles.toast, isError && styles.error]}
-      >
+      <Touchable onPress={toast.link && (() => router.push(toast.link))} style={[styles.toast, styles[toast.tone]]}>
         <Icon name={isError ? "alert-circle" : successIcon} color="inverse" />
         <Text color="inverse" role={isError ? "alert" : "status"}>
           {toast.text}

@@ -22,5 +22,6 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.night,
     boxShadow: "0 6px 18px rgba(0, 0, 0, 0.25)",
   },
-  error: { backgroundColor: colors.danger },
+  warning: { backgroundColor: colors.warning },
+  danger: { backgroundColor: colors.danger },
 });

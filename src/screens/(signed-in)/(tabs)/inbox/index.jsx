@@ -5,7 +5,7 @@ import RecordList from "#molecules/RecordList";
 import Screen from "#shell/Screen";
 import { useAction } from "#src/hooks/useAction.js";
 import { useFormat } from "#src/hooks/useFormat.js";
-import { useSession } from "#src/store/session.js";
+import { useSelectNode, useSession } from "#src/store/session.js";
 import { describeNotice } from "#src/utils/notices.js";
 import { useMarkNoticesRead, useNotices } from "./api.js";
 
@@ -13,6 +13,7 @@ const InboxScreen = () => {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
   const { nodes } = useSession().scope;
+  const selectNode = useSelectNode();
   const query = useNotices();
   const [markRead] = useAction(useMarkNoticesRead());
   const markAllAction = query.firstPage?.unreadCount > 0 && {
@@ -23,6 +24,7 @@ const InboxScreen = () => {
 
   const openNotice = (notice) => {
     if (!notice.readAt) markRead(notice.id);
+    if (nodes.some((node) => node.id === notice.nodeId)) selectNode(notice.nodeId);
     router.push(notice.link);
   };
   const renderNotice = (notice) => {
