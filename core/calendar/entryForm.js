@@ -2,7 +2,7 @@
 import * as yup from "yup";
 import { dateField, timeField } from "../common/fields.js";
 import { getWeekday, resolveLocalTime } from "../common/time.js";
-import { FREQUENCIES, getLocalDate, getLocalTime } from "./recurrence.js";
+import { FREQUENCIES, getLocalDate, getLocalTime, listRepeatWeekdays } from "./recurrence.js";
 import { calendarEntrySchema, repeatSchema } from "./schemas.js";
 
 export const REPEAT_CHOICES = ["never", ...FREQUENCIES];
@@ -49,10 +49,19 @@ export const convertToFormValues = (entry, timezone) => {
   };
 };
 
+/** Returns the part of `entry` that an edit replaces: from its `occurrence` for an `extent`, or else all of it. */
+export const selectEditedPart = (entry, extent) => {
+  if (!extent) return entry;
+  if (extent === "single" || !entry.repeat) return { ...entry, ...entry.occurrence, repeat: null };
+  const part = { ...entry, ...entry.occurrence };
+  const weekdays = listRepeatWeekdays(entry).filter((weekday) => weekday !== getWeekday(part.startDate));
+  return { ...part, repeat: { ...entry.repeat, weekdays } };
+};
+
 export const convertToEntryBody = ({ start, end, startTime, endTime, repeat, ...values }, timezone) => {
   const resolveBound = (date, time) => (values.allDay ? date : resolveLocalTime(date, time, timezone).toISOString());
   // The weekday of the start is implied. Storing it would keep it in the repeat after the start moves.
-  const weekdays = repeat.weekdays.filter((weekday) => weekday !== getWeekday(start));
+  const weekdays = repeat.weekdays.filter((weekday) => repeat.frequency === "weekly" && weekday !== getWeekday(start));
   return {
     ...values,
     start: resolveBound(start, startTime),

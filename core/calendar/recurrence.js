@@ -49,11 +49,13 @@ export const listOccurrenceDates = (entry, { from, to }) => {
 export const hasOccurrence = (entry, date) => listOccurrenceDates(entry, { from: date, to: date }).includes(date);
 
 /** Returns `resolveOccurrence(date)`, which gives the `{ start, end, startDate, endDate }` of that occurrence. */
-export const createOccurrenceResolver = ({ start, end, startDate, endDate, timezone }) => {
+export const createOccurrenceResolver = ({ start, end, startDate, endDate, timezone, repeat }) => {
+  const firstOccurrence = { start, end, startDate, endDate };
+  if (!repeat) return () => firstOccurrence;
   const [startTime, endTime] = [getLocalTime(start, timezone), getLocalTime(end, timezone)];
   const dayCount = countDaysBetween(startDate, endDate);
   return (date) => {
-    if (date === startDate) return { start, end, startDate, endDate };
+    if (date === startDate) return firstOccurrence;
     const lastDate = addDays(date, dayCount);
     const startInstant = resolveLocalTime(date, startTime, timezone);
     // A start inside a skipped hour moves forward, and can pass the end.

@@ -56,6 +56,13 @@ export const completionSchema = occurrenceQuerySchema.shape({ done: yup.boolean(
 
 export const skipSchema = yup.object({ date: dateField.required(), skipped: yup.boolean().default(true) });
 
+/** `entry` replaces the occurrence on `date`, and with the extent "following" every later one too. */
+export const splitSchema = yup.object({
+  date: dateField.required(),
+  extent: yup.string().oneOf(["single", "following"]).required(),
+  entry: calendarEntrySchema.omit(["done"]).required(),
+});
+
 export const agendaQuerySchema = periodQuerySchema.shape({
   to: periodQuerySchema.fields.to.test({
     name: "agendaLength",

@@ -1,7 +1,7 @@
 // A folder is a path such as "Training/Grill". The top level is "".
 import { groupBy } from "../common/collections.js";
 
-export const MAX_FOLDER_LENGTH = 300;
+export const MAX_FOLDER_LENGTH = 200;
 
 export const splitFolder = (folder) =>
   folder

@@ -1,5 +1,5 @@
 import * as yup from "yup";
-import { createPatchSchema, idField, nameField, pageQuerySchema } from "../common/fields.js";
+import { createPatchSchema, idField, nameField, pageQuerySchema, trimmedField } from "../common/fields.js";
 import { mediaUrlField } from "../media/schemas.js";
 import { isWithinFolder, joinFolders, MAX_FOLDER_LENGTH } from "./folders.js";
 import { addDefaultScheme, isWebUrl } from "./links.js";
@@ -10,9 +10,7 @@ const transformText = (transform) => (value) => (typeof value === "string" ? tra
 
 const folderField = yup.string().transform(transformText(joinFolders)).max(MAX_FOLDER_LENGTH);
 
-const webUrlField = yup
-  .string()
-  .trim()
+const webUrlField = trimmedField
   .transform(transformText(addDefaultScheme))
   .max(MAX_URL_LENGTH)
   .test({ name: "webUrl", message: "invalid_web_url", skipAbsent: true, test: isWebUrl });
@@ -43,7 +41,8 @@ export const folderMoveSchema = folderSchema.shape({
     name: "outside",
     message: "folder_inside_itself",
     skipAbsent: true,
-    test: (destination, { parent }) => destination === parent.folder || !isWithinFolder(destination, parent.folder),
+    test: (destination, { parent }) =>
+      typeof parent.folder !== "string" || destination === parent.folder || !isWithinFolder(destination, parent.folder),
   }),
 });
 

@@ -4,7 +4,7 @@ import { expect, test } from "./fixtures.js";
 
 test.use({ timezoneId: "Asia/Tokyo" });
 
-test("a weekly event keeps the restaurant's time, and one date can be skipped", async ({
+test("a weekly event keeps the restaurant's time, and one date can be skipped or changed", async ({
   page,
   organization,
   openApp,
@@ -28,6 +28,14 @@ test("a weekly event keeps the restaurant's time, and one date can be skipped", 
   await expect(page.getByRole("button", { name: "Put back" })).toBeVisible();
   await page.getByRole("button", { name: "Back", exact: true }).click();
   await expect(occurrences).toHaveCount(2);
+
+  await occurrences.nth(1).click();
+  await page.getByRole("button", { name: "Edit" }).click();
+  await page.getByRole("option", { name: "Only this date" }).click();
+  await page.getByLabel("Start time").fill("17:00");
+  await page.getByRole("button", { name: "Save" }).click();
+  await expect(page.getByRole("button", { name: "Crew meeting 5:00 PM – 6:00 PM" })).toBeVisible();
+  await expect(occurrences).toHaveCount(1);
 });
 
 test("crew tick an organization's task offline, for their own restaurant", async ({

@@ -23,6 +23,11 @@ const listProgress = async (client) =>
     (item) => `${item.doneCount}/${item.restaurantCount}`,
   );
 
+const listStates = async (client) =>
+  (await client.get("/calendar", { from: "2027-03-01", to: "2027-03-21" })).data.map(
+    ({ startDate, title, done }) => `${startDate} ${title} ${done}`,
+  );
+
 test("a task set above the restaurants is done at each one separately", async () => {
   const { owner, crew, path } = await createTask();
   await crew.post(`${path}/done`);
@@ -91,4 +96,28 @@ test("an event cannot be marked done", async () => {
   const { crew, path } = await createTask({ type: "event" });
 
   await assert.rejects(crew.post(`${path}/done`), { errors: { done: { code: "not_a_task" } } });
+});
+
+test("moving one occurrence takes its state along and leaves the others", async () => {
+  const { owner, crew, rootId, path } = await createTask({ start: "2027-03-01", repeat: { frequency: "weekly" } });
+  await crew.post(`${path}/done`, { date: "2027-03-08" });
+  const entry = { nodeId: rootId, type: "task", title: "Moved", start: "2027-03-09" };
+  await owner.post(`${path}/split`, { date: "2027-03-08", extent: "single", entry });
+
+  assert.deepEqual(await listStates(crew), [
+    "2027-03-01 Clean the hood false",
+    "2027-03-09 Moved true",
+    "2027-03-15 Clean the hood false",
+  ]);
+});
+
+test("changing the following occurrences keeps the states and skipped dates on both sides", async () => {
+  const repeat = { frequency: "weekly" };
+  const { owner, crew, rootId, path } = await createTask({ start: "2027-03-01", repeat });
+  for (const date of ["2027-03-01", "2027-03-08"]) await crew.post(`${path}/done`, { date });
+  await owner.post(`${path}/skip`, { date: "2027-03-15" });
+  const entry = { nodeId: rootId, type: "task", title: "Renamed", start: "2027-03-08", repeat };
+  await owner.post(`${path}/split`, { date: "2027-03-08", extent: "following", entry });
+
+  assert.deepEqual(await listStates(crew), ["2027-03-01 Clean the hood true", "2027-03-08 Renamed true"]);
 });

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { addActualUse } from "#core/recipes/actualUse.js";
 import { startTestServer } from "../../support/server.js";
 import { createKitchen } from "./kitchen.js";
 
@@ -85,4 +86,19 @@ test("a restaurant's own version of a recipe changes only that restaurant's use"
     reports.map((report) => report.theoreticalCost),
     ["17.00", "8.50", "25.50"],
   );
+});
+
+test("of 810 patties gone, recipes account for 800 and 10 are unexplained", async () => {
+  const { owner, rootId, addNode, addItem, addRecipe, addSalesDay, buildLine } = await createKitchen(server);
+  const { id: nodeId } = await addNode();
+  const patty = await addItem("patty", { nodeId, unitCost: "2.00", onHand: 1000, at: "2027-01-04T12:00:00Z" });
+  await addRecipe("Double burger", [buildLine("patty", 2)], { nodeId: rootId });
+  await addSalesDay("2027-01-06", 4000, [{ name: "Double burger", qty: 400, sales: 4000 }], nodeId);
+  const count = await owner.post("/counts", { nodeId, lines: [{ itemId: patty.id, counted: 190 }] });
+  await owner.post(`/counts/${count.id}/submit`);
+  const [{ variance }] = (await owner.get("/reports/gain-loss", { ...PERIOD, nodeId })).data;
+  const [row] = (await owner.get("/reports/unexplained-loss", { ...PERIOD, nodeId })).data.map(addActualUse);
+
+  assert.deepEqual([variance, row.actualUse, row.expectedUse, row.unexplained].map(Number), [-810, 810, 800, -10]);
+  assert.deepEqual([row.methods, row.unexplainedValue], [["recipe"], "-20.00"]);
 });

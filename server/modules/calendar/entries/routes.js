@@ -5,9 +5,11 @@ import {
   completionSchema,
   occurrenceQuerySchema,
   skipSchema,
+  splitSchema,
 } from "#core/calendar/schemas.js";
 import { voidSchema } from "#core/common/fields.js";
-import { createEntry, listEntries, markTask, readEntry, skipOccurrence, updateEntry, voidEntry } from "./service.js";
+import { skipOccurrence, splitEntry } from "./series.js";
+import { createEntry, listEntries, markTask, readEntry, updateEntry, voidEntry } from "./service.js";
 
 const READ_PERMISSIONS = ["calendar.view", "calendar.edit"];
 
@@ -60,6 +62,15 @@ export const routes = [
     permission: "calendar.edit",
     body: skipSchema,
     handler: (context, { params, body }) => skipOccurrence(context, params.id, body),
+  },
+  {
+    method: "POST",
+    url: "/calendar-entries/:id/split",
+    summary: "Replace one occurrence, or it and all later ones, with a new entry",
+    permission: "calendar.edit",
+    body: splitSchema,
+    status: 201,
+    handler: (context, { params, body }) => splitEntry(context, params.id, body),
   },
   {
     method: "POST",

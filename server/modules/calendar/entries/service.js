@@ -1,4 +1,3 @@
-import { CALENDAR_LIMITS } from "#core/calendar/limits.js";
 import { createOccurrenceResolver, hasOccurrence } from "#core/calendar/recurrence.js";
 import { findTimingError, isDateOnly, resolveTiming } from "#core/calendar/timing.js";
 import { addDays, countDaysBetween } from "#core/common/time.js";
@@ -10,7 +9,7 @@ import { loadTaskProgress, saveCompletion } from "../tasks/service.js";
 import { presentEntry } from "./presentEntry.js";
 import { queryEntryPage } from "./queries.js";
 
-const collection = createCollection({
+export const entryCollection = createCollection({
   table: "calendar_entries",
   kind: "calendarEntry",
   getLabel: (entry) => entry.title,
@@ -38,7 +37,7 @@ export const listEntries = async (context, { nodeId, ...query }) => {
 };
 
 export const readEntry = async (context, id, query) =>
-  describeEntry(context, await collection.readRecord(context, id), query);
+  describeEntry(context, await entryCollection.readRecord(context, id), query);
 
 const buildTimingValues = (values, timezone) => {
   const timing = resolveTiming(values, timezone);
@@ -65,7 +64,7 @@ const buildChangedTimingValues = (context, before, changes) => {
 export const createEntry = async (context, { start, end, allDay = isDateOnly(start), done, ...values }) => {
   const { timezone } = context.scope.requireNode(values.nodeId);
   const timing = buildTimingValues({ start, end, allDay, repeat: values.repeat }, timezone);
-  const entry = await collection.createRecord(context, { ...values, ...timing });
+  const entry = await entryCollection.createRecord(context, { ...values, ...timing });
   if (done) await saveCompletion(context, entry, { done });
   return describeEntry(context, entry);
 };
@@ -85,9 +84,9 @@ export const updateEntry = async (context, id, { done, ...changes }) => {
   if (changesOnlyDone) return markTask(context, id, { done });
 
   context.requirePermission("calendar.edit");
-  const before = await collection.lockRow(context, id);
+  const before = await entryCollection.lockRow(context, id);
   const { start, end, ...values } = changes;
-  const entry = await collection.updateRecord(context, id, {
+  const entry = await entryCollection.updateRecord(context, id, {
     ...values,
     ...buildChangedTimingValues(context, before, changes),
   });
@@ -99,17 +98,4 @@ export const updateEntry = async (context, id, { done, ...changes }) => {
   return done === undefined || done === described.done ? described : markTask(context, id, { done });
 };
 
-/** Removes one occurrence from a repeating entry, or puts it back. */
-export const skipOccurrence = async (context, id, { date, skipped }) => {
-  const row = await collection.lockRow(context, id);
-  if (!row.repeat || !hasOccurrence({ ...row, skippedDates: [] }, date))
-    throw createFieldProblem("date", "no_occurrence");
-  const otherDates = row.skippedDates.filter((other) => other !== date);
-  const skippedDates = skipped ? [...otherDates, date].sort() : otherDates;
-  if (skippedDates.length > CALENDAR_LIMITS.skippedDateCount) {
-    throw createFieldProblem("date", "too_many", { max: CALENDAR_LIMITS.skippedDateCount });
-  }
-  return describeEntry(context, await collection.updateRecord(context, id, { skippedDates }), { date });
-};
-
-export const voidEntry = collection.voidRecord;
+export const voidEntry = entryCollection.voidRecord;

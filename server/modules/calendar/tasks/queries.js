@@ -33,3 +33,9 @@ export const moveCompletions = async (db, { entryId, fromDate, toDate }) => {
     sql`UPDATE calendar_completions SET date = ${toDate} WHERE entry_id = ${entryId} AND date = ${fromDate}`,
   );
 };
+
+/** Gives another entry the states of `fromDate`, as `toDate`. Without `toDate`, it takes those from `fromDate` on. */
+export const transferCompletions = (db, { fromEntryId, toEntryId, fromDate, toDate }) =>
+  db.execute(sql`
+    UPDATE calendar_completions SET entry_id = ${toEntryId}, date = coalesce(${toDate}, date)
+    WHERE entry_id = ${fromEntryId} AND ${toDate ? sql`date = ${fromDate}` : sql`date >= ${fromDate}`}`);

@@ -28,6 +28,6 @@ export const getTheoreticalFoodCost = async (context, { nodeId, from, to }) => {
 
 export const listUnmatchedItems = async (context, query) => {
   const menusByNodeId = await loadMenus(context, listRestaurantIds(context, query.nodeId));
-  const nameKeysByNodeId = Object.fromEntries([...menusByNodeId].map(([nodeId, menu]) => [nodeId, [...menu.keys()]]));
-  return queryUnmatchedPage(context.db, nameKeysByNodeId, query);
+  const menus = [...menusByNodeId].map(([nodeId, menu]) => ({ nodeId, nameKeys: [...menu.keys()] }));
+  return queryUnmatchedPage(context.db, menus, query);
 };

@@ -40,7 +40,7 @@ const SharedItemCard = ({ record: item, showsFolder, onOpen, onEdit }) => {
     showsFolder && splitFolder(item.folder).join(" › "),
     item.kind === "link" ? getHostName(item.url) : `${formatQuantity(value)} ${unit}`,
     item.nodeName,
-    item.createdAt && formatDate(item.createdAt),
+    item.kind === "file" && item.createdAt && formatDate(item.createdAt),
   ];
   return <FileCard {...cardProps} details={details} onOpen={onOpen} />;
 };

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
 import { chooseDisplayNode } from "#core/calendar/agenda.js";
 import ListRow from "#molecules/ListRow";
+import OptionDialog from "#molecules/OptionDialog";
 import QueryState from "#molecules/QueryState";
 import ReasonDialog from "#molecules/ReasonDialog";
 import SectionCard from "#molecules/SectionCard";
@@ -29,12 +30,20 @@ const EntryScreen = () => {
   const [skipOccurrence, isSkipping] = useAction(useSkipOccurrence());
   const voidEntry = useVoidEntry();
   const [isVoiding, setIsVoiding] = useState(false);
+  const [isChoosingExtent, setIsChoosingExtent] = useState(false);
   const entry = query.data;
   const displayNode = chooseDisplayNode(useSelectedNode(), useNode(entry?.nodeId));
   const canEdit = usePermission("calendar.edit") && Boolean(entry) && !entry.isInherited && !entry.voidedAt;
   const occurrenceDate = entry?.occurrence?.startDate;
   const getMarkTarget = ({ nodeId }) => ({ entryId: id, date: occurrenceDate, nodeId });
   const applyMark = (restaurant) => ({ ...restaurant, done: isDone(getMarkTarget(restaurant), restaurant.done) });
+
+  const extents = occurrenceDate === entry?.startDate ? ["single", "all"] : ["single", "following", "all"];
+  const openEditor = (extent) =>
+    router.push({
+      pathname: "/calendar/edit",
+      params: { entryId: id, ...(extent !== "all" && { extent, date: occurrenceDate }) },
+    });
 
   return (
     <Screen
@@ -44,7 +53,7 @@ const EntryScreen = () => {
         canEdit && {
           icon: "create-outline",
           label: t("edit"),
-          onPress: () => router.push(`/calendar/edit?entryId=${id}`),
+          onPress: () => (entry.repeat && occurrenceDate ? setIsChoosingExtent(true) : openEditor("all")),
         },
       ]}
     >
@@ -85,6 +94,14 @@ const EntryScreen = () => {
           variant="danger"
           label={entry.repeat ? t("calendar.removeSeries") : t("remove")}
           onPress={() => setIsVoiding(true)}
+        />
+      )}
+      {isChoosingExtent && (
+        <OptionDialog
+          title={t("calendar.extentQuestion")}
+          options={extents.map((value) => ({ value, label: t(`calendar.extents.${value}`) }))}
+          onSelect={openEditor}
+          onClose={() => setIsChoosingExtent(false)}
         />
       )}
       {isVoiding && (

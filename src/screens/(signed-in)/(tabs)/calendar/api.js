@@ -16,6 +16,12 @@ export const useSaveEntry = defineRequest((id, body) =>
   id ? { method: "PATCH", url: `/calendar-entries/${id}`, body } : { method: "POST", url: "/calendar-entries", body },
 );
 
+export const useSplitEntry = defineRequest((id, body) => ({
+  method: "POST",
+  url: `/calendar-entries/${id}/split`,
+  body,
+}));
+
 export const useSkipOccurrence = defineRequest((id, body) => ({
   method: "POST",
   url: `/calendar-entries/${id}/skip`,

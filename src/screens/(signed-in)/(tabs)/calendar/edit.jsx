@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import Card from "#atoms/Card";
@@ -7,6 +7,7 @@ import {
   convertToEntryBody,
   convertToFormValues,
   entryFormSchema,
+  selectEditedPart,
 } from "#core/calendar/entryForm.js";
 import { ENTRY_TYPES } from "#core/calendar/schemas.js";
 import ChoiceField from "#molecules/ChoiceField";
@@ -25,25 +26,32 @@ import { useToday } from "#src/hooks/useNow.js";
 import { useSchemaForm } from "#src/hooks/useSchemaForm.js";
 import { withPermission } from "#src/shell/withPermission.jsx";
 import { useSelectedNode, useSession } from "#src/store/session.js";
-import { useCalendarEntry, useSaveEntry } from "./api.js";
+import { useCalendarEntry, useSaveEntry, useSplitEntry } from "./api.js";
 
 const EntryForm = ({ entry }) => {
   const { t } = useTranslation();
   const selectedNode = useSelectedNode();
   const today = useToday(selectedNode);
-  const { type = "event", date = today } = useLocalSearchParams();
+  const { type = "event", date = today, extent } = useLocalSearchParams();
   const { nodes } = useSession().scope;
   const nodeOptions = useNodeOptions();
   const saveEntry = useSaveEntry();
+  const splitEntry = useSplitEntry();
   const goBack = useGoBack();
   const getTimezone = (nodeId) => (nodes.find((node) => node.id === nodeId) ?? selectedNode).timezone;
 
+  const submitEntry = (values) => {
+    const body = convertToEntryBody(values, getTimezone(values.nodeId));
+    if (!extent) return saveEntry(entry?.id, body).then(goBack);
+    // The previous screen shows the occurrence that this replaces.
+    return splitEntry(entry.id, { date, extent, entry: body }).then(() => router.dismissTo("/calendar"));
+  };
   const form = useSchemaForm({
     schema: entryFormSchema,
     defaultValues: entry
-      ? convertToFormValues(entry, getTimezone(entry.nodeId))
+      ? convertToFormValues(selectEditedPart(entry, extent), getTimezone(entry.nodeId))
       : buildNewFormValues({ nodeId: selectedNode.id, type, date }),
-    onSubmit: (values) => saveEntry(entry?.id, convertToEntryBody(values, getTimezone(values.nodeId))).then(goBack),
+    onSubmit: submitEntry,
   });
   const [nodeId, chosenType] = useWatch({ control: form.control, name: ["nodeId", "type"] });
   const typeOptions = ENTRY_TYPES.map((value) => ({
@@ -55,7 +63,7 @@ const EntryForm = ({ entry }) => {
 
   return (
     <FormScreen title={entry ? t("calendar.editEntry") : t("calendar.addEntry")} form={form}>
-      {entry?.repeat && <InlineMessage text={t("calendar.editsSeries")} />}
+      {entry?.repeat && !extent && <InlineMessage text={t("calendar.editsSeries")} />}
       <Card>
         <FormField
           form={form}
@@ -86,8 +94,8 @@ const EntryForm = ({ entry }) => {
 
 const EditEntryScreen = () => {
   const { t } = useTranslation();
-  const { entryId } = useLocalSearchParams();
-  const query = useCalendarEntry({ id: entryId }, { skip: !entryId });
+  const { entryId, date } = useLocalSearchParams();
+  const query = useCalendarEntry({ id: entryId, date }, { skip: !entryId });
   if (!entryId || query.data) return <EntryForm entry={query.data} />;
   return (
     <Screen title={t("calendar.editEntry")}>
