@@ -9,6 +9,7 @@ import {
   nameField,
   pageQuerySchema,
   textField,
+  trimmedField,
 } from "../common/fields.js";
 import { fieldKeyField } from "../forms/schemas.js";
 import { mediaUrlField } from "../media/schemas.js";
@@ -20,9 +21,10 @@ const convertBlankToNull = (value, input) => (typeof input === "string" && input
 
 const createCountField = (max) => yup.number().transform(convertBlankToNull).integer().min(1).max(max).nullable();
 
-const manualUrlField = yup
-  .string()
-  .trim()
+/** Whether `manualUrl` is a media URL, as opposed to an external link or null. */
+export const isUploadedManual = (manualUrl) => Boolean(manualUrl) && mediaUrlField.isValidSync(manualUrl);
+
+const manualUrlField = trimmedField
   .transform(convertBlankToNull)
   .max(2000)
   .nullable()
@@ -30,7 +32,7 @@ const manualUrlField = yup
     name: "manual",
     message: "invalid_manual_link",
     skipAbsent: true,
-    test: (url) => /^https?:\/\/\S+$/i.test(url) || mediaUrlField.isValidSync(url),
+    test: (url) => /^https?:\/\/\S+$/i.test(url) || isUploadedManual(url),
   });
 
 export const assetSchema = yup.object({

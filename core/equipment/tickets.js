@@ -15,3 +15,7 @@ export const isAboveLimit = (amount, approvalLimit) =>
 
 export const isApprovalNeeded = ({ status, estimate, approvedAt }, approvalLimit) =>
   !isClosedStatus(status) && !approvedAt && isAboveLimit(estimate, approvalLimit);
+
+/** An approval covers the estimate that was approved. Raising or removing that estimate withdraws it. */
+export const isApprovalKept = ({ approvedAt, estimate }, nextEstimate = estimate) =>
+  Boolean(approvedAt) && (estimate === null || (nextEstimate !== null && !isAboveLimit(nextEstimate, estimate)));

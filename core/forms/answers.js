@@ -1,6 +1,5 @@
 import Big from "big.js";
 import * as yup from "yup";
-import { calculatePercent } from "../common/decimal.js";
 import { textField } from "../common/fields.js";
 import { validateInput } from "../common/validation.js";
 import { mediaUrlField } from "../media/schemas.js";
@@ -38,7 +37,7 @@ export const isAnswerFailed = ({ type, min, max, expected = true }, value) => {
 
 /** Returns passed / answered * 100 as a number with at most 2 decimals, or null when `answeredCount` is 0. */
 export const calculateScore = ({ answeredCount, failedCount }) =>
-  answeredCount > 0 ? Number(calculatePercent(answeredCount - failedCount, answeredCount)) : null;
+  answeredCount > 0 ? Math.round(((answeredCount - failedCount) * 10000) / answeredCount) / 100 : null;
 
 /**
  * Validates and grades a submission against `fields`.

@@ -15,3 +15,7 @@ export const deriveAssignment = (assignment, now) => ({
 });
 
 export const isAssignedTo = ({ assigneeId }, userId) => !assigneeId || assigneeId === userId;
+
+/** Returns the fields of the version, among `versions`, that `assignment` is answered against. */
+export const findVersionFields = (versions, { templateId, templateVersion }) =>
+  versions.find((version) => version.templateId === templateId && version.version === templateVersion).fields;

@@ -12,6 +12,7 @@ import {
   periodQuerySchema,
   textField,
   timeField,
+  trimmedField,
 } from "../common/fields.js";
 import { FORM_LIMITS } from "./limits.js";
 
@@ -25,9 +26,7 @@ export const FORM_PERMISSIONS = ["forms.fill", "forms.assign", "forms.edit"];
 export const readingField = createDecimalField({ scale: 4, min: "-999999999", max: "999999999" });
 
 // Keys index plain objects, so the names of Object.prototype are excluded.
-export const fieldKeyField = yup
-  .string()
-  .trim()
+export const fieldKeyField = trimmedField
   .max(64)
   .test({ name: "key", message: "invalid", skipAbsent: true, test: (key) => !(key in Object.prototype) });
 
@@ -43,7 +42,7 @@ export const formFieldSchema = yup.object({
   required: yup.boolean().default(false),
   min: yup.string().when("type", ([type]) => (type === "rating" ? ratingLimitField : readingField).nullable()),
   max: readingField.nullable().test("range", "max_below_min", (max, { parent }) => isOrderedRange(parent.min, max)),
-  unit: yup.string().trim().max(20),
+  unit: trimmedField.max(20),
   // For yesNo. Omitted means that "yes" passes, and null that either answer does.
   expected: yup.boolean().nullable(),
 });

@@ -105,6 +105,7 @@ CREATE TABLE form_waste_links (
   org_id uuid NOT NULL DEFAULT current_org_id(),
   assignment_id uuid NOT NULL REFERENCES form_assignments,
   field_key text NOT NULL,
+  -- No foreign key: a refused waste entry can be retried after its link has arrived.
   waste_entry_id uuid NOT NULL,
   PRIMARY KEY (assignment_id, waste_entry_id)
 );

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { getBusinessDate } from "#core/common/time.js";
 import { calculateAssetFigures } from "#core/equipment/assetLife.js";
 import { matchAssetRows } from "#core/equipment/assetMatching.js";
-import { mediaUrlField } from "#core/media/schemas.js";
+import { isUploadedManual } from "#core/equipment/schemas.js";
 import { attachMedia } from "#server/modules/media/service.js";
 import { createCollection } from "#server/platform/collection.js";
 import { createFieldProblem } from "#server/platform/problems.js";
@@ -46,7 +46,7 @@ export const lockActiveAsset = async (context, id) => {
 export const requireAsset = collection.readRecord;
 
 const attachManual = (context, id, manualUrl) =>
-  attachMedia(context, manualUrl && mediaUrlField.isValidSync(manualUrl) ? [manualUrl] : [], {
+  attachMedia(context, isUploadedManual(manualUrl) ? [manualUrl] : [], {
     kind: "asset",
     recordId: id,
   });

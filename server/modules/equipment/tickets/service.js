@@ -1,5 +1,11 @@
 import { getBusinessDate } from "#core/common/time.js";
-import { isAboveLimit, isApprovalNeeded, isClosedStatus, isTransitionAllowed } from "#core/equipment/tickets.js";
+import {
+  isAboveLimit,
+  isApprovalKept,
+  isApprovalNeeded,
+  isClosedStatus,
+  isTransitionAllowed,
+} from "#core/equipment/tickets.js";
 import { requireLinkableAssignment } from "#server/modules/forms/links/service.js";
 import { listAssignees, requireAssignees } from "#server/modules/forms/participants/service.js";
 import { attachMedia } from "#server/modules/media/service.js";
@@ -112,11 +118,7 @@ const updateTicket = async (context, id, { note, ...values }) => {
   const changes = { ...values };
   if (before.status === "open" && (values.assigneeId || values.vendorName)) changes.status ??= "assigned";
   if (changes.status && isClosedStatus(changes.status)) changes.closedAt = context.now;
-  // An approval covers the estimate that was approved, so raising or removing that estimate withdraws it.
-  const isEstimateRemoved = before.estimate !== null && values.estimate === null;
-  if (isEstimateRemoved || isAboveLimit(values.estimate ?? null, before.estimate)) {
-    Object.assign(changes, { approvedBy: null, approvedAt: null });
-  }
+  if (!isApprovalKept(before, values.estimate)) Object.assign(changes, { approvedBy: null, approvedAt: null });
   if (values.assigneeId && values.assigneeId !== before.assigneeId) {
     const restaurant = context.scope.requireNode(before.nodeId);
     await requireAssignees(context, restaurant, { userIds: [values.assigneeId], permission: "equipment.edit" });

@@ -1,6 +1,7 @@
 import { FORM_PERMISSIONS } from "#core/forms/schemas.js";
 import { createFieldProblem } from "#server/platform/problems.js";
 import { requireAssignment } from "../assignments/access.js";
+import { insertWasteLink } from "./queries.js";
 
 /**
  * Returns the assignment that a ticket or waste entry may link to at `fieldKey`.
@@ -13,4 +14,11 @@ export const requireLinkableAssignment = async (context, { formAssignmentId, fie
   if (assignment.confidential) throw createFieldProblem("formAssignmentId", "invalid");
   if (!assignment.fields.some((field) => field.key === fieldKey)) throw createFieldProblem("fieldKey", "unknown_field");
   return assignment;
+};
+
+/** The waste entry may still be in an outbox. It appears on the result once it exists at the same restaurant. */
+export const linkWasteEntry = async (context, formAssignmentId, { fieldKey, wasteEntryId }) => {
+  const { nodeId } = await requireLinkableAssignment(context, { formAssignmentId, fieldKey });
+  await insertWasteLink(context.db, { formAssignmentId, fieldKey, wasteEntryId });
+  context.publishChange("formAssignment", { nodeId });
 };

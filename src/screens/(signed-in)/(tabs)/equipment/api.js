@@ -23,7 +23,7 @@ export const useAssetNames = defineQuery({
 export const useAsset = defineQuery({ request: (id) => ({ url: `/assets/${id}` }), topics: ASSET_TOPICS });
 
 export const useServiceRecords = definePagedQuery({
-  request: (assetId) => ({ url: "/service-records", params: { assetId, limit: 10 } }),
+  request: (params) => ({ url: "/service-records", params }),
   topics: ["asset"],
 });
 
@@ -80,10 +80,11 @@ export const useSaveEquipmentSettings = defineRequest((body) => ({
 export const useEnqueueTicket = () => {
   const enqueueEntry = useEnqueueEntry();
   const getCorrectedTime = useCorrectedClock();
-  return (values) =>
+  return (values, assetName) =>
     enqueueEntry({
       kind: "repairTicket",
       group: values.formAssignmentId,
+      meta: { assetName },
       summary: { key: "equipment.queuedTicket", params: { description: values.description } },
       request: { method: "POST", url: "/repair-tickets", body: { ...values, id: createId(), at: getCorrectedTime() } },
     });

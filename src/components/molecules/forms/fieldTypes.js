@@ -1,0 +1,8 @@
+export const FIELD_TYPE_ICONS = {
+  yesNo: "checkmark-circle-outline",
+  number: "thermometer-outline",
+  text: "text-outline",
+  photo: "camera-outline",
+  signature: "pencil-outline",
+  rating: "star-outline",
+};
