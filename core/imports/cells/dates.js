@@ -5,6 +5,7 @@ import { parseTime, parseZonedTime } from "./times.js";
 const MAX_TEXT_LENGTH = 80;
 const SPREADSHEET_EPOCH = "1899-12-30";
 const SERIAL_PATTERN = /^([2-6]\d{4})([.,]\d+)?$/;
+const SECONDS_PATTERN = /(?<=^\d\d?:\d\d):[0-5]\d(?:[.,]\d+)?(?![\d:])/;
 const TIME_START_PATTERN = /[ T]\d{1,2}(?:[:h]\d\d| ?[ap]\.? ?m\b)/i;
 
 // English, then Spanish. Any prefix of three or more letters matches.
@@ -60,6 +61,12 @@ const parseDate = (text, dateOrder) => {
   return dateOrder === "dayFirst" ? buildDate(third, second, first) : buildDate(third, first, second);
 };
 
+/** Returns a timestamp's text up to its time. */
+export const getDatePart = (text) => {
+  const timeIndex = text.search(TIME_START_PATTERN);
+  return timeIndex < 0 ? text : text.slice(0, timeIndex);
+};
+
 const memoizeParser = (parseText) => {
   const results = new Map();
   return (text) => {
@@ -70,7 +77,7 @@ const memoizeParser = (parseText) => {
 
 /**
  * Returns a function from text to `{ date, minutes?, offsetMinutes? }`, or to undefined for text that is no date.
- * It caches the two halves of a timestamp, which repeat far more often than the whole.
+ * It caches dates and minutes, which repeat far more often than whole timestamps.
  */
 export const createTimestampParser = (dateOrder) => {
   const parseDatePart = memoizeParser((text) => parseDate(text, dateOrder));
@@ -81,9 +88,9 @@ export const createTimestampParser = (dateOrder) => {
     if (serial)
       return { date: addDays(SPREADSHEET_EPOCH, Number(serial)), minutes: fraction && parseTime(`0${fraction}`) };
 
-    const timeIndex = text.search(TIME_START_PATTERN);
-    const date = parseDatePart(timeIndex < 0 ? text : text.slice(0, timeIndex));
-    const time = timeIndex < 0 ? {} : parseTimePart(text.slice(timeIndex + 1));
+    const datePart = getDatePart(text);
+    const date = parseDatePart(datePart);
+    const time = datePart === text ? {} : parseTimePart(text.slice(datePart.length + 1).replace(SECONDS_PATTERN, ""));
     return date && time && { date, minutes: time.minutes, offsetMinutes: time.offsetMinutes };
   };
 };

@@ -1,5 +1,5 @@
 import { QUESTION_OPTIONS } from "../mapping.js";
-import { createTimestampParser } from "./dates.js";
+import { createTimestampParser, getDatePart } from "./dates.js";
 import { parseMeasure, parseNumber } from "./numbers.js";
 import { listLabels, normalizeLabel } from "./text.js";
 import { parseTime } from "./times.js";
@@ -18,14 +18,17 @@ const parseFlag = (text) => {
 const createTimeParser = () => {
   const timestampParsers = QUESTION_OPTIONS.dateOrder.map(createTimestampParser);
   return (text) => {
+    const minutes = parseTime(text);
+    if (minutes !== undefined) return minutes;
     const timestamp = timestampParsers[0](text) ?? timestampParsers[1](text);
-    return timestamp && timestamp.offsetMinutes === undefined ? timestamp.minutes : parseTime(text);
+    return timestamp?.offsetMinutes === undefined ? timestamp?.minutes : undefined;
   };
 };
 
 /**
  * `createParser(option)` returns a function from text to a value, or to undefined for invalid text.
  * `setting` names the question whose options give different readings, and `getKey` compares two readings.
+ * `getEvidence` cuts a text down to the part that the setting affects.
  */
 export const CELL_TYPES = {
   // U+FFFD is what the decoder leaves for a byte that is invalid in the file's encoding.
@@ -37,6 +40,7 @@ export const CELL_TYPES = {
     setting: "dateOrder",
     createParser: createTimestampParser,
     getKey: (timestamp) => timestamp.date,
+    getEvidence: getDatePart,
   },
   number: {
     errorCode: "invalid_number",
@@ -52,15 +56,17 @@ export const CELL_TYPES = {
   },
 };
 
-/** Returns one array per option of the field's setting. A value is null when blank and undefined when invalid. */
-const listReadings = ({ type, unitSuffix }, texts) => {
-  const { setting, createParser } = CELL_TYPES[type];
-  const bareTexts = unitSuffix ? texts.map((text) => text.replace(unitSuffix, "")) : texts;
-  return (QUESTION_OPTIONS[setting] ?? [undefined]).map((option) => {
-    const parseText = createParser(option);
-    return bareTexts.map((text) => (BLANK_PATTERN.test(text) ? null : parseText(text)));
-  });
+/** A value is null when its text is blank and undefined when it is invalid. */
+const parseTexts = ({ type, unitSuffix }, texts, option) => {
+  const parseText = CELL_TYPES[type].createParser(option);
+  return texts.map((text) =>
+    BLANK_PATTERN.test(text) ? null : parseText(unitSuffix ? text.replace(unitSuffix, "") : text),
+  );
 };
+
+/** Returns one array of values per option of the field's setting. */
+const listReadings = (field, texts) =>
+  (QUESTION_OPTIONS[CELL_TYPES[field.type].setting] ?? [undefined]).map((option) => parseTexts(field, texts, option));
 
 /** Returns the share of the filled `texts` that are valid for `field` under its best reading, or 1 when none is filled. */
 export const measureFit = (field, texts) =>
@@ -74,25 +80,29 @@ export const measureFit = (field, texts) =>
   );
 
 /**
- * Parses the distinct `texts` of one column under the reading that fits most of them. Returns `{ values, ambiguity }`.
+ * Parses the `texts` of one column under the reading that fits most of them. Returns `{ values, ambiguity }`.
  * `ambiguity` is set when some text has two meanings and the others do not settle it. Then `answers` decides.
  */
 export const parseColumn = (field, texts, answers = {}) => {
-  const { setting, getKey } = CELL_TYPES[field.type];
-  const [first, second] = listReadings(field, texts);
-  if (!setting) return { values: first };
+  const { setting, getKey, getEvidence = (text) => text } = CELL_TYPES[field.type];
+  if (!setting) return { values: parseTexts(field, texts) };
 
+  const evidence = [...texts.reduce((parts, text) => parts.add(getEvidence(text)), new Set())];
+  const [first, second] = listReadings(field, evidence);
   const firstOnlyCount = first.filter((value, index) => value && !second[index]).length;
   const secondOnlyCount = second.filter((value, index) => value && !first[index]).length;
-  const likelyValues = secondOnlyCount > firstOnlyCount ? second : first;
-  const textIndex = first.findIndex(
+  const likelyOption = QUESTION_OPTIONS[setting][secondOnlyCount > firstOnlyCount ? 1 : 0];
+  const ambiguousIndex = first.findIndex(
     (value, index) => value && second[index] && getKey(value) !== getKey(second[index]),
   );
   const isSettled = Boolean(firstOnlyCount) !== Boolean(secondOnlyCount);
-  if (textIndex < 0 || isSettled) return { values: likelyValues };
+  if (ambiguousIndex < 0 || isSettled) return { values: parseTexts(field, texts, likelyOption) };
 
   const answer = answers[setting];
-  const readings = [first, second].map((values) => getKey(values[textIndex]));
-  const values = answer ? [first, second][QUESTION_OPTIONS[setting].indexOf(answer)] : likelyValues;
-  return { values, ambiguity: { setting, textIndex, readings, answer } };
+  const textIndex = texts.findIndex((text) => getEvidence(text) === evidence[ambiguousIndex]);
+  const readings = [first, second].map((values) => getKey(values[ambiguousIndex]));
+  return {
+    values: parseTexts(field, texts, answer ?? likelyOption),
+    ambiguity: { setting, textIndex, readings, answer },
+  };
 };

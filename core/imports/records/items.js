@@ -109,14 +109,11 @@ const keepsEarlier = (earlier, later) =>
 
 const createCollector = (report) => {
   const collector = createRecordCollector(report, { getKey: getItemKey, keepsEarlier });
-  const listRecords = () => {
-    const items = collector.listRecords();
-    for (const { name, unitCost, source } of items) {
-      if (!unitCost) addWarning(report, { ...source, code: "no_price", value: name });
-    }
-    return items;
+  const addRecord = (item, restaurant, row) => {
+    if (!item.unitCost) addWarning(report, { ...row.describeCell("unitCost"), code: "no_price", value: item.name });
+    return collector.addRecord(item, restaurant, row);
   };
-  return { ...collector, listRecords };
+  return { ...collector, addRecord };
 };
 
 export const itemsDefinition = {

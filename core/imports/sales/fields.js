@@ -5,6 +5,18 @@ export const convertToCents = (amount) => new Big(amount).times(100).round(0, Bi
 
 const createMoneyField = (options) => ({ type: "number", convertValue: convertToCents, ...options });
 
+/** Headers that do not say whether the amount is net. */
+export const GENERIC_AMOUNT_PATTERN =
+  /^(sales|sales amount|daily sales|revenue|takings|amount|ventas?|ingresos|importe|monto)$/;
+
+const NET_AMOUNT_PATTERN =
+  /^(net|neto|net total)$|\b(net sales|ventas netas)\b|\b(ex|excl|excluding|before|pre|sin) (tax|vat|iva|impuestos)$/;
+
+// A bare number, such as a sales figure, also parses as a spreadsheet's date serial.
+const looksLikeDays = ({ label, samples }) =>
+  !/\b(week|month|period|semana|mes)\b/.test(label) &&
+  (/date|fecha|yy/.test(label) || !/^\d{5}([.,]\d+)?$/.test(samples[0]));
+
 const looksLikeSales = ({ label, hasName, samples }) =>
   !hasName ||
   /\b(sales|revenue|takings|ventas?|ingresos)\b/.test(label) ||
@@ -18,8 +30,7 @@ export const SALES_FIELDS = {
     headers: `business date, business day, fecha de negocio, día comercial, date, order date, sale date, sales date,
       transaction date, line item date, opened, opened date, date time, datetime, timestamp, created at, created,
       sent date, paid date, closed, day, fecha, fecha de venta, fecha del pedido, fecha y hora, día, time, hour, hora`,
-    // A bare number, such as a sales figure, also parses as a spreadsheet's date serial.
-    matchesValues: ({ label, samples }) => /date|fecha|yy/.test(label) || !/^\d{5}([.,]\d+)?$/.test(samples[0]),
+    matchesValues: looksLikeDays,
   },
   time: {
     type: "time",
@@ -46,9 +57,10 @@ export const SALES_FIELDS = {
   },
   amount: createMoneyField({
     headers: `net sales, total net sales, net price, net amount, net revenue, ventas netas, venta neta, importe neto,
-      base imponible, net, neto, net total, item total, sales, sales amount, daily sales, revenue, takings, amount,
-      ventas, venta, ingresos, importe, monto`,
-    pattern: /\bnet sales\b|\bventas netas\b|\b(ex|excl|excluding|before|pre|sin) (tax|vat|iva|impuestos)$/,
+      base imponible, item total`,
+    // These rank equally: beside "Sales", a column "Net" may be sales less tax or sales less expenses.
+    pattern: new RegExp(`${GENERIC_AMOUNT_PATTERN.source}|${NET_AMOUNT_PATTERN.source}`),
+    mustBeUnique: true,
     matchesValues: looksLikeSales,
   }),
   gross: createMoneyField({

@@ -1,6 +1,6 @@
 import Big from "big.js";
 import { addQuestion, addWarning } from "../report.js";
-import { convertToCents } from "./fields.js";
+import { convertToCents, GENERIC_AMOUNT_PATTERN } from "./fields.js";
 
 const sumCents = (row, field) => row.readValues(field).reduce((total, cents) => total + (cents ?? 0), 0);
 
@@ -68,11 +68,7 @@ const checkTipsIncluded = (row, report) => {
 const warnOfUnclearAmount = (row, report) => {
   const { header, label } = row.findColumn("amount");
   const hasField = (field) => row.table.columns.some((column) => column.field === field);
-  if (
-    /^(amount|sales|revenue|takings|importe|monto|ventas?)$/.test(label) &&
-    !hasField("total") &&
-    ["tax", "refund"].some(hasField)
-  ) {
+  if (GENERIC_AMOUNT_PATTERN.test(label) && !hasField("total") && ["tax", "refund"].some(hasField)) {
     addWarning(report, { file: row.table.fileName, code: "amount_taken_as_net", value: header });
   }
 };

@@ -7,15 +7,19 @@ import { guessColumns } from "./guessColumns.js";
 import { detectLayout } from "./layout.js";
 import { isBlankCell, isNoteRow, isTotalLabel } from "./rowKinds.js";
 
+// Bounds the index of a column whose cells hardly repeat, such as timestamps.
+const MAX_INDEXED_CELL_COUNT = 16000;
+
 const countLineBreaks = (cells) =>
   cells.reduce((count, cell) => (cell.includes("\n") ? count + cell.split("\n").length - 1 : count), 0);
 
-/** Stores each distinct cell once, so that a large file is small in memory and each value is parsed once. */
+/** Stores a repeated cell once, so that a large file is small in memory and the cell is parsed once. */
 const appendCell = (column, cell = "") => {
   let textIndex = column.textIndexByCell.get(cell);
   if (textIndex === undefined) {
-    // A substring keeps the whole chunk that it was cut from in memory, and a copy does not.
-    const copy = JSON.parse(JSON.stringify(cell.slice(0, LIMITS.textLength)));
+    if (column.textIndexByCell.size === MAX_INDEXED_CELL_COUNT) column.textIndexByCell.clear();
+    // In V8 a substring retains the whole chunk that it was cut from. Concatenation forces a copy.
+    const copy = ` ${cell}`.slice(1, LIMITS.textLength + 1);
     textIndex = column.texts.push(cleanText(copy)) - 1;
     column.textIndexByCell.set(copy, textIndex);
   }

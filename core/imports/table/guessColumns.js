@@ -9,6 +9,7 @@ import { measureFit } from "../cells/types.js";
  * @property {{ field: string, headers: string }} [companion] Headers that count only when the other `field` is mapped.
  * @property {(column) => boolean} [matchesValues] The last resort for a required field that no header names.
  * @property {boolean} [isName] Prefers a column with letters: an "Item" column may hold product numbers.
+ * @property {boolean} [mustBeUnique] No guess is made between equally good columns: the user chooses.
  * @property {boolean} [isRepeatable] Several columns may have this field, such as two taxes.
  * @property {RegExp} [unitSuffix] Text after a number that is ignored, such as "/hr".
  * @property {Function} [convertValue] Applied once to each distinct parsed value.
@@ -46,22 +47,25 @@ export const listMissingGroups = ({ requiredFields }, columns) =>
   requiredFields.filter((group) => !columns.some((column) => group.includes(column.field)));
 
 /**
- * Returns `sourceColumns` (each `{ header, samples }`) with a `field`, which is null for a column that is not read.
+ * Returns `sourceColumns` (each `{ header, label, samples }`) with a `field`, which is null for a column that is not read.
  * `corrections` (each `{ header, field }`) win over headers, and headers over values.
  */
 export const guessColumns = (definition, sourceColumns, corrections = []) => {
   const { fields } = definition;
-  const columns = sourceColumns.map((column) => ({ ...column, label: normalizeLabel(column.header) }));
+  const columns = sourceColumns.map((column) => ({ ...column }));
   const listFreeColumns = () => columns.filter((column) => column.field === undefined);
   const isMapped = (name) => columns.some((column) => column.field === name);
   const assignField = (column, name) => {
     if (fields[name].isRepeatable || !isMapped(name)) column.field = name;
   };
-  const claimByHeader = (name, vocabulary, isEligible = () => true) =>
-    listFreeColumns()
-      .filter((column) => rankLabel(vocabulary, column.label) >= 0 && isEligible(column))
-      .sort((left, right) => rankLabel(vocabulary, left.label) - rankLabel(vocabulary, right.label))
-      .forEach((column) => assignField(column, name));
+  const claimByHeader = (name, vocabulary, isEligible = () => true) => {
+    const matches = listFreeColumns()
+      .map((column) => ({ column, rank: rankLabel(vocabulary, column.label) }))
+      .filter(({ column, rank }) => rank >= 0 && isEligible(column))
+      .sort((left, right) => left.rank - right.rank);
+    if (fields[name].mustBeUnique && matches[0]?.rank === matches[1]?.rank) return;
+    for (const { column } of matches) assignField(column, name);
+  };
 
   for (const { header, field } of [...corrections].reverse()) {
     const column = columns.find((candidate) => candidate.header === header);
@@ -81,14 +85,12 @@ export const guessColumns = (definition, sourceColumns, corrections = []) => {
 
   for (const [name] of listMissingGroups(definition, columns)) {
     const field = fields[name];
-    const candidates = listFreeColumns().filter(
-      (column) =>
-        column.samples.length > 0 &&
-        !DERIVED_PATTERN.test(column.label) &&
-        field.matchesValues?.(column) &&
-        measureFit(field, column.samples) > 0.5,
+    const fittingColumns = listFreeColumns().filter(
+      ({ label, samples }) => samples.length > 0 && !DERIVED_PATTERN.test(label) && measureFit(field, samples) > 0.5,
     );
-    if (candidates.length === 1) assignField(candidates[0], name);
+    const candidates = fittingColumns.filter((column) => field.matchesValues?.(column));
+    const hasRival = field.mustBeUnique && fittingColumns.length > 1;
+    if (candidates.length === 1 && !hasRival) assignField(candidates[0], name);
   }
 
   return columns.map((column) => ({ ...column, field: column.field ?? null }));

@@ -74,6 +74,7 @@ export const detectLayout = (text, { fields }, { hasHeader: hasHeaderAnswer } = 
     columns: headers.map(buildUniqueHeader).map((header, columnIndex) => ({
       index: columnIndex,
       header,
+      label: normalizeLabel(headers[columnIndex]),
       hasName: Boolean(headers[columnIndex]),
       samples: dataRows.map((cells) => cells[columnIndex]).filter(Boolean),
     })),

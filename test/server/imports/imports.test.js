@@ -188,3 +188,14 @@ test("an empty file is refused", async () => {
   const { previewFile } = await createImporter();
   await assert.rejects(previewFile("sales", ""), { status: 422, code: "import_empty" });
 });
+
+test("an upload that is cut short is a client error", async () => {
+  const { owner } = await createImporter();
+  const response = await fetch(`${server.url}/imports`, {
+    method: "POST",
+    headers: { authorization: `Bearer ${owner.token}`, "content-type": "multipart/form-data; boundary=part" },
+    body: '--part\r\nContent-Disposition: form-data; name="file"; filename="data.csv"\r\n\r\nDate,Sales',
+  });
+
+  assert.equal((await response.json()).code, "malformed_request");
+});

@@ -25,6 +25,14 @@ test("of repeated items the newest price is kept", async () => {
   assert.deepEqual([records.map((item) => item.unitCost), report.rowCounts.repeated], [["9.000000"], 2]);
 });
 
+test("a repeated row with no price is listed for both reasons", async () => {
+  const { report } = await readContents("items", "Item,Unit,Price\nKale,lb,9\nKale,lb,");
+  assert.deepEqual(
+    report.warnings.map((warning) => warning.code),
+    ["no_price", "repeated"],
+  );
+});
+
 test("a column of product numbers is not taken for the name", async () => {
   const { records } = await readContents("items", "Item,Description,Unit\n10442,Kale,lb");
   assert.equal(records[0].name, "Kale");

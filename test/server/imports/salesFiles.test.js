@@ -80,6 +80,24 @@ test("a guest count is not taken for sales", async () => {
   assert.deepEqual(report.missingColumns, [{ file: "0.csv", field: "amount" }]);
 });
 
+for (const headers of [
+  "North,South",
+  "Net sales food,Net sales bar",
+  "Food sales,Drinks",
+  "Sales,Sales",
+  "Sales,Net",
+]) {
+  test(`no guess is made between the columns ${headers}`, async () => {
+    const { report } = await readContents("sales", `Date,${headers}\n2026-09-14,10.50,30`);
+    assert.deepEqual(report.missingColumns, [{ file: "0.csv", field: "amount" }]);
+  });
+}
+
+test("weekly totals are not taken for days", async () => {
+  const { report } = await readContents("sales", "Week ending,Sales\n2026-09-13,7000");
+  assert.deepEqual(report.missingColumns, [{ file: "0.csv", field: "date" }]);
+});
+
 test("each invalid row is listed with its line", async () => {
   const { report } = await readContents("sales", "Date,Sales\n2026-09-14,1,200.00\nsoon,5\n2026-09-15,\n2027-01-09,5");
   assert.deepEqual(

@@ -10,7 +10,7 @@ export const routes = [
   {
     method: "POST",
     url: "/imports",
-    summary: "Preview an import; multipart parts: kind, nodeId, mapping (JSON, optional) and one or more named file",
+    summary: "Preview an import; multipart parts: kind, nodeId, mapping (JSON, optional) and file (repeatable) or text",
     permission,
     status: 201,
     // A preview changes no record, and a stored reply would outlive it.

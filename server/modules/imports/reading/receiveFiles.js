@@ -9,7 +9,7 @@ import { fileTypeFromFile } from "file-type";
 import { LIMITS } from "#core/common/limits.js";
 import { cleanText } from "#core/imports/cells/text.js";
 import { IMPORT_LIMITS } from "#core/imports/limits.js";
-import { createFieldProblem } from "#server/platform/problems.js";
+import { createFieldProblem, createProblem } from "#server/platform/problems.js";
 import { createImportProblem } from "../problems.js";
 
 const WORKBOOK_EXTENSIONS = ["xlsx", "xlsm", "xltx", "ods", "cfb", "zip"];
@@ -59,17 +59,22 @@ const saveParts = async (request, directory) => {
   return { fields, files };
 };
 
+const throwUploadProblem = (error) => {
+  if (error.code === "FST_FILES_LIMIT") throw createSizeProblem();
+  // The multipart parser's own errors have no code.
+  const isMalformed = [undefined, "ERR_STREAM_PREMATURE_CLOSE", "ECONNRESET"].includes(error.code);
+  throw isMalformed ? createProblem("malformed_request", { reason: error.message }) : error;
+};
+
 /** Streams the request's files to a temporary directory, which exists while `handleFiles({ fields, files })` runs. */
 export const receiveFiles = async (request, handleFiles) => {
   if (!request.isMultipart()) throw createFieldProblem("file", "required");
   const directory = await mkdtemp(join(tmpdir(), "trivet-import-"));
   try {
-    const upload = await saveParts(request, directory);
+    const upload = await saveParts(request, directory).catch(throwUploadProblem);
     if (upload.files.length === 0) throw createFieldProblem("file", "required");
     for (const file of upload.files) await requireTextFile(file);
     return await handleFiles(upload);
-  } catch (error) {
-    throw error.code === "FST_FILES_LIMIT" ? createSizeProblem() : error;
   } finally {
     await rm(directory, { recursive: true, force: true });
   }

@@ -4,7 +4,7 @@ import { createImportProblem } from "../problems.js";
 
 const MAX_WORKER_COUNT = 2;
 const TIMEOUT_MS = 120000;
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 16 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16 };
 
 let workerCount = 0;
 const waitingJobs = [];

@@ -11,8 +11,8 @@ import { checkRecipeRows, importRecipes } from "../../recipes/importing/service.
 import { importSalesDays, listStoredTotals } from "../../sales/days/service.js";
 import { listAssetIdentities, listEmployeeIdentities, listItemIdentities } from "./queries.js";
 
-const reviewSales = async (context, _nodeId, days) => {
-  const storedDays = indexBy(await listStoredTotals(context, days), (day) => day.date);
+const reviewSales = async (context, nodeId, days) => {
+  const storedDays = indexBy(await listStoredTotals(context, nodeId, days), (day) => day.date);
   const entries = days.map(({ date, sales, hourly, items }) => ({
     date,
     amount: sales,

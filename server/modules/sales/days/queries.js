@@ -2,8 +2,7 @@ import sql from "sql-template-tag";
 
 const CURVE_DAY_COUNT = 28;
 
-const selectDayKeys = (days) =>
-  sql`SELECT * FROM unnest(${days.map((day) => day.nodeId)}::uuid[], ${days.map((day) => day.date)}::date[])`;
+const listDayDates = (days) => days.map((day) => day.date);
 
 export const buildDateFilters = ({ from, to }) => [from && sql`date >= ${from}`, to && sql`date <= ${to}`];
 
@@ -11,11 +10,10 @@ export const findSalesDay = (db, { nodeId, date }) =>
   db.queryRow(sql`
     SELECT * FROM sales_days WHERE node_id = ${nodeId} AND date = ${date} AND voided_at IS NULL FOR NO KEY UPDATE`);
 
-/** Lists the stored totals of `days`, each `{ nodeId, date }`. */
-export const listStoredTotals = (db, days) =>
+export const listStoredTotals = (db, nodeId, days) =>
   db.queryRows(sql`
-    SELECT node_id, date, sales FROM sales_days
-    WHERE voided_at IS NULL AND (node_id, date) IN (${selectDayKeys(days)})`);
+    SELECT date, sales FROM sales_days
+    WHERE node_id = ${nodeId} AND date = ANY(${listDayDates(days)}::date[]) AND voided_at IS NULL`);
 
 /** Lists the restaurant's latest days whose hours were recorded and not estimated. */
 export const listRecentHourlyDays = (db, nodeId) =>
@@ -40,11 +38,16 @@ export const listDayItems = (db, { nodeId, date }) =>
     SELECT name, qty, sales FROM items_sold WHERE node_id = ${nodeId} AND date = ${date}
     ORDER BY sales DESC, name_key`);
 
-export const deleteItemsSold = (db, days) =>
-  db.execute(sql`DELETE FROM items_sold WHERE (node_id, date) IN (${selectDayKeys(days)})`, { prepare: false });
+export const deleteItemsSold = (db, nodeId, days) =>
+  db.execute(sql`DELETE FROM items_sold WHERE node_id = ${nodeId} AND date = ANY(${listDayDates(days)}::date[])`, {
+    prepare: false,
+  });
 
-export const insertItemsSold = (db, items) =>
-  db.execute(sql`
+export const insertItemsSold = (db, nodeId, items) => {
+  const listValues = (field) => items.map((item) => item[field]);
+  return db.execute(sql`
     INSERT INTO items_sold (org_id, node_id, date, name, name_key, qty, sales)
-    SELECT (SELECT current_org_id()), * FROM json_to_recordset(${JSON.stringify(items)})
-      AS item("nodeId" uuid, date date, name text, "nameKey" text, qty numeric, sales numeric)`);
+    SELECT (SELECT current_org_id()), ${nodeId}::uuid, * FROM unnest(
+      ${listValues("date")}::date[], ${listValues("name")}::text[], ${listValues("nameKey")}::text[],
+      ${listValues("qty")}::numeric[], ${listValues("sales")}::numeric[])`);
+};

@@ -4,7 +4,7 @@ import { mergeItemsSold } from "#core/sales/itemsSold.js";
 import { buildWeekdayCurves, spreadAmount } from "#core/sales/spread.js";
 import { createCollection } from "#server/platform/collection.js";
 import { createFieldProblem } from "#server/platform/problems.js";
-import { findRow } from "#server/platform/rows.js";
+import { findRow, updateRow } from "#server/platform/rows.js";
 import * as queries from "./queries.js";
 
 const collection = createCollection({
@@ -26,13 +26,12 @@ const estimateMissingHours = async (db, restaurant, days) => {
   }));
 };
 
-const replaceItemsSold = async (db, days) => {
-  if (days.length === 0) return;
-  await queries.deleteItemsSold(db, days);
-  await queries.insertItemsSold(
-    db,
-    days.flatMap(({ nodeId, date, items }) => mergeItemsSold(items).map((item) => ({ nodeId, date, ...item }))),
-  );
+const replaceItemsSold = async (db, nodeId, days) => {
+  const daysWithItems = days.filter((day) => day.items);
+  if (daysWithItems.length === 0) return;
+  const rows = daysWithItems.flatMap(({ date, items }) => mergeItemsSold(items).map((item) => ({ ...item, date })));
+  await queries.deleteItemsSold(db, nodeId, daysWithItems);
+  await queries.insertItemsSold(db, nodeId, rows);
 };
 
 /**
@@ -41,22 +40,19 @@ const replaceItemsSold = async (db, days) => {
  */
 const writeSalesDays = async (context, restaurant, days) => {
   const rows = await queries.upsertSalesDays(context.db, await estimateMissingHours(context.db, restaurant, days));
-  await replaceItemsSold(
-    context.db,
-    days.filter((day) => day.items),
-  );
+  await replaceItemsSold(context.db, restaurant.id, days);
   return rows;
 };
 
-/** Lists `{ nodeId, date, sales }` for those of `days` that already have sales. */
-export const listStoredTotals = (context, days) => queries.listStoredTotals(context.db, days);
+/** Lists `{ date, sales }` for those of `days` that already have sales. */
+export const listStoredTotals = (context, nodeId, days) => queries.listStoredTotals(context.db, nodeId, days);
 
 const mapSalesByDate = (days) => Object.fromEntries(days.map((day) => [day.date, day.sales]));
 
 /** Creates or replaces many `days` of one restaurant under one audit entry. Returns `{ createdCount, updatedCount }`. */
 export const importSalesDays = async (context, nodeId, days) => {
   const restaurant = context.scope.requireRestaurant(nodeId);
-  const replacedDays = await listStoredTotals(context, days);
+  const replacedDays = await listStoredTotals(context, nodeId, days);
   await writeSalesDays(context, restaurant, days);
   const change = { before: mapSalesByDate(replacedDays), after: mapSalesByDate(days) };
   context.recordChange({ kind: "salesDay", action: "import", nodeId, label: restaurant.name, ...change });
@@ -89,10 +85,14 @@ const readSalesDay = async (context, id) => {
   return { ...day, items: day.voidedAt ? [] : await queries.listDayItems(context.db, day) };
 };
 
-const voidSalesDay = async (context, id, body) => {
-  const day = await collection.voidRecord(context, id, body);
-  await queries.deleteItemsSold(context.db, [day]);
-  return day;
+/** The day's items sold are removed, so that no reader has to filter them, and kept in the audit entry. */
+const voidSalesDay = async (context, id, { reason }) => {
+  const { db, now } = context;
+  const stored = await collection.lockRow(context, id);
+  const before = { ...stored, items: await queries.listDayItems(db, stored) };
+  await queries.deleteItemsSold(db, stored.nodeId, [stored]);
+  const after = await updateRow(db, "sales_days", id, { voidedAt: now, voidReason: reason });
+  return collection.recordChange(context, "void", { before, after, reason });
 };
 
 export const salesDayService = {
