@@ -21,26 +21,30 @@ const findCostIssue = (stockQty, { unitCost, isIncomplete }) => {
 export const costLine = (line, ingredient) => {
   const stockQty = convertLineQuantity(line, ingredient.unit);
   const hasCost = stockQty !== null && ingredient.unitCost !== null;
+  // A repeating quotient (1 of a dozen) is cut at 20 decimals. Rounding at 12 restores an exact half cent.
+  const exactCost = hasCost ? stockQty.times(ingredient.unitCost).round(12).toFixed() : null;
   return {
     ...line,
     name: ingredient.name,
     stockUnit: ingredient.unit,
     stockQty: stockQty && roundRate(stockQty),
     unitCost: ingredient.unitCost,
-    // A repeating quotient (1 of 3 per pack) is cut at 20 decimals. Rounding at 12 first restores an exact half cent.
-    cost: hasCost ? roundAmount(stockQty.times(ingredient.unitCost).round(12)) : null,
+    exactCost,
+    cost: exactCost && roundAmount(exactCost),
     issue: findCostIssue(stockQty, ingredient),
   };
 };
 
 /** Totals the results of costLine. The margin is null while a line has no cost, since it would be overstated. */
-export const summarizeCost = (lines, { price, yieldQty }) => {
+export const summarizeCost = (lines, { kind, price, yieldQty }) => {
   const plateCost = roundAmount(sumDecimals(lines.map((line) => line.cost ?? 0)));
+  // Another recipe can use many batches, which would multiply their rounding.
+  const batchCost = kind === "prep" ? sumDecimals(lines.map((line) => line.exactCost ?? 0)) : new Big(plateCost);
   const isIncomplete = lines.some((line) => line.cost === null || line.issue === "incomplete");
   const hasMargin = Boolean(price) && !isIncomplete;
   return {
     plateCost,
-    unitCost: roundRate(new Big(plateCost).div(yieldQty)),
+    unitCost: roundRate(batchCost.div(yieldQty)),
     isIncomplete,
     margin: hasMargin ? roundAmount(new Big(price).minus(plateCost)) : null,
     foodCostPct: hasMargin ? calculatePercent(plateCost, price) : null,

@@ -16,6 +16,8 @@ const PREP_RECIPES = [
   { name: "Guacamole", menuItem: "Fish tacos", ingredientNames: ["Avocados", "Limes"], portionCount: 24 },
 ];
 
+const PORTION = { qty: 2, unit: "fl oz" };
+
 const KITCHEN_UNITS = { lb: "oz", gal: "fl oz" };
 
 export const loadStep = async ({ owner, rootId: nodeId, dates, setClock }) => {
@@ -37,13 +39,13 @@ export const loadStep = async ({ owner, rootId: nodeId, dates, setClock }) => {
         nodeId,
         kind: "prep",
         name: prep.name,
-        yieldQty: prep.portionCount,
-        yieldUnit: "portion",
+        yieldQty: prep.portionCount * PORTION.qty,
+        yieldUnit: PORTION.unit,
         lines: prep.ingredientNames.map((ingredientName) =>
           buildLine(ingredientName, new Big(ingredients[ingredientName]).times(prep.portionCount)),
         ),
       });
-      lines.push({ recipeId: id, qty: 1 });
+      lines.push({ recipeId: id, ...PORTION });
     }
     await owner.post("/recipes", { nodeId, name, price, lines });
   }

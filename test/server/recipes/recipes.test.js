@@ -32,6 +32,14 @@ test("a prep recipe is costed by the share of its yield that is used", async () 
   assert.deepEqual([sauce.plateCost, dip.plateCost], ["3.00", "0.38"]);
 });
 
+test("a prep recipe's rounding is not multiplied by the recipe that uses it", async () => {
+  const { addRecipe, buildLine } = await createKitchen(server);
+  const blanched = await addRecipe("Blanched", [buildLine("fries", 1, "oz")], { ...PREP, yieldUnit: "oz" });
+  const basket = await addRecipe("Basket", [buildSubRecipeLine(blanched, 1, "lb")]);
+
+  assert.deepEqual([blanched.plateCost, basket.plateCost], ["0.07", "1.15"]);
+});
+
 test("a unit with no fixed ratio needs the line's own conversion", async () => {
   const { addRecipe, buildLine } = await createKitchen(server);
   const line = buildLine("pickles", 3, "slice");

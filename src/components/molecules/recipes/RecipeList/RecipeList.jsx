@@ -54,7 +54,9 @@ const RecipeList = ({ kind, onOpen, ...listProps }) => {
       title={recipe.name}
       subtitle={describeRecipe(recipe)}
       figure={formatMoney(recipe.plateCost)}
-      figureCaption={recipe.foodCostPct ? formatPercent(recipe.foodCostPct) : costLabel}
+      figureCaption={
+        recipe.foodCostPct ? t("recipes.costShare", { percent: formatPercent(recipe.foodCostPct) }) : costLabel
+      }
       tone={recipe.isIncomplete ? "warning" : "action"}
       tags={[recipe.isIncomplete && incompleteTag]}
       onPress={() => onOpen(recipe)}
