@@ -115,3 +115,16 @@ test("a search finds someone at another restaurant, and shows only their name", 
   const { user } = await addUser("crew", (await addNode()).id, { displayName: "Tomás Rivera" });
   assert.deepEqual((await crew.get("/contacts", { search: "TOMAS" })).data, [{ id: user.id, name: "Tomás Rivera" }]);
 });
+
+test("a disabled admin who is left out of a group is not back in it once enabled", async () => {
+  const { owner, manager, crew, createGroup } = await createTeam(server);
+  const path = `/channels/${(await createGroup()).id}`;
+  const setStatus = (status) =>
+    server.pool.query("UPDATE users SET status = $2 WHERE id = $1", [manager.user.id, status]);
+  await setStatus("disabled");
+  await crew.patch(path, { memberIds: [owner.user.id] });
+  await setStatus("active");
+
+  await assert.rejects(manager.get(path), { code: "not_channel_member" });
+  assert.equal((await crew.get(path)).canManage, true);
+});

@@ -54,8 +54,8 @@ export const insertMembers = (db, { channelId, userIds }) =>
     INSERT INTO channel_members (channel_id, user_id, joined_seq)
     SELECT id, unnest(${userIds}::uuid[]), last_seq FROM channels WHERE id = ${channelId} ON CONFLICT DO NOTHING`);
 
-export const deleteMembers = (db, { channelId, userIds }) =>
-  db.execute(sql`DELETE FROM channel_members WHERE channel_id = ${channelId} AND user_id = ANY(${userIds})`);
+export const deleteOtherMembers = (db, { channelId, userIds }) =>
+  db.execute(sql`DELETE FROM channel_members WHERE channel_id = ${channelId} AND user_id <> ALL(${userIds})`);
 
 export const updateMuted = (db, { channelId, userId, muted }) =>
   db.execute(sql`UPDATE channel_members SET muted = ${muted} WHERE channel_id = ${channelId} AND user_id = ${userId}`);

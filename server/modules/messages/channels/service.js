@@ -3,7 +3,7 @@ import { updateRow } from "#server/platform/rows.js";
 import { createMessagesProblem } from "../problems.js";
 import {
   advanceReadSeq,
-  deleteMembers,
+  deleteOtherMembers,
   findChannel,
   findChannelAccess,
   insertMembers,
@@ -68,23 +68,27 @@ export const createChannel = async (context, { id, type, name, memberIds }) => {
   return presentChannel(context, channelId);
 };
 
+/** Makes `userIds` the group's only members. That removes disabled users too, who are not listed in `memberIds`. */
+const replaceMembers = async ({ db }, { id: channelId, adminId }, userIds) => {
+  await insertMembers(db, { channelId, userIds });
+  await deleteOtherMembers(db, { channelId, userIds });
+  if (!userIds.includes(adminId)) await updateRow(db, "channels", channelId, { adminId: null });
+};
+
 /** Renames a group or replaces its members. The caller always stays a member. */
 export const updateGroup = async (context, channelId, { name, memberIds }) => {
   const before = await lockManagedGroup(context, channelId);
   const userIds = memberIds ? await resolveMemberIds(context, memberIds) : before.memberIds;
-  const removedIds = before.memberIds.filter((userId) => !userIds.includes(userId));
   await updateRow(context.db, "channels", channelId, { name });
-  await insertMembers(context.db, { channelId, userIds });
-  await deleteMembers(context.db, { channelId, userIds: removedIds });
-  context.publishChange("channel", { userIds: [...userIds, ...removedIds] });
+  if (memberIds) await replaceMembers(context, before, userIds);
+  context.publishChange("channel", { userIds: [...new Set([...before.memberIds, ...userIds])] });
   return presentChannel(context, channelId);
 };
 
 export const leaveGroup = async (context, channelId) => {
-  const { userId } = context.caller;
   const group = await lockGroup(context, channelId);
-  await deleteMembers(context.db, { channelId, userIds: [userId] });
-  if (group.adminId === userId) await updateRow(context.db, "channels", channelId, { adminId: null });
+  const remainingIds = group.memberIds.filter((userId) => userId !== context.caller.userId);
+  await replaceMembers(context, group, remainingIds);
   context.publishChange("channel", { userIds: group.memberIds });
 };
 

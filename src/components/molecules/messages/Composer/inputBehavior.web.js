@@ -1,4 +1,6 @@
-export const inputStyle = { fieldSizing: "content" };
+import { colors } from "#src/theme/palette.js";
+
+export const inputStyle = { fieldSizing: "content", outlineColor: colors.action };
 
 /** Enter sends, and Shift+Enter adds a line. */
 export const getInputProps = (onSend) => ({
