@@ -1,6 +1,8 @@
 import Big from "big.js";
 import { roundQuantity } from "../common/decimal.js";
 import { addDays, getWeekday, listDates } from "../common/time.js";
+import { calculateLineValue } from "./lines.js";
+import { countPacks, isQuantity, joinPacks, trimDecimal } from "./quantities.js";
 
 const clampToZero = (value) => (new Big(value).lt(0) ? new Big(0) : new Big(value));
 
@@ -29,3 +31,26 @@ export const calculateOrderQty = ({ parLevel, forecastUsage, onHand, packSize })
 
 /** Returns the order quantities of `suggestion` less what is already on order. */
 export const subtractOnOrder = ({ qty, onOrder, packSize }) => roundUpOrder(new Big(qty).minus(onOrder), packSize);
+
+/**
+ * Builds an editable order line that starts from `initialQty`. Its `amount` is in packs where that quantity allows.
+ * `typedAmount` replaces it unless undefined. `qty` is in stock units, or null when the amount is not a quantity.
+ */
+export const buildEditableLine = (suggestion, initialQty, typedAmount) => {
+  const { itemId, packSize, unitCost } = suggestion;
+  const isInPacks = Boolean(packSize) && countPacks(initialQty, packSize) !== null;
+  const convertToAmount = (qty) => (isInPacks ? countPacks(qty, packSize) : trimDecimal(qty));
+  const amount = typedAmount === undefined ? convertToAmount(initialQty) : typedAmount;
+  const typedQty = (isInPacks ? joinPacks({ packs: amount }, packSize) : amount) ?? "0";
+  const qty = isQuantity(typedQty) ? typedQty : null;
+  const amountLessOnOrder = convertToAmount(subtractOnOrder(suggestion).orderQty);
+  return {
+    itemId,
+    suggestion,
+    isInPacks,
+    amount,
+    amountLessOnOrder,
+    qty,
+    value: calculateLineValue(qty ?? 0, unitCost),
+  };
+};

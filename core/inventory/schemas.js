@@ -1,5 +1,6 @@
 import * as yup from "yup";
 import {
+  createDecimalField,
   createListField,
   createPatchSchema,
   dateField,
@@ -14,8 +15,10 @@ import {
   quantityField,
   rateField,
   textField,
+  timeField,
   voidSchema,
 } from "../common/fields.js";
+import { exceedsOnHand, isQuantity, trimDecimal } from "./quantities.js";
 
 export const WASTE_REASONS = ["expired", "dropped", "overcooked", "other"];
 
@@ -78,6 +81,8 @@ export const countSchema = countLinesSchema.shape({ id: idField, nodeId: require
 
 export const countSyncSchema = countSchema.shape({ id: requiredId, submit: yup.boolean().default(false) });
 
+export const spotCountSchema = yup.object({ counted: quantityField.required() });
+
 export const countVoidSchema = voidSchema.shape({ copyToDraft: yup.boolean().default(false) });
 
 export const countQuerySchema = createStatusQuerySchema(["draft", "submitted"]);
@@ -119,6 +124,20 @@ export const deliverySchema = receiptSchema.shape({
   lines: receivedLinesField.min(1).required(),
 });
 
+const createArrivalField = (field) =>
+  yup
+    .string()
+    .nullable()
+    .when("isBackdated", ([isBackdated], ignored) => (isBackdated ? field.required() : ignored));
+
+/** The receiving form takes the time of arrival as a local `date`, with the time of day in `at`. */
+export const deliveryFormSchema = deliverySchema.shape({
+  lines: createLinesField({ qty: quantityField.required(), unitCost: rateField.required() }).min(1).required(),
+  isBackdated: yup.boolean(),
+  date: createArrivalField(dateField),
+  at: createArrivalField(timeField),
+});
+
 export const transferSchema = yup.object({
   id: idField,
   fromNodeId: requiredId,
@@ -130,6 +149,28 @@ export const transferSchema = yup.object({
 export const transferValidationSchema = restaurantQuerySchema.shape({
   lines: createLinesField({ receivedQty: quantityField.required() }).required(),
 });
+
+/** transferSchema with the server's check against the quantity on hand, so that a form shows it while typing. */
+export const createTransferFormSchema = (itemsById) => {
+  const sentQty = positiveQuantityField.required().test("onHand", (qty, { parent, createError }) => {
+    const item = itemsById.get(parent.itemId);
+    if (!item || !isQuantity(qty) || !exceedsOnHand(qty, item)) return true;
+    return createError({ message: { code: "exceeds_on_hand", onHand: trimDecimal(item.onHand), unit: item.unit } });
+  });
+  return transferSchema.shape({ lines: createLinesField({ sentQty }).min(1).required() });
+};
+
+/** transferValidationSchema with the server's check against the transfer's `sentLines`. */
+export const createValidationFormSchema = (sentLines) => {
+  const receivedQty = yup
+    .string()
+    .nullable()
+    .when("itemId", ([itemId]) => {
+      const { sentQty } = sentLines.find((line) => line.itemId === itemId);
+      return createDecimalField({ scale: 4, max: trimDecimal(sentQty) }).required();
+    });
+  return transferValidationSchema.shape({ lines: createLinesField({ receivedQty }).required() });
+};
 
 export const transferRejectionSchema = voidSchema.shape({ nodeId: requiredId });
 

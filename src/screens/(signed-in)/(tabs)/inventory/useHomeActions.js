@@ -1,0 +1,45 @@
+import { router } from "expo-router";
+import { joinParts, useStockFormat } from "#src/components/molecules/inventory/useStockFormat.js";
+import { usePermission } from "#src/store/session.js";
+import { useExpectedOrders, usePendingTransfers } from "./api.js";
+import { describeOrderDate } from "./cards.js";
+
+const openScreen = (name) => () => router.push(`/inventory/${name}`);
+
+/** The inventory home's four `tasks`, and the `reminders` of what is waiting at `restaurant`. */
+export const useHomeActions = (restaurant) => {
+  const format = useStockFormat(restaurant);
+  const { t } = format;
+  const canOrder = usePermission("inventory.order");
+  const canTransfer = usePermission("inventory.transfer");
+  const orders = useExpectedOrders(restaurant.id, { skip: !canOrder }).data ?? [];
+  const transfers = usePendingTransfers(restaurant.id, { skip: !canTransfer }).data ?? [];
+  const buildTask = (name, icon) => ({ icon, label: t(`inventory.${name}.action`), onPress: openScreen(name) });
+
+  return {
+    tasks: [
+      usePermission("inventory.count") && buildTask("count", "clipboard-outline"),
+      canOrder && buildTask("order", "cart-outline"),
+      usePermission("inventory.waste") && buildTask("waste", "trash-outline"),
+      canTransfer && buildTask("transfer", "swap-horizontal-outline"),
+    ],
+    reminders: [
+      ...transfers
+        .filter((transfer) => transfer.toNodeId === restaurant.id)
+        .map(({ id, fromNodeName }) => ({
+          id,
+          icon: "swap-horizontal-outline",
+          title: t("inventory.home.validateTransfer"),
+          subtitle: t("inventory.home.transferFrom", { restaurant: fromNodeName }),
+          onPress: openScreen(`transfers/${id}`),
+        })),
+      ...orders.map((order) => ({
+        id: order.id,
+        icon: "cart-outline",
+        title: t("inventory.home.receiveOrder"),
+        subtitle: joinParts([order.supplierName, describeOrderDate(format, order)]),
+        onPress: openScreen(`orders/${order.id}`),
+      })),
+    ],
+  };
+};
