@@ -8,7 +8,9 @@ export const canWorkPosition = (employee, position) =>
 
 /** Lists the distinct positions of `employees`, sorted. */
 export const listPositions = (employees) => {
-  const positions = employees.flatMap((employee) => [employee.position, ...employee.otherPositions]).filter(Boolean);
+  const positions = employees
+    .flatMap((employee) => [employee.position, ...(employee.otherPositions ?? [])])
+    .filter(Boolean);
   const positionsByKey = new Map(positions.map((position) => [normalizeSearchText(position), position]));
   return [...positionsByKey.values()].sort((left, right) => left.localeCompare(right));
 };

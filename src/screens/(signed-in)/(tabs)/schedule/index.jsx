@@ -1,6 +1,7 @@
-import { useTranslation } from "react-i18next";
-import Screen from "#shell/Screen";
+import { usePermission } from "#src/store/session.js";
+import OwnScheduleScreen from "./mine.jsx";
+import WeekScreen from "./week.jsx";
 
-const IndexScreen = () => <Screen title={useTranslation().t("navigation.schedule")} />;
+const ScheduleScreen = () => (usePermission("schedule.edit") ? <WeekScreen /> : <OwnScheduleScreen />);
 
-export default IndexScreen;
+export default ScheduleScreen;
