@@ -10,7 +10,9 @@ import {
   pageQuerySchema,
   textField,
   timeField,
+  trimmedField,
 } from "../common/fields.js";
+import { LANGUAGES } from "../organization/schemas.js";
 
 export const PIN_LENGTH = 4;
 
@@ -41,7 +43,7 @@ export const employeeSchema = yup.object({
   otherNodeIds: createListField(idField, 200),
   otherPositions: createListField(nameField, 20),
   email: emailField,
-  phone: yup.string().trim().max(40),
+  phone: trimmedField.max(40),
   emergencyContact: nameField,
 });
 
@@ -64,7 +66,11 @@ export const pinSchema = yup.object({
     .matches(new RegExp(`^\\d{${PIN_LENGTH}}$`), "invalid_pin"),
 });
 
-export const invitationSchema = yup.object({ email: emailField.required(), roleId: idField.required() });
+export const invitationSchema = yup.object({
+  email: emailField.required(),
+  roleId: idField.required(),
+  language: yup.string().oneOf(LANGUAGES),
+});
 
 export const terminationSchema = yup.object({ terminationDate: dateField, reason: textField });
 

@@ -48,6 +48,7 @@ export const punchSyncSchema = yup.object({
 const intervalSchema = yup.object({
   start: instantField.required(),
   end: instantField.required().test("interval", (end, { parent, createError }) => {
+    if (typeof parent.start !== "string") return true;
     const durationMs = Date.parse(end) - Date.parse(parent.start);
     if (durationMs <= 0) return createError({ message: "span_reversed" });
     if (durationMs > MAX_SPAN_MS)

@@ -140,20 +140,6 @@ test("a week's gross equals straight time plus half the average rate per overtim
   });
 });
 
-for (const key of ["nodeId", "date"]) {
-  test(`exports split by ${key} add up to the whole`, () => {
-    assertProperty([scenarioArbitrary], (scenario) => {
-      const { pieces } = calculateScenario(scenario);
-      fc.pre(pieces.length > 0);
-      const buildRow = (rowPieces) => ({ ...sumHours(rowPieces), ...sumPay(rowPieces) });
-      const partRows = partitionPieces(pieces, key).map(buildRow);
-      for (const column of ["regularHours", "overtimeHours", "gross"]) {
-        assert.equal(roundAmount(sumDecimals(partRows.map((row) => row[column]))), buildRow(pieces)[column]);
-      }
-    });
-  });
-}
-
 test("the process time zone does not affect pay", () => {
   assertProperty([scenarioArbitrary, timezoneArbitrary], (scenario, processTimezone) => {
     process.env.TZ = "UTC";

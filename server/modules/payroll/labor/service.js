@@ -49,12 +49,12 @@ export const readLabor = async (context, { nodeId, date }) => {
   );
 
   const data = (await loadLaborDays(context, days)).flatMap((labor, index) => {
-    const { name, laborTargetPct, voidedAt } = context.tree.nodesById.get(labor.nodeId);
+    const { name, timezone, laborTargetPct, voidedAt } = context.tree.nodesById.get(labor.nodeId);
     const sales = salesByNodeId.get(labor.nodeId)?.sales ?? null;
     if (voidedAt && sales === null) return [];
     const until = days[index].until ? new Date(days[index].until) : null;
     const laborPct = calculatePercent(labor.cost, sales ?? 0);
-    return [{ ...labor, nodeName: name, sales, until, laborPct, targetPct: laborTargetPct }];
+    return [{ ...labor, nodeName: name, timezone, sales, until, laborPct, targetPct: laborTargetPct }];
   });
 
   const comparedRows = data.filter((row) => row.sales !== null);

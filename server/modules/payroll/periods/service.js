@@ -6,8 +6,9 @@ import { createPayrollProblem } from "../problems.js";
 import { lockPeriodsForClosing, selectOverlappingPeriods } from "./queries.js";
 
 /** A period that was closed above the caller is visible to them, but its other restaurants are not. */
-const presentPeriod = ({ scope }, period) => ({
+const presentPeriod = ({ scope, tree }, period) => ({
   ...period,
+  nodeName: tree.nodesById.get(period.nodeId).name,
   restaurantIds: period.restaurantIds.filter(scope.hasNode),
   canReopen: scope.hasNode(period.nodeId),
 });

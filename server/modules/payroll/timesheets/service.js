@@ -66,7 +66,8 @@ const buildTimesheet = async (context, employee, range) => {
     spans: spans.filter((span) => span.punches[0].date === date),
     uncountedPunches: uncountedPunches.filter((punch) => punch.date === date),
   }));
-  return { employeeId: employee.id, employee: employee.name, ...sumHours(pieces), days };
+  const isOwn = employee.userId === context.caller.userId;
+  return { employeeId: employee.id, employee: employee.name, isOwn, ...sumHours(pieces), days };
 };
 
 /** Returns an employee's hours, spans and held or voided punches per day, at the restaurants in scope. */

@@ -45,6 +45,7 @@ export const presentEmployees = async (context, rows) => {
   return rows.map(({ terminationReason, ...row }) => ({
     ...row,
     ...detailsById.get(row.id),
+    isHomeInScope: context.scope.hasNode(row.nodeId),
     ...presentPay(context, row, ratesById.get(row.id)),
     ...(context.hasPermission("people.edit") && { terminationReason }),
   }));

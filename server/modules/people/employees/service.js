@@ -112,7 +112,7 @@ export const removeEmployeeRate = async (context, id, rateId) => {
 };
 
 /** Links the user who has `email`. If there is none, it first invites one at the employee's home restaurant. */
-export const inviteEmployee = async (context, id, { email, roleId }) => {
+export const inviteEmployee = async (context, id, { email, roleId, language }) => {
   context.requirePermission("people.edit");
   context.requirePermission("people.pay");
   const before = await lockEmployee(context, id);
@@ -122,7 +122,7 @@ export const inviteEmployee = async (context, id, { email, roleId }) => {
   }
   const user =
     (await findUserByEmail(context.db, email)) ??
-    (await inviteUser(context, { email, roleId, displayName: before.name, nodeId: before.nodeId }));
+    (await inviteUser(context, { email, roleId, language, displayName: before.name, nodeId: before.nodeId }));
   await requireLinkableUser(context, user.id, "email");
   const after = await updateRow(context.db, "employees", id, { userId: user.id, email });
   recordEmployeeChange(context, "invite", { before, after });

@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+import { TOUCH_SIZE } from "#src/theme/sizes.js";
+
+export const styles = StyleSheet.create({
+  heading: { minHeight: TOUCH_SIZE, paddingLeft: 4 },
+});
