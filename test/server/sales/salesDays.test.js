@@ -90,6 +90,18 @@ test("patching the items keeps recorded hours", async () => {
   assert.deepEqual([day.hourly, day.estimated], [hourly, false]);
 });
 
+test("an item that is removed by hand stays in the audit trail", async () => {
+  const { postDay } = await createRestaurant();
+  const { id } = await postDay({ items: [FRIES] });
+  await owner.patch(`/sales-days/${id}`, { items: [] });
+  const { rows } = await server.pool.query(
+    "SELECT before FROM audit_entries WHERE record_id = $1 AND action = 'update'",
+    [id],
+  );
+
+  assert.deepEqual(rows[0].before.items, [FRIES]);
+});
+
 test("a day entered after a void has none of the voided items", async () => {
   const { postDay } = await createRestaurant();
   const voided = await postDay({ items: [FRIES] });

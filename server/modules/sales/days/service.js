@@ -59,7 +59,8 @@ export const importSalesDays = async (context, nodeId, days) => {
   return { createdCount: days.length - replacedDays.length, updatedCount: replacedDays.length };
 };
 
-const saveSalesDay = async (context, values) => {
+/** `previousItems` is given for a correction, whose audit entry then lists the items sold before and after it. */
+const saveSalesDay = async (context, values, previousItems) => {
   const restaurant = context.scope.requireRestaurant(values.nodeId);
   if (values.date > getBusinessDate(context.now, restaurant)) throw createFieldProblem("date", "in_future");
   if (values.hourly && !sumDecimals(values.hourly).eq(values.sales)) {
@@ -68,7 +69,10 @@ const saveSalesDay = async (context, values) => {
   const before = await queries.findSalesDay(context.db, values);
   const [{ id }] = await writeSalesDays(context, restaurant, [values]);
   const after = await findRow(context.db, "sales_days", id);
-  return collection.recordChange(context, before ? "update" : "create", { before, after });
+  return collection.recordChange(context, before ? "update" : "create", {
+    before: before && { ...before, items: previousItems },
+    after: { ...after, items: previousItems && (await queries.listDayItems(context.db, after)) },
+  });
 };
 
 /** New `hourly` alone sets the total to its sum. A different `sales` alone discards the stored hours. */
@@ -77,7 +81,8 @@ const updateSalesDay = async (context, id, { sales, hourly, items }) => {
   const total = roundAmount(sales ?? (hourly ? sumDecimals(hourly) : stored.sales));
   const keepsHours = hourly === undefined && !stored.estimated && total === stored.sales;
   const { nodeId, date } = stored;
-  return saveSalesDay(context, { nodeId, date, sales: total, hourly: keepsHours ? stored.hourly : hourly, items });
+  const values = { nodeId, date, sales: total, hourly: keepsHours ? stored.hourly : hourly, items };
+  return saveSalesDay(context, values, items && (await queries.listDayItems(context.db, stored)));
 };
 
 const readSalesDay = async (context, id) => {
