@@ -93,6 +93,8 @@ CREATE INDEX ON form_assignments (node_id, sort_at, id);
 CREATE INDEX ON form_assignments (org_id, sort_at, id);
 CREATE INDEX form_assignments_open ON form_assignments (node_id, sort_at, id)
   WHERE submitted_at IS NULL AND voided_at IS NULL;
+CREATE INDEX form_assignments_open_by_org ON form_assignments (org_id, sort_at, id)
+  WHERE submitted_at IS NULL AND voided_at IS NULL;
 CREATE INDEX form_assignments_needing_action ON form_assignments (node_id, sort_at, id)
   WHERE failed_count > 0 AND followed_up_at IS NULL AND voided_at IS NULL;
 CREATE INDEX form_assignments_scored ON form_assignments (node_id, date) INCLUDE (answered_count, failed_count, org_id)

@@ -99,6 +99,7 @@ test.describe("with the service worker", () => {
       { key: "signature", type: "signature", label: "Signature", required: true },
       { key: "cleanliness", type: "rating", label: "Cleanliness", min: 3 },
     ];
+    const manager = await addUser("manager");
     const asset = await owner.post("/assets", { nodeId: restaurant.id, name: "Walk-in cooler" });
     const { id } = await assignForm(organization, { template: { fields } });
     await openApp(await addUser("crew"), "/forms");
@@ -132,7 +133,7 @@ test.describe("with the service worker", () => {
     });
 
     await test.step("resolve it as the manager", async () => {
-      await openApp(await addUser("manager"), "/inbox");
+      await openApp(manager, "/inbox");
       await page.getByRole("button", { name: "reported a repair: Walk-in cooler" }).click();
       await getButton(page, "Assign").click();
       await getTextbox(page, "Outside vendor").fill("Polar Refrigeration");
@@ -182,18 +183,27 @@ test("a refused camera leads to the file picker, and a required photo blocks sub
   await expect(page.getByRole("img", { name: "Synced" })).toBeVisible();
 });
 
-test("answers become a separate result when a colleague submits first", async ({ page, organization, openApp }) => {
+test("offline answers become a separate result when a colleague has submitted first", async ({
+  page,
+  context,
+  organization,
+  openApp,
+}) => {
   const { owner } = organization;
   const assignment = await assignForm(organization);
   await openApp(await organization.addUser("crew"), `/forms/fill?id=${assignment.id}`);
   await getTextbox(page, "Cold hold").fill("39");
-  await submitForm(owner, assignment, { coldHold: 37 });
-  await expect(page.getByText("as a separate result")).toBeVisible();
-
+  await context.setOffline(true);
   await getButton(page, "Submit").click();
-  await expect(page.getByRole("img", { name: "Synced" })).toBeVisible();
-  const { data } = await owner.get("/form-assignments");
-  expect(data.map(({ answers }) => answers.coldHold).sort()).toEqual(["37", "39"]);
+  await submitForm(owner, assignment, { coldHold: 37 });
+
+  await context.setOffline(false);
+  await getButton(page, "Open my answers").click();
+  await expect(page.getByText("as a separate result")).toBeVisible();
+  await getButton(page, "Submit").click();
+  const listReadings = async () =>
+    (await owner.get("/form-assignments")).data.map(({ answers }) => answers.coldHold).sort();
+  await expect.poll(listReadings).toEqual(["37", "39"]);
 });
 
 test("the inspection log prints and exports the corrective action", async ({ page, organization, openApp }) => {

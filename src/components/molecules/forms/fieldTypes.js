@@ -3,6 +3,6 @@ export const FIELD_TYPE_ICONS = {
   number: "thermometer-outline",
   text: "text-outline",
   photo: "camera-outline",
-  signature: "pencil-outline",
+  signature: "create-outline",
   rating: "star-outline",
 };

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Card from "#atoms/Card";
 import DecimalField from "#atoms/DecimalField";
@@ -15,15 +15,30 @@ import YesNoField from "#src/components/molecules/forms/YesNoField/YesNoField.js
 import { useFormat } from "#src/hooks/useFormat.js";
 import SignatureField from "../SignatureField/SignatureField.jsx";
 
+const TYPING_DEBOUNCE_MS = 700;
+
 const INPUT_RENDERERS = {
   yesNo: (props) => <YesNoField {...props} />,
-  number: (props, field) => <DecimalField allowNegative suffix={field.unit} {...props} />,
+  // On the web, selectTextOnFocus runs on a timer, and can select digits that were typed after the focus.
+  number: (props, field) => <DecimalField allowNegative selectTextOnFocus={false} suffix={field.unit} {...props} />,
   text: (props) => <TextField multiline maxLength={LIMITS.textLength} {...props} />,
   photo: ({ value, onChange, ...props }) => (
     <PhotoField maxCount={1} value={value ? [value] : []} onChange={([url]) => onChange(url ?? null)} {...props} />
   ),
   signature: (props) => <SignatureField {...props} />,
   rating: (props) => <RatingField {...props} />,
+};
+
+/** Whether to show `value` as failed. A number is debounced, because "1" and "14" precede a passing "140". */
+const useFailureState = (field, value) => {
+  const isFailed = isAnswerFailed(field, parseAnswer(field, value).value);
+  const [isDebouncedFailure, setIsDebouncedFailure] = useState(isFailed);
+  useEffect(() => {
+    if (isFailed === isDebouncedFailure) return undefined;
+    const timer = setTimeout(() => setIsDebouncedFailure(isFailed), TYPING_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [isFailed, isDebouncedFailure, value]);
+  return isFailed && (field.type !== "number" || isDebouncedFailure);
 };
 
 /**
@@ -34,7 +49,7 @@ const INPUT_RENDERERS = {
 const QuestionCard = ({ field, value, correctiveAction, actionHint, error, onChange }) => {
   const { t } = useTranslation();
   const format = useFormat();
-  const isFailed = isAnswerFailed(field, parseAnswer(field, value).value);
+  const isFailed = useFailureState(field, value);
   // Showing the expected answer of a yes/no question in advance would lead the respondent.
   const hint = field.type === "yesNo" && !isFailed ? "" : describeRule(field, { t, format });
   const changeAnswer = (answer) => onChange("answers", field.key, answer);

@@ -29,7 +29,7 @@ const SignatureField = ({ value, onChange, ...fieldProps }) => {
         ) : (
           <Button
             variant="secondary"
-            icon="pencil-outline"
+            icon="create-outline"
             label={t("forms.signature.sign")}
             onPress={() => setIsSigning(true)}
           />

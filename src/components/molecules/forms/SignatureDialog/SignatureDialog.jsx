@@ -1,8 +1,9 @@
+import { curveBasisClosed, line } from "d3-shape";
 import { getStroke } from "perfect-freehand";
 import { memo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Polygon, Rect } from "react-native-svg";
+import Svg, { Path, Rect } from "react-native-svg";
 import Button from "#atoms/Button";
 import Column from "#atoms/Column";
 import Text from "#atoms/Text";
@@ -13,11 +14,13 @@ import { describeProblem } from "#src/utils/problems.js";
 import { renderSvgToPng } from "#src/utils/svg.js";
 import { styles } from "./styles.js";
 
-const PEN_OPTIONS = { size: 4.5, thinning: 0.5, streamline: 0.4, last: true };
+const PEN_OPTIONS = { size: 4.5, thinning: 0.35, streamline: 0.4, last: true };
 
 const readPoint = ({ nativeEvent }) => [nativeEvent.locationX, nativeEvent.locationY];
 
-const Stroke = ({ points }) => <Polygon points={getStroke(points, PEN_OPTIONS).join(" ")} fill={colors.night} />;
+const buildOutlinePath = line().curve(curveBasisClosed);
+
+const Stroke = ({ points }) => <Path d={buildOutlinePath(getStroke(points, PEN_OPTIONS))} fill={colors.night} />;
 
 const MemoizedStroke = memo(Stroke);
 

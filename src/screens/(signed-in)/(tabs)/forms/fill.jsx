@@ -130,7 +130,13 @@ const FillScreen = () => {
 
   if (query.data && (hasLocalInput || isSubmitting || !source.isClosed)) {
     return (
-      <FillForm key={query.data.id} form={query.data} {...source} isSubmitting={isSubmitting} onSubmit={submitForm} />
+      <FillForm
+        key={`${query.data.id} ${query.data.templateVersion}`}
+        form={query.data}
+        {...source}
+        isSubmitting={isSubmitting}
+        onSubmit={submitForm}
+      />
     );
   }
   return (

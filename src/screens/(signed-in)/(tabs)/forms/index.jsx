@@ -12,11 +12,13 @@ import Screen from "#shell/Screen";
 import AssignmentCard, {
   buildAssignmentColumns,
 } from "#src/components/molecules/forms/AssignmentCard/AssignmentCard.jsx";
+import RejectedAnswers from "#src/components/molecules/forms/RejectedAnswers/RejectedAnswers.jsx";
 import StarterDialog from "#src/components/molecules/forms/StarterDialog/StarterDialog.jsx";
 import { useFormat } from "#src/hooks/useFormat.js";
 import { usePermission, useRestaurant, useSelectedNode, useSession } from "#src/store/session.js";
 import { useTemplates } from "./api.js";
-import { openAssignScreen, openFillScreen, openTemplateEditor, startForm } from "./navigation.js";
+import { useRejectedEntries } from "./localForms.js";
+import { openAssignScreen, openFillScreen, openRejectedEntry, openTemplateEditor, startForm } from "./navigation.js";
 import { useFormList } from "./useFormList.js";
 
 const FormsScreen = () => {
@@ -32,6 +34,7 @@ const FormsScreen = () => {
   const [dialog, setDialog] = useState(null);
   const { query, records, isOpenList, isTruncated } = useFormList(node, status);
   const templates = useTemplates(restaurant.id).data ?? [];
+  const rejectedEntries = useRejectedEntries();
   const closeDialog = () => setDialog(null);
 
   const openRecord = (record) => {
@@ -41,7 +44,7 @@ const FormsScreen = () => {
   };
   const canStart = canFill && templates.length > 0 && restaurant.type === "restaurant";
   const startAction = canStart && {
-    icon: "create-outline",
+    icon: "clipboard-outline",
     label: t("forms.fillNow"),
     onPress: () => setDialog("start"),
   };
@@ -74,6 +77,7 @@ const FormsScreen = () => {
         records={records}
         header={
           <>
+            <RejectedAnswers entries={rejectedEntries} onOpen={openRejectedEntry} />
             {canAssign || canEdit ? (
               <ActionTiles actions={tiles} />
             ) : (

@@ -22,6 +22,10 @@ export const useDraftForms = () =>
 export const useSubmissionEntry = (formId) =>
   useOutboxEntries(({ kind, meta }) => kind === "formSubmission" && meta.form.id === formId).at(-1);
 
+/** Returns the submissions that the server refused, or answered with a conflict. */
+export const useRejectedEntries = () =>
+  useOutboxEntries(({ kind, status }) => kind === "formSubmission" && ["refused", "superseded"].includes(status));
+
 /** Grades the submission `entry` with the server's rules, and returns it shaped like the server's result. */
 export const buildQueuedResult = ({ meta: { form }, request: { body }, status }, user) => {
   const { result } = gradeSubmission(form.fields, body);

@@ -1,7 +1,8 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
+import { periodQuerySchema } from "#core/common/fields.js";
 import { getRecentPeriod } from "#core/common/time.js";
 import { buildLogCsv, buildLogHtml, summarizeLog } from "#core/forms/inspectionLog.js";
 import PeriodPicker from "#molecules/PeriodPicker";
@@ -52,8 +53,8 @@ const LogScreen = () => {
   const restaurant = useRestaurant();
   const helpers = { t, format: useFormat(restaurant) };
   const today = useToday(restaurant);
-  const [period, setPeriod] = useState(() => getRecentPeriod(today, DEFAULT_DAY_COUNT));
-  const [selectedId, setSelectedId] = useState("");
+  const { from, to, templateId: selectedId } = useLocalSearchParams();
+  const period = periodQuerySchema.isValidSync({ from, to }) ? { from, to } : getRecentPeriod(today, DEFAULT_DAY_COUNT);
   const templates = (useTemplates(restaurant.id).data ?? []).filter(({ confidential }) => !confidential);
   // The selection lapses when the picker moves to a restaurant without that template.
   const templateId = templates.find(({ id }) => id === selectedId)?.id;
@@ -95,7 +96,7 @@ const LogScreen = () => {
         records={[...(log?.data ?? [])].reverse().map((result) => ({ ...result, timezone: restaurant.timezone }))}
         header={
           <>
-            <PeriodPicker value={period} today={today} onChange={setPeriod} />
+            <PeriodPicker value={period} today={today} onChange={(nextPeriod) => router.setParams(nextPeriod)} />
             <SelectField
               label={t("forms.log.columns.form")}
               hideLabel
@@ -104,7 +105,7 @@ const LogScreen = () => {
                 ...templates.map(({ id, title }) => ({ value: id, label: title })),
               ]}
               value={templateId ?? ""}
-              onChange={setSelectedId}
+              onChange={(id) => router.setParams({ templateId: id })}
             />
             {hasResults && <LogSummary log={log} />}
           </>

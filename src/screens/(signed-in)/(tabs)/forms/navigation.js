@@ -7,6 +7,8 @@ export const startForm = (templateId, nodeId) =>
 
 export const openFillScreen = (id) => router.push({ pathname: "/forms/fill", params: { id } });
 
+export const openRejectedEntry = ({ id }) => router.push({ pathname: "/forms/fill", params: { fixEntryId: id } });
+
 export const openTemplateEditor = (params) => router.push({ pathname: "/forms/templates/edit", params });
 
 export const openAssignScreen = (params) => router.push({ pathname: "/forms/assign", params });

@@ -1,4 +1,5 @@
 import { indexBy } from "#core/common/collections.js";
+import { DAY_MS } from "#core/common/time.js";
 import { getAssignmentStatus } from "#core/forms/assignments.js";
 import { useNow } from "#src/hooks/useNow.js";
 import { useQueuedEntries } from "#src/store/outbox/hooks.js";
@@ -11,7 +12,10 @@ const excludeRecords = (records, excluded) => {
   return records.filter(({ id }) => !excludedIds.has(id));
 };
 
-/** Orders started forms first, then upcoming ones by due time, then overdue ones from the most recent. */
+/**
+ * Orders started forms first, then the rest by due time. Those over a day late come last, so that they do not bury
+ * today's. `assignments` must be sorted newest first.
+ */
 const buildTodoList = (assignments, draftForms, now) => {
   const draftIds = new Set(draftForms.map(({ id }) => id));
   const todos = [...excludeRecords(draftForms, assignments), ...assignments].map((form) => ({
@@ -19,11 +23,12 @@ const buildTodoList = (assignments, draftForms, now) => {
     status: getAssignmentStatus(form, now),
     hasDraft: draftIds.has(form.id),
   }));
-  const listUnstarted = (status) => todos.filter((todo) => !todo.hasDraft && todo.status === status);
+  const unstarted = todos.filter((todo) => !todo.hasDraft);
+  const isStale = ({ due }) => now - Date.parse(due) > DAY_MS;
   return [
     ...todos.filter((todo) => todo.hasDraft),
-    ...listUnstarted("assigned").reverse(),
-    ...listUnstarted("overdue"),
+    ...unstarted.filter((todo) => !isStale(todo)).reverse(),
+    ...unstarted.filter(isStale),
   ];
 };
 

@@ -163,7 +163,7 @@ const AssetScreen = () => {
   const query = useAsset(id);
   const restaurant = useNode(query.data?.nodeId);
   const canEdit = usePermission("equipment.edit") && Boolean(query.data) && !query.data.voidedAt;
-  const editAction = canEdit && { icon: "pencil-outline", label: t("edit"), onPress: () => openAssetEditor({ id }) };
+  const editAction = canEdit && { icon: "create-outline", label: t("edit"), onPress: () => openAssetEditor({ id }) };
   return (
     <Screen title={query.data?.name ?? t("navigation.equipment")} subtitle={restaurant?.name} actions={[editAction]}>
       <QueryState query={query}>

@@ -14,6 +14,7 @@ import Screen from "#shell/Screen";
 import AnswerLinks from "#src/components/molecules/forms/AnswerLinks/AnswerLinks.jsx";
 import FollowUpDialog from "#src/components/molecules/forms/FollowUpDialog/FollowUpDialog.jsx";
 import ReassignDialog from "#src/components/molecules/forms/ReassignDialog/ReassignDialog.jsx";
+import RejectedAnswers from "#src/components/molecules/forms/RejectedAnswers/RejectedAnswers.jsx";
 import ResultSummary from "#src/components/molecules/forms/ResultSummary/ResultSummary.jsx";
 import { useFormat } from "#src/hooks/useFormat.js";
 import RepairDialog from "#src/shell/equipment/RepairDialog/RepairDialog.jsx";
@@ -22,7 +23,8 @@ import { useNode, usePermission, useSelectNode, useSession } from "#src/store/se
 import { useAssetNames, useEnqueueTicket } from "../../equipment/api.js";
 import { openTicket } from "../../equipment/navigation.js";
 import { useAssignmentAction, useParticipants, useSaveAssignment } from "../api.js";
-import { openFillScreen } from "../navigation.js";
+import { useRejectedEntries } from "../localForms.js";
+import { openFillScreen, openRejectedEntry } from "../navigation.js";
 import { useFormResult } from "./useFormResult.js";
 
 const ResultAnswers = ({ result }) => {
@@ -157,17 +159,13 @@ const ResultDetail = ({ result, restaurant }) => {
 
 const ResultScreen = () => {
   const { t } = useTranslation();
-  const query = useFormResult(useLocalSearchParams().id);
+  const { id } = useLocalSearchParams();
+  const query = useFormResult(id);
+  const rejectedEntries = useRejectedEntries().filter(({ meta }) => meta.form.id === id);
   const restaurant = useNode(query.data?.nodeId);
   return (
     <Screen title={query.data?.title ?? t("navigation.forms")} subtitle={restaurant?.name} width="form">
-      {query.isRejected && (
-        <InlineMessage
-          tone="danger"
-          text={t("forms.result.rejected")}
-          action={{ label: t("sync.review"), onPress: () => router.push("/sync") }}
-        />
-      )}
+      <RejectedAnswers entries={rejectedEntries} onOpen={openRejectedEntry} />
       <QueryState query={query}>
         {(result) => <ResultDetail key={result.id} result={result} restaurant={restaurant} />}
       </QueryState>

@@ -3,10 +3,7 @@ import { useQueuedTickets } from "../../equipment/useQueuedTickets.js";
 import { useAssignment } from "../api.js";
 import { buildQueuedResult, useSubmissionEntry } from "../localForms.js";
 
-/**
- * The query of assignment `id`, with a queued submission and queued tickets laid over it.
- * `isRejected` is true when the server did not accept this device's submission.
- */
+/** The query of assignment `id`, with a queued submission and queued tickets laid over it. */
 export const useFormResult = (id) => {
   const { user } = useSession();
   const entry = useSubmissionEntry(id);
@@ -21,6 +18,5 @@ export const useFormResult = (id) => {
   return {
     ...query,
     data: result && { ...result, wasteEntries, tickets: [...tickets, ...queuedTickets] },
-    isRejected: Boolean(entry) && !isQueued,
   };
 };

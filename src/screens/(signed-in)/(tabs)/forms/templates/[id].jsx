@@ -35,13 +35,13 @@ const TemplateDetail = ({ template }) => {
   const canEdit = canCopy && isInScope && !template.voidedAt;
 
   const tiles = [
-    canFill && { icon: "create-outline", label: t("forms.fillNow"), onPress: () => startForm(id, restaurant.id) },
+    canFill && { icon: "clipboard-outline", label: t("forms.fillNow"), onPress: () => startForm(id, restaurant.id) },
     canAssign && {
       icon: "person-add-outline",
       label: t("forms.assign.submit"),
       onPress: () => openAssignScreen({ templateId: id, nodeId: restaurant?.id }),
     },
-    canEdit && { icon: "pencil-outline", label: t("edit"), onPress: () => openTemplateEditor({ id }) },
+    canEdit && { icon: "create-outline", label: t("edit"), onPress: () => openTemplateEditor({ id }) },
     canCopy && {
       icon: "copy-outline",
       label: t("forms.templates.copy"),
