@@ -6,6 +6,7 @@ import {
   idField,
   instantField,
   pageQuerySchema,
+  trimmedField,
 } from "../common/fields.js";
 import { addDays, DAY_MS, getBusinessDate, getBusinessDayStart } from "../common/time.js";
 import { mediaUrlField } from "../media/schemas.js";
@@ -20,7 +21,7 @@ const kindField = yup.string().oneOf(POST_KINDS);
 
 const contentSchema = yup.object({
   employeeId: idField.nullable(),
-  text: yup.string().trim().max(MAX_POST_LENGTH).required(),
+  text: trimmedField.max(MAX_POST_LENGTH).required(),
   imageUrl: mediaUrlField.nullable(),
   from: instantField,
   to: instantField,

@@ -1,4 +1,5 @@
 import sql, { empty } from "sql-template-tag";
+import { addDays } from "#core/common/time.js";
 import { AUTOMATIC_POINTS, ON_TIME_WINDOW } from "#core/display/points.js";
 import { queryPage } from "#server/platform/paging.js";
 
@@ -30,27 +31,36 @@ export const queryLeaderboardPage = (db, { nodeIds, period, includesZeroScores, 
     { orderBy: ["rank", "name", "employeeId"], limit, after },
   );
 
+// Under row-level security only plain columns can bound an index scan, so OFFSET 0 keeps the window from being inlined.
+const buildPublishedShifts = ({ nodeId, since, until }) => sql`
+  SELECT shift.id, shift.node_id, shift.employee_id, employee.user_id, shift.date, shift.start_at,
+    shift.start_at - make_interval(mins => ${ON_TIME_WINDOW.earlyMinutes}) AS window_start,
+    shift.start_at + make_interval(mins => ${ON_TIME_WINDOW.graceMinutes}) AS window_end
+  FROM shifts shift JOIN employees employee ON employee.id = shift.employee_id
+  WHERE shift.node_id = ${nodeId} AND shift.start_at BETWEEN ${since} AND ${until}
+    AND shift.published AND shift.voided_at IS NULL
+  OFFSET 0`;
+
 // A punch that its own employee entered or edited as a manager would be a self-award.
-const buildOnTimeShifts = ({ nodeId, since, until }) => sql`
+const buildOnTimeShifts = (range) => sql`
   SELECT 'punch' AS source, shift.id AS source_id, shift.employee_id, shift.date, shift.start_at AS at, '' AS reason,
     ${AUTOMATIC_POINTS.punch}::int AS points
-  FROM shifts shift JOIN employees employee ON employee.id = shift.employee_id,
+  FROM (${buildPublishedShifts(range)}) AS shift,
   LATERAL (
     SELECT FROM punches punch
-    WHERE punch.employee_id = shift.employee_id AND punch.node_id = shift.node_id AND punch.type = 'in'
-      AND punch.at >= shift.start_at - make_interval(mins => ${ON_TIME_WINDOW.earlyMinutes})
-      AND punch.at <= shift.start_at + make_interval(mins => ${ON_TIME_WINDOW.graceMinutes})
-      AND NOT punch.held AND punch.voided_at IS NULL AND (punch.edited_by = employee.user_id) IS NOT TRUE
+    WHERE punch.employee_id = shift.employee_id AND punch.at BETWEEN shift.window_start AND shift.window_end
+      AND punch.node_id = shift.node_id AND punch.type = 'in' AND NOT punch.held AND punch.voided_at IS NULL
+      AND (punch.edited_by = shift.user_id) IS NOT TRUE
     LIMIT 1
-  ) AS punch
-  WHERE shift.node_id = ${nodeId} AND shift.start_at BETWEEN ${since} AND ${until}
-    AND shift.published AND shift.voided_at IS NULL`;
+  ) AS punch`;
 
 // The answers are deliberately ignored. A form that its submitter started, or assigned once, would be a self-award.
+// The condition on `date` only bounds the index scan.
 const buildOnTimeForms = ({ nodeId, since, until }) => sql`
   SELECT 'form', form.id, employee.id, form.date, form.submitted_at, form.title, ${AUTOMATIC_POINTS.form}::int
   FROM form_assignments form JOIN employees employee ON employee.user_id = form.submitted_by
-  WHERE form.node_id = ${nodeId} AND form.sort_at BETWEEN ${since} AND ${until} AND form.submitted_at <= form.due
+  WHERE form.node_id = ${nodeId} AND form.date >= ${addDays(since.toISOString(), -2)}
+    AND form.submitted_at BETWEEN ${since} AND ${until} AND form.submitted_at <= form.due
     AND NOT form.confidential AND NOT form.self_started AND form.voided_at IS NULL
     AND (form.repeat_id IS NOT NULL OR form.assigned_by IS DISTINCT FROM form.submitted_by)`;
 
