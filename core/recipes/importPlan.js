@@ -6,7 +6,7 @@ import { getNameKey } from "./menu.js";
 import { createNestingCheck } from "./nesting.js";
 import { recipeRowSchema } from "./schemas.js";
 
-const NEW_MENU_ITEM = { kind: "menuItem", aliases: [], price: null, yieldQty: "1", yieldUnit: "each" };
+const NEW_MENU_ITEM = { kind: "menuItem", aliases: [], yieldQty: "1", yieldUnit: "each" };
 
 /** Validates `rows`. A blank `menuItem` continues the one above it. */
 const parseRows = (rows) => {
@@ -47,16 +47,13 @@ const planOnce = (rows, { node, recipesById, entriesByKey, createId }) => {
   const { menuItem: menuItems = [], prep: preps = [] } = Object.fromEntries(
     groupBy(inheritedRecipes, ({ kind }) => kind),
   );
-  const replacedByKey = indexBy(
-    menuItems.filter((recipe) => recipe.nodeId === node.id),
-    (recipe) => recipe.nameKey,
-  );
-
+  const currentByKey = indexBy(menuItems, (recipe) => recipe.nameKey);
   const rowsByKey = groupBy(rows, (row) => row.menuItemKey);
   const drafts = [...rowsByKey].map(([nameKey, group]) => {
-    const before = replacedByKey.get(nameKey);
+    const current = currentByKey.get(nameKey);
+    const before = current?.nodeId === node.id ? current : undefined;
     const base = before ?? { ...NEW_MENU_ITEM, id: createId(), nodeId: node.id, name: group[0].menuItem, nameKey };
-    return { ...base, price: group.find((row) => row.price)?.price ?? base.price, before };
+    return { ...base, price: group.find((row) => row.price)?.price ?? current?.price ?? null, before };
   });
   const subRecipesByKey = indexBy([...menuItems, ...drafts, ...preps], (recipe) => recipe.nameKey);
   const tooManyProblem = { field: "ingredient", code: "too_many", max: RECIPE_LIMITS.lineCount };

@@ -6,20 +6,25 @@ export const getNameKey = (name) => normalizeSearchText(name.trim());
 
 /**
  * Maps each name key to the menu item that applies at the node with `path` (node ids from the root down).
- * The nearest node wins, and at one node a name wins over an alias.
+ * The nearest node wins, and at one node a name wins over an alias. A replacement inherits the aliases above it.
  */
-export const resolveMenu = (recipesByNodeId, path) =>
-  new Map(
-    path.flatMap((nodeId) => {
-      const menuItems = (recipesByNodeId.get(nodeId) ?? []).filter(
-        ({ kind, voidedAt }) => kind === "menuItem" && !voidedAt,
-      );
-      return [
-        ...menuItems.flatMap((recipe) => recipe.aliases.map((alias) => [getNameKey(alias), recipe])),
-        ...menuItems.map((recipe) => [getNameKey(recipe.name), recipe]),
-      ];
-    }),
-  );
+export const resolveMenu = (recipesByNodeId, path) => {
+  const menuItemsByName = new Map();
+  const namesBySoldKey = new Map();
+  for (const nodeId of path) {
+    const menuItems = (recipesByNodeId.get(nodeId) ?? []).filter(
+      ({ kind, voidedAt }) => kind === "menuItem" && !voidedAt,
+    );
+    for (const { aliases, nameKey } of menuItems) {
+      for (const alias of aliases) namesBySoldKey.set(getNameKey(alias), nameKey);
+    }
+    for (const recipe of menuItems) {
+      namesBySoldKey.set(recipe.nameKey, recipe.nameKey);
+      menuItemsByName.set(recipe.nameKey, recipe);
+    }
+  }
+  return new Map([...namesBySoldKey].map(([soldKey, nameKey]) => [soldKey, menuItemsByName.get(nameKey)]));
+};
 
 /**
  * Returns `flattenRecipe(id)`: a Map from catalog entry id to the Big quantity, in stock units, in one unit of the

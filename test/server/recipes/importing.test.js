@@ -41,6 +41,15 @@ test("a file without prices keeps the price that was typed", async () => {
   assert.deepEqual([price, plateCost], ["3.75", "0.43"]);
 });
 
+test("a restaurant's imported version keeps the price of the inherited menu item", async () => {
+  const kitchen = await createKitchen(server);
+  await kitchen.addRecipe("Fries", [kitchen.buildLine("fries", 1)], { nodeId: kitchen.rootId, price: "3.75" });
+  await runWithRows(kitchen, importRecipes, BUILD_ROWS.slice(-1));
+  const [{ price, plateCost }] = (await kitchen.owner.get("/recipes", { nodeId: kitchen.restaurant.id })).data;
+
+  assert.deepEqual([price, plateCost], ["3.75", "0.43"]);
+});
+
 test("a combo can name a menu item that comes later in the same file", async () => {
   const kitchen = await createKitchen(server);
   await runWithRows(kitchen, importRecipes, [

@@ -88,6 +88,15 @@ test("a restaurant's own version of a recipe changes only that restaurant's use"
   );
 });
 
+test("an inherited alias leads to the restaurant's own version of the recipe", async () => {
+  const { owner, rootId, addRecipe, addSalesDay, buildLine } = await createKitchen(server);
+  await addRecipe("Burger", [buildLine("patty", 1)], { nodeId: rootId, aliases: ["BRGR"] });
+  await addRecipe("Burger", [buildLine("patty", 2)]);
+  await addSalesDay("2027-01-06", 50, [{ name: "BRGR", qty: 10, sales: 50 }]);
+
+  assert.equal((await readTheoreticalCost(owner)).data[0].qty, "20.0000");
+});
+
 test("of 810 patties gone, recipes account for 800 and 10 are unexplained", async () => {
   const { owner, rootId, addNode, addItem, addRecipe, addSalesDay, buildLine } = await createKitchen(server);
   const { id: nodeId } = await addNode();

@@ -46,7 +46,13 @@ export const listAgenda = async (context, query) => {
 
   const items = [
     ...entryItems,
-    ...shifts.map((shift) => buildItem(context, "shift", { ...shift, title: shift.position, link: "/schedule" })),
+    ...shifts.map((shift) =>
+      buildItem(context, "shift", {
+        ...shift,
+        title: shift.position || context.tree.nodesById.get(shift.nodeId).name,
+        link: `/schedule?date=${shift.date}`,
+      }),
+    ),
     ...forms.map((form) => buildItem(context, "form", { ...form, start: form.due })),
     ...assets.map((asset) => buildItem(context, "maintenance", { ...asset, title: asset.name })),
   ];

@@ -82,6 +82,7 @@ const LineDialog = ({ line, ingredients, onSave, onRemove, onClose }) => {
           autoCapitalize="none"
           autoCorrect={false}
           selectTextOnFocus
+          onChange={setUnit}
         />
       </Grid>
       {unitOptions.length > 1 && (
