@@ -9,6 +9,7 @@ import { createSmtpSender } from "./platform/mail.js";
 import { migrateDatabase } from "./platform/migrate.js";
 
 const SHUTDOWN_TIMEOUT_MS = 20000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 const startServer = async () => {
   const config = readConfig(process.env);
@@ -19,6 +20,8 @@ const startServer = async () => {
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err }) => {
     if (err) logFailure(app.log, err, "process");
+    // A keep-alive connection that was busy when closing began would otherwise stay open after its response.
+    setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await Promise.all([app.close(), worker.stop()]);
     await db.end();
   });

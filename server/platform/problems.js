@@ -48,6 +48,13 @@ export const createProblem = defineProblems({
 export const createFieldProblem = (path, code, params = {}) =>
   createProblem("invalid_input", { errors: { [path]: { code, ...params } } });
 
+/** Rethrows an error from reading a multipart body, as 400 when the body was malformed or cut short. */
+export const throwMultipartProblem = (error) => {
+  // The multipart parser's own errors have no code.
+  const isMalformed = [undefined, "ERR_STREAM_PREMATURE_CLOSE", "ECONNRESET"].includes(error.code);
+  throw isMalformed ? createProblem("malformed_request", { reason: error.message }) : error;
+};
+
 /** Returns `record`, or throws 404 when it is undefined. */
 export const requireFound = (record) => {
   if (!record) throw createProblem("not_found");

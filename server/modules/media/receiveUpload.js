@@ -7,7 +7,7 @@ import { pipeline } from "node:stream/promises";
 import { fileTypeFromFile } from "file-type";
 import sharp from "sharp";
 import { LIMITS } from "#core/common/limits.js";
-import { createFieldProblem, createProblem } from "#server/platform/problems.js";
+import { createFieldProblem, createProblem, throwMultipartProblem } from "#server/platform/problems.js";
 import { createMediaProblem } from "./problems.js";
 
 const THUMBNAIL_SIZE = 480;
@@ -43,11 +43,11 @@ const hashFile = async (filePath) => {
 
 /** Streams the request's `file` part to a temporary file, and passes its description to `storeUpload`. */
 export const receiveUpload = async (request, storeUpload) => {
-  const part = await request.file();
+  const part = await request.file().catch(throwMultipartProblem);
   if (!part) throw createFieldProblem("file", "required");
   const filePath = path.join(tmpdir(), `trivet-upload-${randomUUID()}`);
   try {
-    await pipeline(part.file, createWriteStream(filePath, { mode: 0o600 }));
+    await pipeline(part.file, createWriteStream(filePath, { mode: 0o600 })).catch(throwMultipartProblem);
     if (part.file.truncated) throw createProblem("payload_too_large");
     const sha256 = await hashFile(filePath);
     const contentType = (await fileTypeFromFile(filePath))?.mime ?? "application/octet-stream";

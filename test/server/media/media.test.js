@@ -79,6 +79,13 @@ test("a file over the size limit is refused", async () => {
   await assert.rejects(uploadFile("large.bin", Buffer.alloc(LIMITS.uploadBytes + 1)), { status: 413 });
 });
 
+test("a multipart body that is cut short is refused", async () => {
+  const headers = { authorization: `Bearer ${owner.token}`, "content-type": "multipart/form-data; boundary=part" };
+  const payload = '--part\r\ncontent-disposition: form-data; name="file"; filename="note.txt"\r\n\r\ntext';
+
+  assert.equal((await server.app.inject({ method: "POST", url: "/media", headers, payload })).statusCode, 400);
+});
+
 test("repeating an upload under its id returns the first result", async () => {
   const query = `?id=${randomUUID()}`;
 

@@ -9,7 +9,7 @@ import { fileTypeFromFile } from "file-type";
 import { LIMITS } from "#core/common/limits.js";
 import { cleanText } from "#core/imports/cells/text.js";
 import { IMPORT_LIMITS } from "#core/imports/limits.js";
-import { createFieldProblem, createProblem } from "#server/platform/problems.js";
+import { createFieldProblem, throwMultipartProblem } from "#server/platform/problems.js";
 import { createImportProblem } from "../problems.js";
 
 const WORKBOOK_EXTENSIONS = ["xlsx", "xlsm", "xltx", "ods", "cfb", "zip"];
@@ -61,9 +61,7 @@ const saveParts = async (request, directory) => {
 
 const throwUploadProblem = (error) => {
   if (error.code === "FST_FILES_LIMIT") throw createSizeProblem();
-  // The multipart parser's own errors have no code.
-  const isMalformed = [undefined, "ERR_STREAM_PREMATURE_CLOSE", "ECONNRESET"].includes(error.code);
-  throw isMalformed ? createProblem("malformed_request", { reason: error.message }) : error;
+  throwMultipartProblem(error);
 };
 
 /** Streams the request's files to a temporary directory, which exists while `handleFiles({ fields, files })` runs. */

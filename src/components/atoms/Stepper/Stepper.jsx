@@ -1,7 +1,8 @@
 import Big from "big.js";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 import Icon from "#atoms/Icon";
+import TextInput from "#atoms/TextInput";
 import Touchable from "#atoms/Touchable";
 import { normalizeTypedDecimal } from "#core/common/decimal.js";
 import { quantityField } from "#core/common/fields.js";

@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 import Field from "#atoms/Field";
 import Icon from "#atoms/Icon";
 import Text from "#atoms/Text";
+import TextInput from "#atoms/TextInput";
 import { colors } from "#src/theme/palette.js";
 import { styles as fieldStyles } from "../Field/styles.js";
 import { styles } from "./styles.js";

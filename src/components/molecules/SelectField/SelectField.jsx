@@ -57,7 +57,7 @@ const SelectField = ({ label, hideLabel, hint, error, placeholder, options, valu
           onPress={() => (usesDropdown ? dropdownRef.current.open() : setIsDialogOpen(true))}
           style={[fieldStyles.box, error && fieldStyles.invalid]}
         >
-          <Text color={selected ? "body" : "placeholder"} numberOfLines={1} grow style={styles.value}>
+          <Text color={selected ? "body" : "muted"} numberOfLines={1} grow style={styles.value}>
             {valueText}
           </Text>
           <Icon name="chevron-down" size={18} />
