@@ -51,7 +51,7 @@ export const mergeCountLines = (...lineLists) => {
   const linesByItemId = new Map();
   for (const line of lineLists.flat()) {
     const existing = linesByItemId.get(line.itemId);
-    if (!existing || line.at >= existing.at) linesByItemId.set(line.itemId, line);
+    if (!existing || line.at >= existing.at) linesByItemId.set(line.itemId, { ...existing, ...line });
   }
   return [...linesByItemId.values()];
 };

@@ -26,6 +26,9 @@ export const applyQueuedStock = (items, changes) => {
   return items.map((item) => {
     const itemChanges = changesByItemId.get(item.id) ?? [];
     const arrivedIndex = itemChanges.findIndex((change) => change.at === item.lastMovedAt);
-    return itemChanges.slice(arrivedIndex + 1).reduce(applyChange, item);
+    return itemChanges
+      .slice(arrivedIndex + 1)
+      .sort((left, right) => Date.parse(left.at) - Date.parse(right.at))
+      .reduce(applyChange, item);
   });
 };

@@ -135,6 +135,8 @@ CREATE TABLE counts (
   lines json NOT NULL,
   line_count integer NOT NULL,
   total numeric(22, 2),
+  -- True for the copy of a voided count.
+  is_correction boolean NOT NULL DEFAULT false,
   clock_flagged boolean NOT NULL DEFAULT false,
   created_by uuid REFERENCES users,
   created_at timestamptz NOT NULL,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { getInstant, startStockServer, TODAY } from "./stockClient.js";
 
-const { createRestaurant } = await startStockServer();
+const { server, createRestaurant } = await startStockServer();
 
 const ONLY_TODAY = { from: TODAY, to: TODAY };
 const YESTERDAY = "2027-01-07";
@@ -49,6 +49,20 @@ test("the live figure leaves out sales from before the first stock record", asyn
   await (await stock.addRestaurant()).postSales(9000);
 
   assert.equal((await stock.get("/dashboard")).foodCostPct, "25.00");
+});
+
+test("a spot count does not reset the age of the last count", async () => {
+  const stock = await createRestaurant();
+  const items = await Promise.all(["Apples", "Kale", "Limes"].map((name) => stock.createItem({ name })));
+  const { id } = await stock.post("/counts", {
+    nodeId: stock.nodeId,
+    lines: items.map((item) => ({ itemId: item.id, counted: 9 })),
+  });
+  await stock.post(`/counts/${id}/submit`);
+  server.clock.setTime(getInstant("15:00"));
+  await stock.submitCount(items[0], 8);
+
+  assert.equal((await stock.get("/dashboard")).foodCost.lastCountAt, getInstant("12:00"));
 });
 
 test("without sales the tile shows zero and says why", async () => {

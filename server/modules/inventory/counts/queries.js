@@ -3,7 +3,8 @@ import { queryPage } from "#server/platform/paging.js";
 import { matchNodes, matchStatus, selectUserName } from "../queries.js";
 
 const SUMMARY_COLUMNS = sql`
-  id, node_id, status, line_count, total, clock_flagged, created_by, created_at, submitted_by, submitted_at, voided_at,
+  id, node_id, status, line_count, total, is_correction, clock_flagged,
+  created_by, created_at, submitted_by, submitted_at, voided_at,
   void_reason, ${selectUserName("created_by")} AS created_by_name, ${selectUserName("submitted_by")} AS submitted_by_name`;
 
 export const queryCountPage = (db, nodeIds, { status, ...page }) =>
@@ -23,10 +24,10 @@ export const findCount = (db, id, { lock = false } = {}) =>
   );
 
 /** Inserts an empty draft and returns it, or undefined when `id` is taken. */
-export const insertDraft = (db, { id, nodeId, createdBy, createdAt }) =>
+export const insertDraft = (db, { id, nodeId, isCorrection = false, createdBy, createdAt }) =>
   db.queryRow(sql`
-    INSERT INTO counts (id, node_id, lines, line_count, created_by, created_at)
-    VALUES (coalesce(${id}, gen_random_uuid()), ${nodeId}, '[]', 0, ${createdBy}, ${createdAt})
+    INSERT INTO counts (id, node_id, lines, line_count, is_correction, created_by, created_at)
+    VALUES (coalesce(${id}, gen_random_uuid()), ${nodeId}, '[]', 0, ${isCorrection}, ${createdBy}, ${createdAt})
     ON CONFLICT DO NOTHING RETURNING ${SUMMARY_COLUMNS}, lines`);
 
 export const writeCount = (db, count) =>

@@ -11,9 +11,15 @@ const counts = createDocumentStore({ table: "counts", kind: "count", findDocumen
 
 const lockDraft = async (context, id) => requireStatus(await counts.lockDocument(context, id), "draft");
 
-const startDraft = (context, { id, nodeId }) => {
+const startDraft = (context, { id, nodeId, isCorrection }) => {
   context.scope.requireRestaurant(nodeId);
-  return insertDraft(context.db, { id, nodeId, createdBy: context.caller.userId, createdAt: context.now });
+  return insertDraft(context.db, {
+    id,
+    nodeId,
+    isCorrection,
+    createdBy: context.caller.userId,
+    createdAt: context.now,
+  });
 };
 
 /** Returns `draft` with `inputLines` merged in. Until the count is submitted, `expected` is the on-hand at saving. */
@@ -62,7 +68,9 @@ const submitDraft = async (context, before, inputLines) => {
   context.scope.requireRestaurant(before.nodeId);
   const draft = await mergeLines(context, before, inputLines);
   const itemsById = await lockItems(context, draft.lines);
-  const countedLines = draft.lines.filter((line) => isCounted(line) && !itemsById.get(line.itemId).voidedAt);
+  const countedLines = draft.lines
+    .filter((line) => isCounted(line) && !itemsById.get(line.itemId).voidedAt)
+    .map(({ original, ...line }) => ({ ...line, at: original?.at ?? line.at }));
   if (countedLines.length === 0) throw createInventoryProblem("count_empty");
   const entries = await postStock(
     context,
@@ -98,17 +106,19 @@ export const syncCount = async (context, { id, nodeId, lines, submit }) => {
   return submit ? submitDraft(context, draft, lines) : saveDraft(context, newDraft ? "create" : "update", draft, lines);
 };
 
-/** Copies the lines with their times, so that submitting the copy restores the same levels at the same moments. */
+/** Each copied line is posted at its `original` time, also when its quantity is corrected days later. */
 const copyLinesToDraft = async (context, count) => {
-  const lines = count.lines.map(({ itemId, name, unit, counted, expected, at }) => ({
+  const lines = count.lines.map(({ itemId, name, unit, counted, expected, at, original = { at, expected } }) => ({
     itemId,
     name,
     unit,
     counted,
     expected,
     at,
+    original,
   }));
-  const after = { ...(await startDraft(context, { nodeId: count.nodeId })), lines, lineCount: count.lineCount };
+  const draft = await startDraft(context, { nodeId: count.nodeId, isCorrection: true });
+  const after = { ...draft, lines, lineCount: count.lineCount };
   await writeCount(context.db, after);
   return counts.recordChange(context, "create", { after });
 };

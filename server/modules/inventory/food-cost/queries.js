@@ -6,6 +6,15 @@ const CLOSING_VALUE = sql`,
     - (SELECT coalesce(sum(net_change), 0) FROM stock_days WHERE node_id = period."nodeId" AND date > period."to")
     AS closing_value`;
 
+// A count under half the size of the largest recent one is a spot count, which does not make the figure current.
+const LAST_COUNT_TIME = sql`
+  SELECT max(submitted_at) FROM (
+    SELECT submitted_at, line_count * 2 >= max(line_count) OVER () AS is_full FROM (
+      SELECT submitted_at, line_count FROM counts
+      WHERE node_id = period."nodeId" AND status = 'submitted' AND voided_at IS NULL ORDER BY submitted_at DESC LIMIT 20
+    ) recent
+  ) sized WHERE is_full`;
+
 /**
  * Sums the ledger flows and sales of each `{ nodeId, from, to }` in `periods`.
  * With `isLive`, a period starts no earlier than its restaurant's first stock record, and has no sales without one.
@@ -19,8 +28,7 @@ export const sumPeriodFlows = (db, periods, { isLive, withClosingValue }) =>
       (SELECT sum(loss_value) FROM transfers
         WHERE from_node_id = period."nodeId" AND status = 'completed' AND voided_at IS NULL
           AND settled_date BETWEEN start.date AND period."to") AS transfer_loss,
-      (SELECT max(submitted_at) FROM counts
-        WHERE node_id = period."nodeId" AND status = 'submitted' AND voided_at IS NULL) AS last_count_at
+      (${LAST_COUNT_TIME}) AS last_count_at
       ${withClosingValue ? CLOSING_VALUE : empty}
     FROM json_to_recordset(${JSON.stringify(periods)}) AS period("nodeId" uuid, "from" date, "to" date),
       LATERAL (SELECT min(date) AS date FROM stock_days WHERE node_id = period."nodeId") first,

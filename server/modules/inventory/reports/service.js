@@ -52,11 +52,17 @@ export const readOpportunities = async (context, query) => {
   return { total: sumAmounts(losses), data: losses };
 };
 
-/** The rows of listItemUsage. `total` nets all of them, also those beyond `limit`. */
+/** The rows of listItemUsage. `total` nets all of them, also those beyond `limit`; `lossTotal` omits the gains. */
 export const readUnexplainedLoss = async (context, { limit = LIMITS.defaultPageSize, ...query }) => {
   const rows = await listItemUsage(context, query);
   const data = rows.slice(0, limit).map((row) => ({ ...row, nodeName: getNodeName(context, row.nodeId) }));
-  return { total: sumAmounts(rows, "unexplainedValue"), rowCount: rows.length, data };
+  const losses = rows.filter((row) => Number(row.unexplainedValue) < 0);
+  return {
+    total: sumAmounts(rows, "unexplainedValue"),
+    lossTotal: sumAmounts(losses, "unexplainedValue"),
+    rowCount: rows.length,
+    data,
+  };
 };
 
 const summarizeWaste = (rows) => ({

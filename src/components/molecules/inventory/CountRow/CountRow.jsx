@@ -41,7 +41,13 @@ const CountRow = ({ item, heading, counted, onChange, onOpen }) => {
             </Text>
           )}
         </Touchable>
-        <Stepper label={item.name} value={counted} hasError={hasError} onChange={(value) => onChange(item.id, value)} />
+        <Stepper
+          label={item.name}
+          placeholder=""
+          value={counted}
+          hasError={hasError}
+          onChange={(value) => onChange(item.id, value)}
+        />
       </Row>
     </Column>
   );

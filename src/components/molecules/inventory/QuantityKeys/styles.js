@@ -11,6 +11,6 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.field,
   },
-  decrease: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
-  increase: { borderColor: colors.good, backgroundColor: colors.goodTint },
+  decrease: { borderColor: colors.danger },
+  increase: { borderColor: colors.good },
 });

@@ -17,7 +17,7 @@ const StepperLine = ({ label, hint, value, error, onChange, onRemove }) => {
           <Text variant="title">{label}</Text>
           <Text variant="caption">{hint}</Text>
         </Column>
-        <Stepper label={label} value={value} hasError={Boolean(error)} onChange={onChange} />
+        <Stepper label={label} placeholder="" value={value} hasError={Boolean(error)} onChange={onChange} />
         {onRemove && (
           <IconButton
             icon="trash-outline"

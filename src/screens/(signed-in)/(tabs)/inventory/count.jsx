@@ -1,5 +1,6 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
 import Column from "#atoms/Column";
 import ProgressBar from "#atoms/ProgressBar";
@@ -7,16 +8,15 @@ import Row from "#atoms/Row";
 import SearchField from "#atoms/SearchField";
 import Text from "#atoms/Text";
 import { filterBySearch } from "#core/common/collections.js";
-import { reviewCount, sortByShelf } from "#core/inventory/countReview.js";
+import { reviewCount } from "#core/inventory/countReview.js";
 import ChipBar from "#molecules/ChipBar";
 import ConfirmDialog from "#molecules/ConfirmDialog";
-import InlineMessage from "#molecules/InlineMessage";
 import RecordList from "#molecules/RecordList";
 import Screen from "#shell/Screen";
 import CountKeypadDialog from "#src/components/molecules/inventory/CountKeypadDialog/CountKeypadDialog.jsx";
+import CountNotices from "#src/components/molecules/inventory/CountNotices/CountNotices.jsx";
 import CountReviewDialog from "#src/components/molecules/inventory/CountReviewDialog/CountReviewDialog.jsx";
 import CountRow from "#src/components/molecules/inventory/CountRow/CountRow.jsx";
-import { useStockFormat } from "#src/components/molecules/inventory/useStockFormat.js";
 import { useAction } from "#src/hooks/useAction.js";
 import { withPermission } from "#src/shell/withPermission.jsx";
 import { useToast } from "#src/store/device.js";
@@ -28,7 +28,6 @@ import { useCountDraft, useCountLink } from "./useCountDraft.js";
 import { useItemEmptyState } from "./useItemEmptyState.js";
 
 const ALL_ITEMS = { value: "all", matchesItem: () => true };
-const MAX_OFFERED_DRAFT_COUNT = 2;
 
 const listFilters = (t, items, isItemCounted) => [
   { ...ALL_ITEMS, label: t("all") },
@@ -43,12 +42,12 @@ const listFilters = (t, items, isItemCounted) => [
     : []),
 ];
 
-const CountSheet = ({ restaurant }) => {
-  const { t, formatDateTime } = useStockFormat(restaurant);
+const CountSheet = ({ restaurant, correctionId }) => {
+  const { t } = useTranslation();
   const showToast = useToast();
   const query = useStock(restaurant.id);
-  const items = useMemo(() => sortByShelf(query.data ?? []), [query.data]);
-  const draft = useCountDraft(restaurant.id, items);
+  const draft = useCountDraft({ nodeId: restaurant.id, correctionId, stockItems: query.data });
+  const { items } = draft;
   useCountLink(restaurant.id, draft);
   const otherDrafts = (useOpenCounts(restaurant.id).data ?? []).filter((count) => count.id !== draft.countId);
   const [searchText, setSearchText] = useState("");
@@ -83,18 +82,12 @@ const CountSheet = ({ restaurant }) => {
   const progressText = t("inventory.count.progress", { counted: countedCount, total: items.length });
   const header = items.length > 0 && (
     <>
-      {otherDrafts.slice(0, MAX_OFFERED_DRAFT_COUNT).map(({ id, createdByName, createdAt, lineCount }) => (
-        <InlineMessage
-          key={id}
-          icon="people-outline"
-          text={t("inventory.count.otherDraft", {
-            name: createdByName,
-            time: formatDateTime(createdAt),
-            count: lineCount,
-          })}
-          action={{ label: t("inventory.count.join"), onPress: () => draft.joinDraft(id) }}
-        />
-      ))}
+      <CountNotices
+        isCorrection={Boolean(correctionId)}
+        staleLineAt={draft.staleLineAt}
+        otherDrafts={otherDrafts}
+        onJoin={({ id, isCorrection }) => (isCorrection ? router.setParams({ correctionId: id }) : draft.joinDraft(id))}
+      />
       <SearchField value={searchText} onChange={setSearchText} />
       <ChipBar
         label={t("inventory.filter")}
@@ -149,7 +142,8 @@ const CountSheet = ({ restaurant }) => {
   return (
     <Screen
       title={t("inventory.count.title")}
-      nodePicker="restaurant"
+      nodePicker={correctionId ? undefined : "restaurant"}
+      subtitle={restaurant.name}
       width="form"
       scroll={false}
       footer={footer}
@@ -197,7 +191,8 @@ const CountSheet = ({ restaurant }) => {
 
 const CountScreen = () => {
   const restaurant = useRestaurant();
-  return <CountSheet key={restaurant.id} restaurant={restaurant} />;
+  const { correctionId } = useLocalSearchParams();
+  return <CountSheet key={correctionId ?? restaurant.id} restaurant={restaurant} correctionId={correctionId} />;
 };
 
 export default withPermission("inventory.count", CountScreen);

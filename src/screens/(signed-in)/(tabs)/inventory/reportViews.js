@@ -84,7 +84,15 @@ const buildUnexplainedView = (input) => {
   const { t, formatSignedUnits } = format;
   return {
     icon: "help-circle-outline",
-    figures: [{ label: t("inventory.usage.unexplained"), value: format.formatSignedMoney(report.total) }],
+    figures: [
+      {
+        label: t("inventory.usage.unexplainedLoss"),
+        value: format.formatSignedMoney(report.lossTotal),
+        caption:
+          report.total !== report.lossTotal &&
+          t("inventory.usage.netOfGains", { amount: format.formatSignedMoney(report.total) }),
+      },
+    ],
     ranking: rankLosses(input, "unexplainedValue"),
     describeRow: (row) => ({
       ...describeVariance(format, { ...row, variance: roundAmount(row.unexplained), value: row.unexplainedValue }),

@@ -1,7 +1,11 @@
 import { router, useLocalSearchParams } from "expo-router";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 import { indexBy } from "#core/common/collections.js";
-import { mergeCountLines } from "#core/inventory/lines.js";
+import { HOUR_MS } from "#core/common/time.js";
+import { sortByShelf } from "#core/inventory/countReview.js";
+import { isCounted, mergeCountLines } from "#core/inventory/lines.js";
+import { trimDecimal } from "#core/inventory/quantities.js";
+import { useNow } from "#src/hooks/useNow.js";
 import { useCorrectedClock, useDraft, useSaveDraft } from "#src/store/device.js";
 import { useOutboxActions } from "#src/store/outbox/hooks.js";
 import { createId } from "#src/utils/ids.js";
@@ -11,19 +15,33 @@ import { useEnqueueCount, useEntryToFix } from "./outbox.js";
 // The device's draft is `{ countId, lines }`. It has a `countId` once it shares a draft with the server, and a line
 // `isSaved` once it has been queued for that draft.
 
-export const getCountDraftKey = (nodeId) => `count:${nodeId}`;
+export const getCountDraftKey = (id) => `count:${id}`;
+
+const STALE_LINE_AGE_MS = 12 * HOUR_MS;
 
 const buildRequestLine = ({ itemId, counted, at }) => ({ itemId, counted, at });
 
+const trimLine = (line) => ({ ...line, counted: trimDecimal(line.counted) });
+
 const addLines = (draft, lines) => ({ ...draft, lines: mergeCountLines(draft?.lines ?? [], lines) });
 
-/** The count in progress at restaurant `nodeId`: this device's lines over those that others saved to the same draft. */
-export const useCountDraft = (nodeId, items) => {
-  const draft = useDraft(getCountDraftKey(nodeId));
-  const saveDraft = useSaveDraft(getCountDraftKey(nodeId));
+/** A correction's lines are compared with what was expected at their original time. */
+const applyOriginalExpectations = (items, lines = []) => {
+  const originals = new Map(lines.map((line) => [line.itemId, line.original]));
+  return items.map((item) => (originals.get(item.id) ? { ...item, onHand: originals.get(item.id).expected } : item));
+};
+
+/**
+ * The count in progress at restaurant `nodeId`: this device's lines over those that others saved to the same draft.
+ * With `correctionId` it is that copy of a voided count instead, which never mixes with the count in progress.
+ */
+export const useCountDraft = ({ nodeId, correctionId, stockItems }) => {
+  const draftKey = getCountDraftKey(correctionId ?? nodeId);
+  const draft = useDraft(draftKey);
+  const saveDraft = useSaveDraft(draftKey);
   const getCorrectedTime = useCorrectedClock();
   const enqueueCount = useEnqueueCount();
-  const countId = draft?.countId;
+  const countId = correctionId ?? draft?.countId;
   const sharedCount = useSharedCountDraft(countId, { skip: !countId }).data;
   const isClosed = Boolean(countId && sharedCount) && (sharedCount.status !== "draft" || Boolean(sharedCount.voidedAt));
 
@@ -32,8 +50,16 @@ export const useCountDraft = (nodeId, items) => {
     if (isClosed) saveDraft((current) => current && { lines: current.lines.filter((line) => !line.isSaved) });
   }, [isClosed, saveDraft]);
 
-  const sharedLines = countId && !isClosed ? (sharedCount?.lines ?? []) : [];
+  const sharedLines = countId && !isClosed ? (sharedCount?.lines ?? []).map(trimLine) : [];
   const linesByItemId = indexBy(mergeCountLines(sharedLines, draft?.lines ?? []), (line) => line.itemId);
+
+  const originalLines = correctionId ? sharedCount?.lines : undefined;
+  const items = useMemo(
+    () => sortByShelf(applyOriginalExpectations(stockItems ?? [], originalLines)),
+    [stockItems, originalLines],
+  );
+  const staleBefore = new Date(useNow() - STALE_LINE_AGE_MS).toISOString();
+  const staleLine = [...linesByItemId.values()].find((line) => isCounted(line) && line.at < staleBefore);
 
   const setCounted = useCallback(
     (itemId, counted) =>
@@ -95,6 +121,8 @@ export const useCountDraft = (nodeId, items) => {
   };
 
   return {
+    items,
+    staleLineAt: staleLine?.at,
     countId,
     linesByItemId,
     setCounted,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
 import { isCounted } from "#core/inventory/lines.js";
 import ConfirmDialog from "#molecules/ConfirmDialog";
+import EmptyState from "#molecules/EmptyState";
 import InlineMessage from "#molecules/InlineMessage";
 import ReasonDialog from "#molecules/ReasonDialog";
 import RecordCard from "#molecules/RecordCard";
@@ -17,6 +18,7 @@ import QueryScreen from "#src/shell/inventory/QueryScreen/QueryScreen.jsx";
 import { useSaveDraft } from "#src/store/device.js";
 import { useOutboxEntries, useQueuedEntries } from "#src/store/outbox/hooks.js";
 import { useNode, usePermission, useSelectNode, useSession } from "#src/store/session.js";
+import { describeFailure } from "#src/utils/problems.js";
 import { useCount, useDeleteCount, useVoidCount } from "../api.js";
 import { describeCount, describeCountLine } from "../cards.js";
 import { buildQueuedRecord } from "../outbox.js";
@@ -40,13 +42,13 @@ const CountDetails = ({ count }) => {
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
 
-  const continueDraft = (id) => {
+  const continueDraft = ({ id, isCorrection }) => {
     selectNode(count.nodeId);
-    router.replace(`/inventory/count?countId=${id}`);
+    router.replace({ pathname: "/inventory/count", params: isCorrection ? { correctionId: id } : { countId: id } });
   };
   const confirmVoid = async (reason) => {
     const { draftId } = await voidCount(count.id, { reason, copyToDraft: dialog === "copy" });
-    if (draftId) continueDraft(draftId);
+    if (draftId) continueDraft({ id: draftId, isCorrection: true });
   };
   const confirmDelete = async () => {
     await deleteCount(count.id);
@@ -77,7 +79,7 @@ const CountDetails = ({ count }) => {
     </>
   );
   const footerAction = isDraft
-    ? canCount && { label: t("inventory.count.continue"), onPress: () => continueDraft(count.id) }
+    ? canCount && { label: t("inventory.count.continue"), onPress: () => continueDraft(count) }
     : canCount &&
       canVoid && { variant: "secondary", label: t("inventory.count.voidAndCopy"), onPress: () => setDialog("copy") };
   return (
@@ -85,7 +87,7 @@ const CountDetails = ({ count }) => {
       title={t("inventory.count.title")}
       subtitle={node?.name}
       scroll={false}
-      footer={footerAction && <Button {...footerAction} />}
+      footer={footerAction && <Button grow {...footerAction} />}
       actions={[
         canDelete && { icon: "trash-outline", label: t("inventory.deleteDraft"), onPress: () => setDialog("delete") },
         canVoid && { icon: "ban-outline", label: t("inventory.count.void"), onPress: () => setDialog("void") },
@@ -130,9 +132,20 @@ const CountResultScreen = () => {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
   const isSubmission = (entry) => entry.kind === "count" && entry.request.body.id === id;
-  const isWaiting = useOutboxEntries((entry) => isSubmission(entry) && entry.status === "waiting").length > 0;
-  const query = useCount(id, { skip: isWaiting });
+  const [unsentEntry] = useOutboxEntries((entry) => isSubmission(entry) && entry.status !== "sent");
+  const query = useCount(id, { skip: Boolean(unsentEntry) });
   const queuedEntry = useQueuedEntries(["count"], query).find(isSubmission);
+  if (unsentEntry?.problem) {
+    const fixAction = {
+      label: t("sync.fix"),
+      onPress: () => router.replace(`/inventory/count?fixEntryId=${unsentEntry.id}`),
+    };
+    return (
+      <Screen title={t("inventory.count.title")}>
+        <EmptyState icon="alert-circle-outline" text={describeFailure(unsentEntry.problem)} action={fixAction} />
+      </Screen>
+    );
+  }
   return (
     <QueryScreen
       title={t("inventory.count.title")}
