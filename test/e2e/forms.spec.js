@@ -64,6 +64,7 @@ test("a starter is edited, reordered and assigned as a daily repeat", async ({
   await getButton(page, "Edit: Hot hold: steam table").click();
   await getTextbox(page, "Minimum").fill("63");
   await getButton(page, "Move up: Hot hold: steam table").click();
+  await expect(getTextbox(page, "Maximum")).toHaveValue("");
   await getButton(page, "Save").click();
 
   await getButton(page, "Assign").click();
@@ -75,8 +76,8 @@ test("a starter is edited, reordered and assigned as a daily repeat", async ({
 
   const [{ fields }] = (await owner.get("/form-templates")).data;
   expect(fields.slice(0, 2)).toMatchObject([
-    { key: "hotHold", min: "63" },
-    { key: "coldHold", max: "5" },
+    { key: "hotHold", min: "63", max: null },
+    { key: "coldHold", min: null, max: "5" },
   ]);
   expect((await owner.get("/form-repeats")).data).toMatchObject([{ times: ["14:30"], assigneeIds: [owner.user.id] }]);
 });

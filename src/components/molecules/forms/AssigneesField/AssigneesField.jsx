@@ -1,10 +1,12 @@
 import CheckboxField from "#atoms/CheckboxField";
+import Column from "#atoms/Column";
 import Field from "#atoms/Field";
 import Grid from "#atoms/Grid";
 
-/** One checkbox for each of `assignees` (`{ id, name }`). `value` is an array of their ids. */
+/** One checkbox for each of `assignees` (`{ id, name }`), under the label and any error. `value` holds their ids. */
 const AssigneesField = ({ assignees, value, onChange, ...fieldProps }) => (
-  <Field {...fieldProps}>
+  <Column gap={4}>
+    <Field {...fieldProps} />
     <Grid columns={2} gap={0}>
       {assignees.map(({ id, name }) => (
         <CheckboxField
@@ -22,7 +24,7 @@ const AssigneesField = ({ assignees, value, onChange, ...fieldProps }) => (
         />
       ))}
     </Grid>
-  </Field>
+  </Column>
 );
 
 export default AssigneesField;

@@ -24,6 +24,16 @@ const listTags = (t, { status, needsAction, failedCount, confidential, hasDraft 
     confidential && { label: t("forms.confidential"), icon: "lock-closed-outline" },
   ].filter(Boolean);
 
+// A table row has no colour strip or sync badge, so its cell always holds a tag.
+const listCellTags = (t, assignment) => {
+  const tags = listTags(t, assignment);
+  if (assignment.isPending) tags.push({ label: t("sync.pending"), tone: "warning" });
+  if (tags.length > 0) return tags;
+  return [
+    assignment.submittedAt ? { label: t("forms.passed"), tone: "good" } : { label: t("forms.statuses.assigned") },
+  ];
+};
+
 const getTone = ({ status, needsAction }) => {
   if (needsAction || status === "overdue") return "warning";
   return status === "submitted" ? "good" : "action";
@@ -39,11 +49,7 @@ export const buildAssignmentColumns = ({ t, format }, { showsRestaurant, showsSc
     {
       label: t("status"),
       flex: 1.4,
-      render: (assignment) => (
-        <TagList
-          tags={[...listTags(t, assignment), assignment.isPending && { label: t("sync.pending"), tone: "warning" }]}
-        />
-      ),
+      render: (assignment) => <TagList tags={listCellTags(t, assignment)} />,
     },
     showsScore && {
       label: t("forms.score"),

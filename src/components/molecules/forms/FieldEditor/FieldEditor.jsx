@@ -11,7 +11,7 @@ import Touchable from "#atoms/Touchable";
 import { FIELD_TYPES } from "#core/forms/schemas.js";
 import FormField from "#molecules/FormField";
 import SelectField from "#molecules/SelectField";
-import { FIELD_TYPE_ICONS } from "../fieldTypes.js";
+import { addRuleDefaults, FIELD_TYPE_ICONS } from "../fieldTypes.js";
 import RuleFields from "./RuleFields.jsx";
 import { styles } from "./styles.js";
 
@@ -65,7 +65,7 @@ const FieldEditor = ({ form, fieldArray, index, isExpanded, onToggle }) => {
             value={type}
             // The old type's limits are dropped with it.
             onChange={(nextType) =>
-              nextType !== type && fieldArray.update(index, { key, type: nextType, label, required })
+              nextType !== type && fieldArray.update(index, addRuleDefaults({ key, type: nextType, label, required }))
             }
           />
           <RuleFields form={form} path={path} type={type} />

@@ -8,17 +8,17 @@ import SelectField from "#molecules/SelectField";
 
 const MINIMUM_RATINGS = [2, 3, 4, 5];
 
-const ExpectedAnswerField = ({ value = true, ...props }) => {
+const ExpectedAnswerField = (props) => {
   const { t } = useTranslation();
   const options = [
     { value: true, label: t("yes") },
     { value: false, label: t("no") },
     { value: null, label: t("forms.builder.either") },
   ];
-  return <ChoiceField options={options} value={value} {...props} />;
+  return <ChoiceField options={options} {...props} />;
 };
 
-const MinimumRatingField = ({ value = null, ...props }) => {
+const MinimumRatingField = ({ value, ...props }) => {
   const { t } = useTranslation();
   const options = [
     { value: "", label: t("forms.builder.anyRating") },

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
@@ -16,10 +16,28 @@ import RejectedAnswers from "#src/components/molecules/forms/RejectedAnswers/Rej
 import StarterDialog from "#src/components/molecules/forms/StarterDialog/StarterDialog.jsx";
 import { useFormat } from "#src/hooks/useFormat.js";
 import { usePermission, useRestaurant, useSelectedNode, useSession } from "#src/store/session.js";
-import { useTemplates } from "./api.js";
+import { useTemplates, useWorklist } from "./api.js";
 import { useRejectedEntries } from "./localForms.js";
 import { openAssignScreen, openFillScreen, openRejectedEntry, openTemplateEditor, startForm } from "./navigation.js";
 import { useFormList } from "./useFormList.js";
+
+const StartDialog = ({ restaurant, templates, onClose }) => {
+  const { t } = useTranslation();
+  const assignments = useWorklist(restaurant.id).data?.data ?? [];
+  const options = templates.map(({ id, title, fields }) => {
+    const isAssigned = assignments.some(({ templateId }) => templateId === id);
+    const detail = isAssigned ? t("forms.extraCopy") : t("forms.questionCount", { count: fields.length });
+    return { value: id, label: title, hint: `${restaurant.name} · ${detail}` };
+  });
+  return (
+    <OptionDialog
+      title={t("forms.fillNow")}
+      options={options}
+      onSelect={(templateId) => startForm(templateId, restaurant.id)}
+      onClose={onClose}
+    />
+  );
+};
 
 const FormsScreen = () => {
   const { t } = useTranslation();
@@ -30,7 +48,9 @@ const FormsScreen = () => {
   const canFill = usePermission("forms.fill");
   const canAssign = usePermission("forms.assign");
   const canEdit = usePermission("forms.edit");
-  const [status, setStatus] = useState("open");
+  const { filter } = useLocalSearchParams();
+  const statuses = ["open", "overdue", canAssign && "needsAction", "submitted"].filter(Boolean);
+  const status = statuses.includes(filter) ? filter : "open";
   const [dialog, setDialog] = useState(null);
   const { query, records, isOpenList, isTruncated } = useFormList(node, status);
   const templates = useTemplates(restaurant.id).data ?? [];
@@ -60,7 +80,6 @@ const FormsScreen = () => {
     },
     canAssign && { icon: "print-outline", label: t("forms.log.tile"), onPress: () => router.push("/forms/log") },
   ];
-  const statuses = ["open", "overdue", canAssign && "needsAction", "submitted"].filter(Boolean);
   const empty =
     canEdit && templates.length === 0
       ? {
@@ -87,7 +106,7 @@ const FormsScreen = () => {
               label={t("status")}
               options={statuses.map((value) => ({ value, label: t(`forms.filters.${value}`) }))}
               value={status}
-              onChange={setStatus}
+              onChange={(value) => router.setParams({ filter: value })}
             />
           </>
         }
@@ -100,18 +119,7 @@ const FormsScreen = () => {
         onPressRecord={openRecord}
         renderCard={(record) => <AssignmentCard assignment={record} onPress={() => openRecord(record)} />}
       />
-      {dialog === "start" && (
-        <OptionDialog
-          title={t("forms.fillNow")}
-          options={templates.map(({ id, title, fields }) => ({
-            value: id,
-            label: title,
-            hint: `${restaurant.name} · ${t("forms.questionCount", { count: fields.length })}`,
-          }))}
-          onSelect={(templateId) => startForm(templateId, restaurant.id)}
-          onClose={closeDialog}
-        />
-      )}
+      {dialog === "start" && <StartDialog restaurant={restaurant} templates={templates} onClose={closeDialog} />}
       {dialog === "starters" && <StarterDialog onSelect={openTemplateEditor} onClose={closeDialog} />}
     </Screen>
   );

@@ -17,7 +17,7 @@ import SelectField from "#molecules/SelectField";
 import FormScreen from "#shell/FormScreen";
 import Screen from "#shell/Screen";
 import FieldEditor from "#src/components/molecules/forms/FieldEditor/FieldEditor.jsx";
-import { FIELD_TYPE_ICONS } from "#src/components/molecules/forms/fieldTypes.js";
+import { addRuleDefaults, FIELD_TYPE_ICONS } from "#src/components/molecules/forms/fieldTypes.js";
 import { useGoBack } from "#src/hooks/useGoBack.js";
 import { useNodeOptions } from "#src/hooks/useNodeOptions.js";
 import { useSchemaForm } from "#src/hooks/useSchemaForm.js";
@@ -35,7 +35,7 @@ const QuestionEditors = ({ form }) => {
 
   const addField = (type) => {
     const key = createId().slice(0, 8);
-    fieldArray.append({ key, type, label: "", required: type !== "photo" }, { shouldFocus: false });
+    fieldArray.append(addRuleDefaults({ key, type, label: "", required: type !== "photo" }), { shouldFocus: false });
     setExpandedKey(key);
   };
   return (
@@ -94,7 +94,7 @@ const TemplateBuilder = ({ template: { id, version, title, confidential, fields 
   };
   const form = useSchemaForm({
     schema: templateSchema,
-    defaultValues: { nodeId: nodeOptions[0].value, title, confidential, fields },
+    defaultValues: { nodeId: nodeOptions[0].value, title, confidential, fields: fields.map(addRuleDefaults) },
     onSubmit: submitTemplate,
   });
   const modes = [
