@@ -10,7 +10,7 @@ const getCharacterWidth = (character) => {
   return character === character.toLowerCase() ? 0.64 : 0.76;
 };
 
-const measureWord = (word) => Array.from(word).reduce((width, character) => width + getCharacterWidth(character), 0);
+const measureText = (text) => Array.from(text).reduce((width, character) => width + getCharacterWidth(character), 0);
 
 const countLines = (wordWidths, lineWidth) => {
   let lineCount = 1;
@@ -32,7 +32,7 @@ const countLines = (wordWidths, lineWidth) => {
 
 /** Estimates the largest font size, up to `maxFontSize`, at which `text` wraps into a box of positive size. */
 export const fitFontSize = (text, { width, height, maxFontSize }) => {
-  const paragraphs = text.split("\n").map((paragraph) => paragraph.split(" ").map((word) => measureWord(`${word} `)));
+  const paragraphs = text.split("\n").map((paragraph) => paragraph.split(" ").map((word) => measureText(`${word} `)));
   const measureHeight = (fontSize) =>
     paragraphs.reduce((total, wordWidths) => total + countLines(wordWidths, width / fontSize), 0) *
     fontSize *
@@ -41,3 +41,6 @@ export const fitFontSize = (text, { width, height, maxFontSize }) => {
   while (fontSize > 1 && measureHeight(fontSize) > height) fontSize *= FONT_SIZE_STEP;
   return fontSize;
 };
+
+/** Estimates the largest font size, up to `maxFontSize`, at which `text` fits on one line of `width`. */
+export const fitLineFontSize = (text, { width, maxFontSize }) => Math.min(width / measureText(text), maxFontSize);

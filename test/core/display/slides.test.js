@@ -6,7 +6,7 @@ import { getCountdown } from "#core/display/pairing.js";
 import { listRecentPeriods } from "#core/display/points.js";
 import { convertPostDates, getPostDates } from "#core/display/posts.js";
 import { buildSlides } from "#core/display/slides.js";
-import { fitFontSize, LINE_HEIGHT_RATIO } from "#core/display/textFit.js";
+import { fitFontSize, fitLineFontSize, LINE_HEIGHT_RATIO } from "#core/display/textFit.js";
 
 const NOW = Date.parse("2026-03-04T17:00:00Z");
 const RESTAURANT = { timezone: "America/New_York", dayStart: "04:00" };
@@ -73,4 +73,9 @@ test("the countdown rounds up to whole seconds and stops at zero", () => {
 test("text of many lines is shrunk until they all fit", () => {
   const fontSize = fitFontSize("a\n".repeat(19), { width: 800, height: 400, maxFontSize: 100 });
   assert.ok(fontSize > 15 && fontSize * LINE_HEIGHT_RATIO * 20 <= 400, `fontSize is ${fontSize}`);
+});
+
+test("a name is shrunk only when it is wider than its line", () => {
+  const line = { width: 300, maxFontSize: 60 };
+  assert.deepEqual([fitLineFontSize("MMM", line), fitLineFontSize("M".repeat(10), line)], [60, 30]);
 });

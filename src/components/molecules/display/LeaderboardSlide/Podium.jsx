@@ -4,7 +4,7 @@ import BoardText from "../BoardText/BoardText.jsx";
 import { useCanvas, useCanvasStyles } from "../DisplayBoard/canvas.js";
 import { accents } from "../DisplayBoard/theme.js";
 import Medallion from "../Medallion/Medallion.jsx";
-import { fitFontSize } from "#core/display/textFit.js";
+import { fitLineFontSize } from "#core/display/textFit.js";
 import { styles as canvasStyles } from "./styles.js";
 
 // Keyed by rank, so that people with equal scores stand equally high.
@@ -21,14 +21,14 @@ const Podium = ({ leaders: [first, second, third], formatScore }) => {
   const { scale, heightRatio, isPortrait } = useCanvas();
   const styles = useCanvasStyles(canvasStyles);
   const ratio = isPortrait ? PORTRAIT_RATIO : 1;
-  const nameBox = { width: styles.column.width, height: styles.name.lineHeight, maxFontSize: styles.name.fontSize };
+  const nameBox = { width: styles.column.width, maxFontSize: styles.name.fontSize };
 
   const renderLeader = ({ employeeId, name, score, rank }) => {
     const { accent, height, medallionSize } = STEPS[rank];
     return (
       <View key={employeeId} style={styles.column}>
         <Medallion name={name} size={medallionSize * ratio} accent={accent} />
-        <BoardText style={[styles.name, { fontSize: fitFontSize(name, nameBox) }]}>{name}</BoardText>
+        <BoardText style={[styles.name, { fontSize: fitLineFontSize(name, nameBox) }]}>{name}</BoardText>
         <View style={[styles.step, { height: height * ratio * heightRatio * scale }]}>
           <View style={[styles.stepTop, { backgroundColor: accent }]}>
             <BoardText style={styles.stepRank}>{t(`display.board.ranks.${rank}`)}</BoardText>

@@ -4,9 +4,10 @@ import { accents } from "../DisplayBoard/theme.js";
 
 export const styles = StyleSheet.create({
   slide: { flex: 1, flexDirection: "row", gap: 56 },
-  slidePortrait: { flexDirection: "column", gap: 28 },
-  stage: { flex: 1 },
-  podium: { flex: 1, flexDirection: "row", alignItems: "flex-end", justifyContent: "center", gap: 18 },
+  slidePortrait: { flexDirection: "column", justifyContent: "center", gap: 28 },
+  stage: { flexGrow: 1 },
+  stagePortrait: { flexGrow: 0, gap: 48 },
+  podium: { flexGrow: 1, flexDirection: "row", alignItems: "flex-end", justifyContent: "center", gap: 18 },
   podiumPortrait: { gap: 12 },
   column: { width: 330, alignItems: "center", gap: 12 },
   columnPortrait: { width: 280 },

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { fitFontSize } from "#core/display/textFit.js";
+import { fitLineFontSize } from "#core/display/textFit.js";
 import BoardText from "../BoardText/BoardText.jsx";
 import { useCanvasStyles } from "../DisplayBoard/canvas.js";
 import { accents } from "../DisplayBoard/theme.js";
@@ -12,12 +12,12 @@ import { styles as canvasStyles } from "./styles.js";
 const RecognitionSlide = ({ slide: { post }, getImageSource }) => {
   const { t } = useTranslation();
   const styles = useCanvasStyles(canvasStyles);
-  const nameBox = { width: styles.name.width, height: styles.name.lineHeight, maxFontSize: styles.name.fontSize };
+  const nameBox = { width: styles.name.width, maxFontSize: styles.name.fontSize };
   const header = (
     <View style={styles.header}>
       <SlideLabel icon="star" accent={accents.gold} text={t("display.board.recognition")} />
       {Boolean(post.employeeName) && (
-        <BoardText style={[styles.name, { fontSize: fitFontSize(post.employeeName, nameBox) }]}>
+        <BoardText style={[styles.name, { fontSize: fitLineFontSize(post.employeeName, nameBox) }]}>
           {post.employeeName}
         </BoardText>
       )}
