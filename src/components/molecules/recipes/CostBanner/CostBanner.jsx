@@ -1,15 +1,11 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import InlineMessage from "#molecules/InlineMessage";
-import SummaryBanner from "#molecules/SummaryBanner";
-import WorkingDialog from "#molecules/WorkingDialog";
 import { useFormat } from "#src/hooks/useFormat.js";
+import FigureBanner from "../FigureBanner/FigureBanner.jsx";
 
 /** A costed recipe's two main figures. Each opens its working. */
 const CostBanner = ({ recipe }) => {
   const { t } = useTranslation();
   const { formatMoney, formatPercent, formatQuantity, formatRate } = useFormat();
-  const [openIndex, setOpenIndex] = useState(null);
   const { kind, lines, plateCost, price, margin, foodCostPct, yieldQty, yieldUnit } = recipe;
   const isPrep = kind === "prep";
   const yieldText = `${formatQuantity(yieldQty)} ${yieldUnit}`;
@@ -37,26 +33,8 @@ const CostBanner = ({ recipe }) => {
     rows: [{ label: t("recipes.price"), value: price ? formatMoney(price) : "–" }, costFigure],
   };
   const figures = [costFigure, isPrep ? unitCostFigure : marginFigure];
-  const openFigure = figures[openIndex];
 
-  return (
-    <>
-      <SummaryBanner
-        icon="restaurant-outline"
-        figures={figures.map((figure, index) => ({ ...figure, onPress: () => setOpenIndex(index) }))}
-      />
-      {recipe.isIncomplete && <InlineMessage tone="warning" text={t("recipes.incompleteCost")} />}
-      {openFigure && (
-        <WorkingDialog
-          title={openFigure.label}
-          formula={openFigure.formula}
-          rows={openFigure.rows}
-          result={openFigure}
-          onClose={() => setOpenIndex(null)}
-        />
-      )}
-    </>
-  );
+  return <FigureBanner icon="restaurant-outline" figures={figures} isIncomplete={recipe.isIncomplete} />;
 };
 
 export default CostBanner;

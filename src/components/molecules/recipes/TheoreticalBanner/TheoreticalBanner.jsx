@@ -1,15 +1,11 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import InlineMessage from "#molecules/InlineMessage";
-import SummaryBanner from "#molecules/SummaryBanner";
-import WorkingDialog from "#molecules/WorkingDialog";
 import { useFormat } from "#src/hooks/useFormat.js";
+import FigureBanner from "../FigureBanner/FigureBanner.jsx";
 
 /** Theoretical food cost % and the share of sales that recipes cover. Each opens its working. */
 const TheoreticalBanner = ({ report, period }) => {
   const { t } = useTranslation();
   const { formatDate, formatMoney, formatPercent } = useFormat();
-  const [openIndex, setOpenIndex] = useState(null);
   const coveredRow = { label: t("recipes.coveredSales"), value: formatMoney(report.coveredSales) };
   const figures = [
     {
@@ -27,26 +23,8 @@ const TheoreticalBanner = ({ report, period }) => {
       rows: [coveredRow, { label: t("recipes.totalSales"), value: formatMoney(report.totalSales) }],
     },
   ];
-  const openFigure = figures[openIndex];
 
-  return (
-    <>
-      <SummaryBanner
-        icon="pie-chart-outline"
-        figures={figures.map((figure, index) => ({ ...figure, onPress: () => setOpenIndex(index) }))}
-      />
-      {report.isIncomplete && <InlineMessage tone="warning" text={t("recipes.incompleteCost")} />}
-      {openFigure && (
-        <WorkingDialog
-          title={openFigure.label}
-          formula={openFigure.formula}
-          rows={openFigure.rows}
-          result={openFigure}
-          onClose={() => setOpenIndex(null)}
-        />
-      )}
-    </>
-  );
+  return <FigureBanner icon="pie-chart-outline" figures={figures} isIncomplete={report.isIncomplete} />;
 };
 
 export default TheoreticalBanner;
