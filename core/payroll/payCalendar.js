@@ -1,12 +1,5 @@
+import { memoize } from "../common/memoize.js";
 import { addDays, DAY_MS, getBusinessDate, getWeekStart, resolveLocalTime } from "../common/time.js";
-
-const memoize = (calculate) => {
-  const results = new Map();
-  return (key) => {
-    if (!results.has(key)) results.set(key, calculate(key));
-    return results.get(key);
-  };
-};
 
 /**
  * Finds workweek and business-day boundaries as epoch milliseconds. Results are memoized, because a chain's payroll

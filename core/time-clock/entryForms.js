@@ -36,10 +36,11 @@ export const workedDaysSchema = yup.object({
   breakEnd: requireWithBreak(timeField.required().test("inside", "break_outside_span", isBreakInsideSpan)),
 });
 
-export const workedTimeFormSchema = workedDaysSchema.shape({
-  employeeId: yup.string().required(),
-  editReason: editReasonField.required(),
-});
+export const createWorkedTimeFormSchema = (employeeIds) =>
+  workedDaysSchema.shape({
+    employeeId: yup.string().oneOf(employeeIds, "required").required(),
+    editReason: editReasonField.required(),
+  });
 
 export const punchFormSchema = yup.object({
   nodeId: idField,

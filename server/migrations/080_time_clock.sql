@@ -27,7 +27,8 @@ CREATE TABLE punches (
   seq bigint GENERATED ALWAYS AS IDENTITY
 );
 CREATE INDEX ON punches (employee_id, at, seq) INCLUDE (type, node_id, date, day_start, held, voided_at, org_id);
-CREATE INDEX ON punches (node_id, date) INCLUDE (employee_id, day_start, org_id);
+CREATE INDEX ON punches (node_id, date);
+CREATE INDEX punches_in ON punches (node_id, date) INCLUDE (employee_id, day_start, org_id) WHERE type = 'in';
 CREATE INDEX punches_to_review ON punches (node_id, date)
   WHERE voided_at IS NULL AND (held OR (clock_drift_minutes IS NOT NULL AND edited_by IS NULL));
 CALL protect_table('punches');

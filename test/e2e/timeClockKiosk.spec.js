@@ -11,6 +11,11 @@ const pairKiosk = async (page, server) => {
   const { owner, employee, restaurant } = workplace;
   await owner.put(`/employees/${employee.id}/pin`, { pin: PIN });
   const { pairCode } = await owner.post("/display-devices", { nodeId: restaurant.id, kind: "kiosk" });
+  // Browsers omit these on plain HTTP, except on the loopback address that the tests use.
+  await page.addInitScript(() => {
+    delete Crypto.prototype.subtle;
+    delete Crypto.prototype.randomUUID;
+  });
   await page.goto(`${server.url}/app/kiosk`);
   await page.getByRole("textbox").fill(pairCode);
   await page.getByRole("textbox").press("Enter");

@@ -125,3 +125,12 @@ for (const [name, { expectedCost, applyChange }] of Object.entries(CACHE_CASES))
     assert.equal(await readCost(owner, restaurant.id, FRIDAY), expectedCost);
   });
 }
+
+test("today's cached cost follows an open punch that is added to yesterday", async () => {
+  server.clock.setTime(parseLocalTime(`${TODAY} 02:00`));
+  const { owner, restaurant, addPunch } = await createWorkplace(server);
+  assert.equal(await readCost(owner, restaurant.id), "0.00");
+
+  await addPunch("in", "2027-01-07 22:00");
+  assert.equal(await readCost(owner, restaurant.id), "30.00");
+});

@@ -163,3 +163,11 @@ test("namesakes with different emails import as two people, once", async () => {
   assert.deepEqual(await runImport(workplace, rows), { createdCount: 2, updatedCount: 0 });
   assert.deepEqual(await runImport(workplace, rows), { createdCount: 0, updatedCount: 2 });
 });
+
+test("inviting an email that has an account links it, so the first punch creates no second record", async () => {
+  const { owner, employee, restaurant, addUser } = await createWorkplace(server);
+  const crew = await addUser("crew");
+  await owner.post(`/employees/${employee.id}/invite`, { email: crew.email, roleId: crew.role.id });
+
+  assert.equal((await crew.post("/punches", { nodeId: restaurant.id, type: "in" })).employeeId, employee.id);
+});

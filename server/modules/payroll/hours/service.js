@@ -3,7 +3,7 @@ import { calculatePayPieces } from "#core/payroll/pay.js";
 import { getSpanFlag, LONG_SPAN_MS } from "#core/time-clock/punchOrder.js";
 import { loadPayRates } from "../../people/employees/service.js";
 import { buildSpanFlag } from "../../time-clock/board/service.js";
-import { attachSpans, getPayCalendar, listWorkers } from "../../time-clock/spans/service.js";
+import { getPayCalendar, listWorkers, loadSpans } from "../../time-clock/spans/service.js";
 
 // About 30,000 punches, which bounds both memory and the time that one batch holds the event loop.
 const EMPLOYEE_DAYS_PER_BATCH = 10000;
@@ -39,10 +39,13 @@ export const forEachWorker = async (context, range, onWorker) => {
   const window = findWorkweekWindow(getPayRules(context), workers, range);
   const batchSize = Math.ceil((EMPLOYEE_DAYS_PER_BATCH * DAY_MS) / (window.end - window.start));
   for (let offset = 0; offset < workers.length; offset += batchSize) {
-    const batch = await attachSpans(context, workers.slice(offset, offset + batchSize), window);
+    const batch = workers.slice(offset, offset + batchSize);
+    const listSpans = await loadSpans(context, batch, window);
     const employeeIds = batch.map((worker) => worker.id);
     const ratesByEmployeeId = await loadPayRates(context, employeeIds);
-    for (const worker of batch) onWorker({ ...worker, rates: ratesByEmployeeId.get(worker.id) });
+    for (const { id, name, nodeId, userId } of batch) {
+      onWorker({ id, name, nodeId, userId, spans: listSpans(id), rates: ratesByEmployeeId.get(id) });
+    }
   }
 };
 

@@ -1,6 +1,6 @@
 import { addDays, DAY_MS, getBusinessDate } from "#core/common/time.js";
 import { getClockState, getSpanFlag, isSpanRunning } from "#core/time-clock/punchOrder.js";
-import { attachSpans, listWorkers } from "../spans/service.js";
+import { listWorkers, loadSpans } from "../spans/service.js";
 import { selectPunchesToReview } from "./queries.js";
 
 const OPEN_SPAN_LOOKBACK_DAYS = 14;
@@ -36,12 +36,13 @@ export const readBoard = async (context, query) => {
   // A restaurant in another zone can be up to two dates ahead of the node.
   const range = { nodeIds, from: addDays(today, -OPEN_SPAN_LOOKBACK_DAYS), to: addDays(today, 2) };
   const window = { start: now - OPEN_SPAN_LOOKBACK_DAYS * DAY_MS, end: now };
-  const employees = await attachSpans(context, await listWorkers(context, range), window);
+  const employees = await listWorkers(context, range);
+  const listSpans = await loadSpans(context, employees, window);
 
   const onClock = [];
   const flags = [];
   for (const employee of employees) {
-    for (const span of employee.spans.filter(({ end, nodeId }) => end === null && nodeIds.includes(nodeId))) {
+    for (const span of listSpans(employee.id).filter(({ end, nodeId }) => end === null && nodeIds.includes(nodeId))) {
       if (isSpanRunning(span, now)) onClock.push(buildSpanFlag(getClockState(span, now), employee, span));
       else flags.push(buildSpanFlag(getSpanFlag(span, now), employee, span));
     }

@@ -19,15 +19,20 @@ export const listWorkers = ({ db }, { nodeIds, from, to, employeeId }) =>
   selectWorkers(db, { nodeIds, from: addDays(from, -MAX_SPAN_DAYS), to, employeeId });
 
 /**
- * Returns `employees`, each with its `spans` at all restaurants. Every span that overlaps `start` to `end` (epoch ms)
- * is complete; a later one may lack its last punches.
+ * Returns `listSpans(employeeId)`, over all restaurants. Every span that overlaps `start` to `end` (epoch ms) is
+ * complete; a later one may lack its last punches.
  */
-export const attachSpans = async ({ db }, employees, { start, end }) => {
-  if (employees.length === 0) return [];
-  const punchesByEmployeeId = await selectCountedPunches(db, {
+export const loadSpans = async ({ db }, employees, { start, end }) => {
+  const listPunches = await selectCountedPunches(db, {
     employeeIds: employees.map((employee) => employee.id),
     start: new Date(start - MAX_SPAN_MS),
     end: new Date(end + MAX_SPAN_MS),
   });
-  return employees.map((employee) => ({ ...employee, spans: pairPunches(punchesByEmployeeId.get(employee.id)).spans }));
+  return (employeeId) => pairPunches(listPunches(employeeId)).spans;
+};
+
+/** Returns `employees`, each with its `spans`. For thousands of employees, loadSpans holds far less in memory. */
+export const attachSpans = async (context, employees, window) => {
+  const listSpans = await loadSpans(context, employees, window);
+  return employees.map((employee) => ({ ...employee, spans: listSpans(employee.id) }));
 };

@@ -1,6 +1,6 @@
 // Every write to punches passes through a timeline, which enforces punch order and closed periods.
 import { listDates } from "#core/common/time.js";
-import { MAX_SPAN_MS } from "#core/time-clock/punchOrder.js";
+import { isSpanRunning, MAX_SPAN_MS } from "#core/time-clock/punchOrder.js";
 import { applyPunchChanges, getSpanDates } from "#core/time-clock/spans.js";
 import { getPayCalendar } from "../spans/service.js";
 import { insertPunches, selectTimeline, updatePunches } from "./queries.js";
@@ -33,6 +33,8 @@ export const loadTimeline = async (context, employee, { times, punchIds = [] }) 
 
   /** Overtime and the average rate tie each day's cost to the rest of its workweek, at every restaurant. */
   const listAffectedSpans = ({ spans, changedSpans }) => {
+    // An open span has no part in any settled day's cost.
+    if (changedSpans.every((span) => span.end === null)) return changedSpans;
     const start = Math.min(...changedSpans.map((span) => findWorkweek(span.start).start));
     const end = Math.max(...changedSpans.map((span) => findWorkweek(span.punches.at(-1).at).end));
     return [...changedSpans, ...spans.filter((span) => span.start < end && span.punches.at(-1).at >= start)];
@@ -51,7 +53,8 @@ export const loadTimeline = async (context, employee, { times, punchIds = [] }) 
     acceptChange: (change) => {
       punches = change.punches;
       for (const span of listAffectedSpans(change)) {
-        const { from, to } = getSpanDates(span, getTimezone(span.nodeId));
+        const end = isSpanRunning(span, context.now) ? context.now : undefined;
+        const { from, to } = getSpanDates(span, getTimezone(span.nodeId), end);
         for (const date of listDates(from, to)) revisedDays.set(span.nodeId + date, { nodeId: span.nodeId, date });
       }
     },

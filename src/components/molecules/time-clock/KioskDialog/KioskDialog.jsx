@@ -21,7 +21,8 @@ const NextShifts = ({ shifts }) => {
           key={id}
           title={formatDate(start, "weekday", timezone)}
           subtitle={[position, nodeName].filter(Boolean).join(" · ")}
-          value={`${formatTime(start, timezone)} – ${formatTime(end, timezone)}`}
+          value={formatTime(start, timezone)}
+          valueCaption={t("timeClock.kiosk.until", { time: formatTime(end, timezone) })}
         />
       ))}
       {shifts.length === 0 && <ListRow icon="calendar-outline" title={t("timeClock.kiosk.noShifts")} />}

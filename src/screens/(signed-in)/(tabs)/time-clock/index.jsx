@@ -18,6 +18,7 @@ import FlagList from "#src/components/molecules/time-clock/FlagList/FlagList.jsx
 import PunchRow from "#src/components/molecules/time-clock/PunchRow/PunchRow.jsx";
 import { useFormat } from "#src/hooks/useFormat.js";
 import { usePermission, useRestaurant } from "#src/store/session.js";
+import { useLayout } from "#src/theme/sizes.js";
 import { useBoard } from "./api.js";
 import { openTimesheet } from "./links.js";
 import { useClock } from "./useClock.js";
@@ -48,7 +49,6 @@ const OwnClock = ({ restaurant }) => {
 
 const OwnRecord = () => {
   const { t } = useTranslation();
-  const { formatMoney } = useFormat();
   const employee = useEmployee("me").data;
   const setPin = useSetPin();
   const [isSettingPin, setIsSettingPin] = useState(false);
@@ -67,14 +67,6 @@ const OwnRecord = () => {
           subtitle={t(employee?.hasPin ? "people.pin.isSet" : "people.pin.hint")}
           onPress={() => setIsSettingPin(true)}
         />
-        {Boolean(employee?.payRate) && (
-          <ListRow
-            icon="cash-outline"
-            title={t("timeClock.myRate")}
-            value={formatMoney(employee.payRate)}
-            valueCaption={t("people.perHour")}
-          />
-        )}
       </SectionCard>
       {isSettingPin && <PinDialog onSave={(values) => setPin("me", values)} onClose={() => setIsSettingPin(false)} />}
     </>
@@ -114,6 +106,7 @@ const TeamBoard = ({ restaurant }) => {
 const TimeClockScreen = () => {
   const { t } = useTranslation();
   const restaurant = useRestaurant();
+  const { isTablet } = useLayout();
   const canPunch = usePermission("time.punch");
   const canEdit = usePermission("time.edit");
   const canSeeLabor = usePermission("reports.view");
@@ -132,7 +125,7 @@ const TimeClockScreen = () => {
         {canPunch && (
           <Column>
             <OwnClock restaurant={restaurant} />
-            <OwnRecord />
+            {isTablet && <OwnRecord />}
           </Column>
         )}
         {canEdit && (
@@ -141,6 +134,7 @@ const TimeClockScreen = () => {
           </Column>
         )}
       </Grid>
+      {canPunch && !isTablet && <OwnRecord />}
     </Screen>
   );
 };

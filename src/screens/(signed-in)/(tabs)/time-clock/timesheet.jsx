@@ -9,6 +9,7 @@ import QueryState from "#molecules/QueryState";
 import ReasonDialog from "#molecules/ReasonDialog";
 import SummaryBanner from "#molecules/SummaryBanner";
 import Screen from "#shell/Screen";
+import PayRatesCard from "#src/components/molecules/people/PayRatesCard/PayRatesCard.jsx";
 import BreakDialog from "#src/components/molecules/time-clock/BreakDialog/BreakDialog.jsx";
 import PunchDialog from "#src/components/molecules/time-clock/PunchDialog/PunchDialog.jsx";
 import ReviewCard from "#src/components/molecules/time-clock/ReviewCard/ReviewCard.jsx";
@@ -18,6 +19,8 @@ import { useFormat } from "#src/hooks/useFormat.js";
 import PayRulesNote from "#src/shell/payroll/PayRulesNote/PayRulesNote.jsx";
 import { usePermission, useRestaurant, useRestaurants } from "#src/store/session.js";
 import { useAddBreak, useAddPunch, useApprovePunches, useEditPunch, useTimesheet, useVoidPunches } from "./api.js";
+import { useEmployee } from "../people/api.js";
+import { useRestaurantName } from "../people/useRestaurantName.js";
 import { useWorkweek } from "./useWorkweek.js";
 
 const VOID_LABEL_KEYS = {
@@ -67,6 +70,12 @@ const TimesheetDialog = ({ employeeId, dialog, setDialog }) => {
   const punches = span ? listDependentPunches(span.punches, punch) : [punch];
   const voidAction = { label: title, onPress: () => setDialog({ kind: "void", title, punches }) };
   return <PunchDialog {...dialogProps} voidAction={voidAction} onSave={(values) => editPunch(punch.id, values)} />;
+};
+
+const OwnPayRates = () => {
+  const employee = useEmployee("me").data;
+  const getRestaurantName = useRestaurantName();
+  return employee?.payRates.length > 0 && <PayRatesCard employee={employee} getRestaurantName={getRestaurantName} />;
 };
 
 /** One employee's week. Without the `employeeId` parameter it is the user's own. */
@@ -136,6 +145,7 @@ const TimesheetScreen = () => {
     >
       <WeekStepper value={weekStart} max={currentWeekStart} onChange={(date) => router.setParams({ date })} />
       <QueryState query={query}>{renderTimesheet}</QueryState>
+      {!params.employeeId && <OwnPayRates />}
       {dialog && (
         <TimesheetDialog
           employeeId={query.data?.employeeId ?? params.employeeId}

@@ -13,7 +13,7 @@ import {
   buildWorkedSpans,
   sumWorkedHours,
   workedDaysSchema,
-  workedTimeFormSchema,
+  createWorkedTimeFormSchema,
 } from "#core/time-clock/entryForms.js";
 import ChoiceField from "#molecules/ChoiceField";
 import FormField from "#molecules/FormField";
@@ -96,7 +96,8 @@ const WorkedTimeForm = ({ restaurant, employeeOptions, initialEmployeeId }) => {
     });
   };
   const form = useSchemaForm({
-    schema: workedTimeFormSchema,
+    // After a change of restaurant, the chosen employee may no longer be among the options.
+    schema: createWorkedTimeFormSchema(employeeOptions.map((option) => option.value)),
     defaultValues: {
       employeeId: initialEmployeeId,
       dates: [],
