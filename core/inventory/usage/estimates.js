@@ -48,7 +48,7 @@ export const explainVariance = (intervals, { from, dailyUse }) => {
     .flatMap((interval, index) =>
       interval.level.date < from
         ? []
-        : { ...interval.level, ...estimateUse(interval, intervals.slice(0, index), dailyUse) },
+        : { ...interval.level, sales: interval.sales, ...estimateUse(interval, intervals.slice(0, index), dailyUse) },
     )
     .filter((count) => count.method !== "unknown");
   if (counts.length === 0) return null;
@@ -59,6 +59,9 @@ export const explainVariance = (intervals, { from, dailyUse }) => {
     roundAmount(sumDecimals(counts.map((count) => calculateLineValue(getQty(count), count.unitCost))));
   return {
     methods: [...new Set(counts.map((count) => count.method))],
+    sales: counts.some((count) => count.sales === null)
+      ? null
+      : roundAmount(sumDecimals(counts.map((count) => count.sales))),
     variance: roundQuantity(variance),
     value: sumValues((count) => count.variance),
     expectedUse: roundQuantity(expectedUse),

@@ -3,7 +3,7 @@ import { addDays, getBusinessDate, getRecentPeriod, getWeekStart, listDates } fr
 import { calculateFoodCost, calculateFoodCostWorking, LIVE_DAY_COUNT } from "#core/inventory/foodCost.js";
 import { sumBucketFlows, sumPeriodFlows } from "./queries.js";
 
-const loadPeriodFlows = ({ db, scope, now }, { nodeId, from, to }, { withClosingValue }) => {
+export const loadPeriodFlows = ({ db, scope, now }, { nodeId, from, to }, { withClosingValue }) => {
   const isLive = !from;
   const periods = scope.listRestaurants(nodeId).map((restaurant) => ({
     nodeId: restaurant.id,

@@ -74,8 +74,8 @@ const addRecipeUse = async (context, restaurants, from) => {
  * first: `{ itemId, nodeId, catalogEntryId, name, unit, methods, variance, value, expectedUse, unexplained,
  * unexplainedValue }`.
  */
-export const listItemUsage = async (context, { nodeId, from, to }) => {
-  const restaurants = await loadUsageHistory(context, context.scope.listRestaurants(nodeId), { from, to });
+export const listItemUsage = async (context, { nodeId, from, to, restaurants: nodes }) => {
+  const restaurants = await loadUsageHistory(context, nodes ?? context.scope.listRestaurants(nodeId), { from, to });
   await addRecipeUse(context, restaurants, from);
   return restaurants
     .flatMap((restaurant) => restaurant.items)
