@@ -8,11 +8,12 @@ const COLUMN_GAP = 24;
 const RAIL_OFFSET = COLUMN_GAP / 2;
 const MIN_STACK_LENGTH = 6;
 
-/** Splits sibling restaurants into columns whose length grows with their number, so the block stays near square. */
-const splitIntoStacks = (restaurants) => {
-  const stackLength = Math.max(MIN_STACK_LENGTH, Math.ceil(Math.sqrt(restaurants.length * 6)));
-  return Array.from({ length: Math.ceil(restaurants.length / stackLength) }, (_, index) => ({
-    stack: restaurants.slice(index * stackLength, (index + 1) * stackLength),
+/** Splits sibling restaurants into the fewest columns of at most `maxLength`, of nearly equal length. */
+const splitIntoStacks = (restaurants, maxLength) => {
+  const stackCount = Math.ceil(restaurants.length / maxLength);
+  const getOffset = (index) => Math.ceil((index * restaurants.length) / stackCount);
+  return Array.from({ length: stackCount }, (_, index) => ({
+    stack: restaurants.slice(getOffset(index), getOffset(index + 1)),
   }));
 };
 
@@ -34,11 +35,16 @@ const buildSegments = (points) =>
  */
 export const layOutTree = (nodes, cardWidth) => {
   const childrenByParentId = groupBy(nodes, (node) => node.parentId);
+  // A card is about three times as wide as it is high, so this keeps a large chart near square.
+  const maxStackLength = Math.max(MIN_STACK_LENGTH, Math.ceil(Math.sqrt(nodes.length * 3)));
   const listBranches = ({ node }) => {
     const children = childrenByParentId.get(node?.id) ?? [];
     return [
       ...children.filter((child) => child.type === "area").map((area) => ({ node: area })),
-      ...splitIntoStacks(children.filter((child) => child.type === "restaurant")),
+      ...splitIntoStacks(
+        children.filter((child) => child.type === "restaurant"),
+        maxStackLength,
+      ),
     ];
   };
   const root = hierarchy({ node: nodes[0] }, listBranches);

@@ -26,6 +26,8 @@ export const useBrowserInput = (frameRef, viewport) =>
     const controller = new AbortController();
     const { signal } = controller;
     frame.style.touchAction = "none";
+    // A compositor layer of its own lets the chart pan without being repainted.
+    frame.firstElementChild.style.willChange = "transform";
     frame.addEventListener("wheel", handleWheel, { passive: false, signal });
     frame.addEventListener("focusin", revealFocusedCard, { signal });
     frame.addEventListener("scroll", () => frame.scrollTo(0, 0), { signal });

@@ -10,7 +10,7 @@ const MIN_VISIBLE_SIZE = 60;
 const clampValue = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** Pans and zooms a chart of `width` by `height` inside a frame of `frameSize`, without re-rendering it. */
-export const useViewport = ({ width, height }, frameSize) => {
+export const useViewport = ({ width, height, cards: [topCard] }, frameSize) => {
   const transformRef = useRef({ x: 0, y: 0, scale: 1 });
   const [animated] = useState(() => ({ position: new Animated.ValueXY(), scale: new Animated.Value(1) }));
   const chartStyle = { transform: [...animated.position.getTranslateTransform(), { scale: animated.scale }] };
@@ -50,7 +50,8 @@ export const useViewport = ({ width, height }, frameSize) => {
       fitChart: (minScale = MIN_SCALE) => {
         const fittingScale = Math.min((frameSize.width - MARGIN) / width, (frameSize.height - 2 * MARGIN) / height);
         const scale = clampValue(fittingScale, minScale, 1);
-        setTransform({ x: frameCenter.x - (width * scale) / 2, y: MARGIN, scale });
+        const centerX = width * scale > frameSize.width ? topCard.x + topCard.width / 2 : width / 2;
+        setTransform({ x: frameCenter.x - centerX * scale, y: MARGIN, scale });
       },
       centerCard: (card) =>
         setTransform({
@@ -59,7 +60,7 @@ export const useViewport = ({ width, height }, frameSize) => {
           scale: 1,
         }),
     };
-  }, [width, height, frameSize, animated]);
+  }, [width, height, topCard, frameSize, animated]);
 
   return { viewport, chartStyle };
 };

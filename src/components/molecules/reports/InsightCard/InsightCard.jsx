@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+import Card from "#atoms/Card";
+import Column from "#atoms/Column";
+import Icon from "#atoms/Icon";
+import IconTile from "#atoms/IconTile";
+import Row from "#atoms/Row";
+import Text from "#atoms/Text";
+import { useFormat } from "#src/hooks/useFormat.js";
+import { describeInsight, INSIGHT_ICONS } from "../describeInsight.js";
+import { styles } from "./styles.js";
+
+/** One element of GET /insights' `data`: the money at stake, where, and the sentence. It fills a Grid cell. */
+const InsightCard = ({ insight, onPress }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { kind, amount, nodeName } = insight;
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row gap={10}>
+        <IconTile icon={INSIGHT_ICONS[kind]} tone={kind === "failedChecks" ? "danger" : "warning"} />
+        <Column gap={0} grow>
+          <Text variant="title" numberOfLines={1}>
+            {t(`reports.insights.${kind}.title`)}
+          </Text>
+          <Text variant="caption" numberOfLines={1}>
+            {nodeName}
+          </Text>
+        </Column>
+        {amount !== null && (
+          <Text variant="heading" color="warning">
+            {format.formatMoney(amount)}
+          </Text>
+        )}
+      </Row>
+      <Row>
+        <Text grow>{describeInsight(insight, format).sentence}</Text>
+        <Icon name="chevron-forward" size={16} color="placeholder" />
+      </Row>
+    </Card>
+  );
+};
+
+export default InsightCard;
