@@ -5,7 +5,7 @@ import { deriveAssignment, isAssignedTo } from "#core/forms/assignments.js";
 import { resolveNotices, sendNotice } from "#server/modules/inbox/service.js";
 import { attachMedia, listOwnUploads } from "#server/modules/media/service.js";
 import { createFieldProblem, createProblem } from "#server/platform/problems.js";
-import { findRow, updateRow } from "#server/platform/rows.js";
+import { findRow } from "#server/platform/rows.js";
 import { changeAssignment, lockAssignment, recordAssignmentChange } from "../assignments/access.js";
 import { insertAssignments } from "../assignments/queries.js";
 import { pickTemplateColumns } from "../assignments/service.js";
@@ -13,6 +13,7 @@ import { requireSubject } from "../participants/service.js";
 import { createFormProblem } from "../problems.js";
 import { listVersions } from "../templates/queries.js";
 import { requireTemplateAtNode } from "../templates/service.js";
+import { storeSubmission } from "./queries.js";
 
 const requireUploadedPhotos = async (context, fields, answers) => {
   const photoFields = listRequiredPhotoFields(fields);
@@ -32,10 +33,13 @@ const sendResultNotice = (context, { id, nodeId, title }, { kind, params, userId
     userIds,
   });
 
-/** Grades `submission` against the version of the open `assignment`, and stores the result. */
-const completeAssignment = async (context, assignment, { at, ...submission }) => {
+/**
+ * Grades `submission` against the version of the open `assignment`, and stores the result.
+ * The returned record omits `fields`, which would otherwise be stored again with each idempotency key.
+ */
+const completeAssignment = async (context, { fields, ...assignment }, { at, ...submission }) => {
   const { db, caller, now, scope } = context;
-  const { id, fields } = assignment;
+  const { id } = assignment;
   const { result, errors } = gradeSubmission(fields, submission);
   if (errors) throw createProblem("invalid_input", { errors });
   await requireUploadedPhotos(context, fields, result.answers);
@@ -45,7 +49,7 @@ const completeAssignment = async (context, assignment, { at, ...submission }) =>
   const submittedAt = clockFlagged ? now : deviceTime;
   const date = getBusinessDate(submittedAt, scope.requireNode(assignment.nodeId));
   const values = { ...result, submittedBy: caller.userId, submittedAt, receivedAt: now, clockFlagged, date };
-  const { failedCount, sortAt } = await updateRow(db, "form_assignments", id, values);
+  const { failedCount, sortAt } = await storeSubmission(db, id, values);
   await attachMedia(context, listAnswerMediaUrls(fields, result.answers), { kind: "formAssignment", recordId: id });
 
   if (assignment.assigneeId && !assignment.selfStarted) {

@@ -37,9 +37,12 @@ export const useFormSource = ({ fixEntryId, ...params }) => {
   const [fixEntry] = useOutboxEntries((entry) => entry.id === fixEntryId);
   const id = fixEntry?.meta.form.id ?? params.id;
   const localForm = useDraft(getDraftKey(id), (draft) => draft?.form) ?? fixEntry?.meta.form;
+  const entry = useSubmissionEntry(id);
+  const queuedForm = ["waiting", "sent"].includes(entry?.status) ? entry.meta.form : undefined;
   const selfStarted = useSelfStartedForm(params);
-  const assigned = useAssignedForm(id, { skip: Boolean(!id || params.templateId || localForm?.selfStarted) });
-  const isQueued = ["waiting", "sent"].includes(useSubmissionEntry(id)?.status);
+  const assigned = useAssignedForm(id, {
+    skip: Boolean(!id || params.templateId || localForm?.selfStarted || queuedForm),
+  });
 
   const query = params.templateId ? selfStarted : assigned;
   const current = assigned.data;
@@ -47,9 +50,9 @@ export const useFormSource = ({ fixEntryId, ...params }) => {
     ? Boolean(current.submittedAt || current.voidedAt) || !isAssignedTo(current, user.id)
     : assigned.problem?.status === 403;
   return {
-    query: { ...query, data: localForm ?? query.data, problem: id ? query.problem : NOT_FOUND_PROBLEM },
+    query: { ...query, data: localForm ?? queuedForm ?? query.data, problem: id ? query.problem : NOT_FOUND_PROBLEM },
     fixEntry,
     hasLocalInput: Boolean(localForm),
-    isClosed: isQueued || isUnavailable,
+    isClosed: Boolean(queuedForm) || isUnavailable,
   };
 };

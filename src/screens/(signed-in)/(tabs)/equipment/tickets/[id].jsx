@@ -4,16 +4,12 @@ import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
 import Card from "#atoms/Card";
 import Row from "#atoms/Row";
-import Text from "#atoms/Text";
 import TextField from "#atoms/TextField";
 import { LIMITS } from "#core/common/limits.js";
 import InlineMessage from "#molecules/InlineMessage";
-import ListRow from "#molecules/ListRow";
 import QueryState from "#molecules/QueryState";
 import ReasonDialog from "#molecules/ReasonDialog";
-import SectionCard from "#molecules/SectionCard";
 import StatePanel from "#molecules/StatePanel";
-import MediaImage from "#shell/MediaImage";
 import Screen from "#shell/Screen";
 import AssignTicketDialog from "#src/components/molecules/equipment/AssignTicketDialog/AssignTicketDialog.jsx";
 import ResolveTicketDialog from "#src/components/molecules/equipment/ResolveTicketDialog/ResolveTicketDialog.jsx";
@@ -21,6 +17,7 @@ import { TICKET_STATUS_STYLES } from "#src/components/molecules/equipment/ticket
 import TicketTimeline from "#src/components/molecules/equipment/TicketTimeline/TicketTimeline.jsx";
 import { useAction } from "#src/hooks/useAction.js";
 import { useFormat } from "#src/hooks/useFormat.js";
+import TicketFacts from "#src/shell/equipment/TicketFacts/TicketFacts.jsx";
 import { useDraft, useSaveDraft } from "#src/store/device.js";
 import { useNode, usePermission } from "#src/store/session.js";
 import { useTicket, useTicketAction, useTicketAssignees, useUpdateTicket } from "../api.js";
@@ -91,50 +88,6 @@ const StatusPanel = ({ ticket }) => {
   );
 };
 
-const TicketFacts = ({ ticket }) => {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormat();
-  const canOpenForm = usePermission("forms.assign");
-  const { assetId, formAssignmentId, assigneeName, vendorName, estimate, photoUrls } = ticket;
-  const rows = [
-    assetId && { icon: "construct-outline", title: ticket.assetName, onPress: () => openAsset({ id: assetId }) },
-    formAssignmentId && {
-      icon: "clipboard-outline",
-      title: t("equipment.ticket.fromForm"),
-      onPress: canOpenForm && (() => router.push(`/forms/results/${formAssignmentId}`)),
-    },
-    assigneeName && { icon: "person-outline", title: assigneeName, subtitle: t("equipment.ticket.assignee") },
-    vendorName && { icon: "business-outline", title: vendorName, subtitle: t("equipment.ticket.vendor") },
-    estimate && {
-      icon: "cash-outline",
-      title: t("equipment.ticket.estimate"),
-      value: formatMoney(estimate),
-      valueCaption: ticket.approvedAt && t("equipment.ticket.approved"),
-    },
-  ].filter(Boolean);
-  return (
-    <>
-      <SectionCard title={t("equipment.report.problem")} padded>
-        <Text selectable>{ticket.description}</Text>
-        {photoUrls.length > 0 && (
-          <Row wrap>
-            {photoUrls.map((url, index) => (
-              <MediaImage key={index} url={url} label={t("equipment.ticket.photo", { number: index + 1 })} />
-            ))}
-          </Row>
-        )}
-      </SectionCard>
-      {rows.length > 0 && (
-        <SectionCard>
-          {rows.map((row) => (
-            <ListRow key={row.icon} {...row} />
-          ))}
-        </SectionCard>
-      )}
-    </>
-  );
-};
-
 const CommentForm = ({ ticketId }) => {
   const { t } = useTranslation();
   const draftKey = `ticketComment:${ticketId}`;
@@ -194,6 +147,7 @@ const TicketScreen = () => {
   const query = useTicket(useLocalSearchParams().id);
   const restaurant = useNode(query.data?.nodeId);
   const canEdit = usePermission("equipment.edit");
+  const canOpenForm = usePermission("forms.assign");
   const renderTicket = (ticket) => (
     <>
       {ticket.voidedAt ? (
@@ -201,7 +155,11 @@ const TicketScreen = () => {
       ) : (
         <StatusPanel ticket={ticket} />
       )}
-      <TicketFacts ticket={ticket} />
+      <TicketFacts
+        ticket={ticket}
+        onOpenAsset={() => openAsset({ id: ticket.assetId })}
+        onOpenForm={canOpenForm && (() => router.push(`/forms/results/${ticket.formAssignmentId}`))}
+      />
       <TicketTimeline ticket={ticket} restaurant={restaurant} />
       {!ticket.voidedAt && <CommentForm ticketId={ticket.id} />}
       {!ticket.voidedAt && canEdit && <CloseAction ticket={ticket} />}
