@@ -83,5 +83,10 @@ export const layOutTree = (nodes, cardWidth) => {
   return { cards, segments, width, height: Math.max(...cards.map((card) => card.y)) + CARD_HEIGHT };
 };
 
-export const findCardAt = (cards, { x, y }) =>
-  cards.find((card) => x >= card.x && x <= card.x + card.width && y >= card.y && y <= card.y + card.height);
+export const isOverlapping = (left, right) =>
+  left.x <= right.x + right.width &&
+  right.x <= left.x + left.width &&
+  left.y <= right.y + right.height &&
+  right.y <= left.y + left.height;
+
+export const findCardAt = (cards, { x, y }) => cards.find((card) => isOverlapping(card, { x, y, width: 0, height: 0 }));

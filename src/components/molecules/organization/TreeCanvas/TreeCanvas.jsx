@@ -4,7 +4,7 @@ import { Animated, View } from "react-native";
 import IconButton from "#atoms/IconButton";
 import Row from "#atoms/Row";
 import Text from "#atoms/Text";
-import { layOutTree } from "#core/organization/treeLayout.js";
+import { isOverlapping, layOutTree } from "#core/organization/treeLayout.js";
 import OptionDialog from "#molecules/OptionDialog";
 import { useLayout } from "#src/theme/sizes.js";
 import NodeCard from "../NodeCard/NodeCard.jsx";
@@ -43,9 +43,9 @@ const TreeCanvas = ({ nodes, nodeOptions, userCounts, onOpen, onMove }) => {
   const [frameSize, setFrameSize] = useState({ width: 0, height: 0 });
   const [isSearching, setIsSearching] = useState(false);
   const layout = useMemo(() => layOutTree(nodes, isTablet ? 208 : 160), [nodes, isTablet]);
-  const segments = useMemo(() => layout.segments.map(renderSegment), [layout]);
+  const segmentViews = useMemo(() => layout.segments.map(renderSegment), [layout]);
   const { cards, width, height } = layout;
-  const { viewport, chartStyle } = useViewport(layout, frameSize);
+  const { viewport, region, chartStyle } = useViewport(layout, frameSize);
   const { handlers, drag, liftedStyle, isPressSuppressed } = useTreeGestures({
     nodes,
     cards,
@@ -56,11 +56,12 @@ const TreeCanvas = ({ nodes, nodeOptions, userCounts, onOpen, onMove }) => {
   });
   useBrowserInput(frameRef, viewport);
 
-  // An edit of a large chart keeps the user's position in it. A small chart is centred again.
+  // After an edit a small chart is centred again. A large one keeps its position, clamped by a pan of zero.
   const fitKey = `${frameSize.width} ${Math.min(width, frameSize.width / READABLE_SCALE)}`;
   const appliedFitKeyRef = useRef(null);
   useLayoutEffect(() => {
     if (appliedFitKeyRef.current !== fitKey) viewport.fitChart(READABLE_SCALE);
+    else viewport.panBy(0, 0);
     appliedFitKeyRef.current = fitKey;
   }, [fitKey, viewport]);
 
@@ -71,6 +72,8 @@ const TreeCanvas = ({ nodes, nodeOptions, userCounts, onOpen, onMove }) => {
   });
   const openNode = useCallback((nodeId) => openNodeRef.current(nodeId), []);
 
+  // Unmounting the card on which a touch began would end that touch.
+  const isRendered = (card) => isOverlapping(card, region) || card.node.id === drag?.card.node.id;
   const revealNode = (nodeId) => {
     viewport.centerCard(cards.find((card) => card.node.id === nodeId));
     onOpen(nodeId);
@@ -83,8 +86,8 @@ const TreeCanvas = ({ nodes, nodeOptions, userCounts, onOpen, onMove }) => {
       <View ref={frameRef} collapsable={false} onLayout={measureFrame} style={styles.frame} {...handlers}>
         <Animated.View style={[styles.chart, { opacity: frameSize.width > 0 ? 1 : 0 }, chartStyle]}>
           <View style={{ width, height }}>
-            {segments}
-            {cards.map((card) => (
+            {segmentViews.filter((_, index) => isOverlapping(layout.segments[index], region))}
+            {cards.filter(isRendered).map((card) => (
               <NodeCard
                 key={card.node.id}
                 card={card}

@@ -16,6 +16,8 @@ import { convertToChartValue, describeDates, formatDetails, formatMetric } from 
 // The chart's axis has room for about seven characters.
 const THOUSANDS_FROM = 100000;
 
+const MAX_PAIRED_BAR_COUNT = 35;
+
 const TrendChart = ({ trend: { metric, series, total }, label }) => {
   const { t } = useTranslation();
   const format = useFormat();
@@ -37,6 +39,7 @@ const TrendChart = ({ trend: { metric, series, total }, label }) => {
         previousValues.some(Number.isFinite) && {
           label: t("reports.previousPeriod"),
           values: previousValues,
+          type: series.length > MAX_PAIRED_BAR_COUNT ? "line" : "bar",
           color: colors.pale,
         },
         total.target && {
