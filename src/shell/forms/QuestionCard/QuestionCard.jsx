@@ -19,8 +19,7 @@ const TYPING_DEBOUNCE_MS = 700;
 
 const INPUT_RENDERERS = {
   yesNo: (props) => <YesNoField {...props} />,
-  // On the web, selectTextOnFocus runs on a timer, and can select digits that were typed after the focus.
-  number: (props, field) => <DecimalField allowNegative selectTextOnFocus={false} suffix={field.unit} {...props} />,
+  number: (props, field) => <DecimalField allowNegative suffix={field.unit} {...props} />,
   text: (props) => <TextField multiline maxLength={LIMITS.textLength} {...props} />,
   photo: ({ value, onChange, ...props }) => (
     <PhotoField maxCount={1} value={value ? [value] : []} onChange={([url]) => onChange(url ?? null)} {...props} />
