@@ -9,6 +9,12 @@ const findAbsence = ({ timeOff = [], availability = [] }, date) => {
   return hasWindow ? null : "unavailable";
 };
 
+/** Keeps one of each set of equal shifts, with their `count`. Only open shifts can be equal. */
+const stackEqualShifts = (shifts = []) => {
+  const getKey = ({ start, end, position, note, published }) => JSON.stringify([start, end, position, note, published]);
+  return [...groupBy(shifts, getKey).values()].map((equalShifts) => ({ ...equalShifts[0], count: equalShifts.length }));
+};
+
 /** Returns a row per employee, by position, with a cell per date. The row of open shifts has a null `employee`. */
 export const buildGridRows = ({ employees, shifts }, dates, { includeOpenRow }) => {
   const shiftsByEmployeeId = groupBy(shifts, (shift) => shift.employeeId);
@@ -21,7 +27,7 @@ export const buildGridRows = ({ employees, shifts }, dates, { includeOpenRow }) 
     const shiftsByDate = groupBy(shiftsByEmployeeId.get(employeeId) ?? [], (shift) => shift.date);
     const cells = dates.map((date) => ({
       date,
-      shifts: shiftsByDate.get(date) ?? [],
+      shifts: stackEqualShifts(shiftsByDate.get(date)),
       absence: employee && findAbsence(employee, date),
     }));
     return { employeeId, employee, cells };

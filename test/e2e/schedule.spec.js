@@ -16,7 +16,9 @@ const dragOnto = async (page, source, target) => {
   await source.hover();
   const { x, y, width, height } = await target.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height / 2, { steps: 8 });
+  // The grid measures its rows in a timer task, which must run before the drop.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 2 });
   await page.mouse.up();
 };
 

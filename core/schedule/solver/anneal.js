@@ -1,7 +1,7 @@
 // Simulated annealing over a fixed set of candidate shifts. A candidate whose start equals its end is unused.
 import { groupBy } from "../../common/collections.js";
 import { getAssignmentCost, setShiftSpan } from "./assignment.js";
-import { changeCrew, changeHeadcount, hasShortage } from "./coverage.js";
+import { adaptCrewCost, changeCrew, changeHeadcount } from "./coverage.js";
 
 const TEMPERATURE_STEP_COUNT = 200;
 
@@ -63,6 +63,41 @@ const tryExchange = (search, first, firstStart, firstEnd, second, secondStart, s
   }
 };
 
+/** Moves the end of `first` and the start of `second`. Only their old and new gap or overlap changes the headcount. */
+const tryHandover = (search, first, firstEnd, second, secondStart) => {
+  const { coverage } = search;
+  let costChange = getAssignmentChange(search, second, secondStart, second.end);
+  if (costChange < Infinity) costChange += getAssignmentChange(search, first, first.start, firstEnd);
+  if (costChange === Infinity) return;
+
+  costChange += changeHeadcount(coverage, first.end, second.start) + changeHeadcount(coverage, secondStart, firstEnd);
+  costChange += changeCrew(coverage, first.position, first.end, firstEnd);
+  costChange += changeCrew(coverage, second.position, secondStart, second.start);
+  if (isAccepted(search, costChange)) {
+    setShiftSpan(first, first.start, firstEnd);
+    setShiftSpan(second, secondStart, second.end);
+  } else {
+    changeHeadcount(coverage, firstEnd, secondStart);
+    changeHeadcount(coverage, second.start, first.end);
+    changeCrew(coverage, first.position, firstEnd, first.end);
+    changeCrew(coverage, second.position, second.start, secondStart);
+  }
+};
+
+/** Gives the time from the start of `first` to the end of `second` to `first` alone, or divides it at a new slot. */
+const tryMergeOrSplit = (search, first, second) => {
+  const { random } = search;
+  const { start, preferredLength } = first;
+  const { end } = second;
+  if (end - start <= preferredLength || (second.start < end && random() < 0.3)) {
+    tryHandover(search, first, end, second, end);
+  } else {
+    // The two parts overlap where one would otherwise be too short.
+    const firstEnd = start + preferredLength + pickInteger(random, Math.max(1, end - start - 2 * preferredLength + 1));
+    tryHandover(search, first, firstEnd, second, Math.min(firstEnd, end - preferredLength));
+  }
+};
+
 const tryPosition = (search, shift, position) => {
   const { coverage } = search;
   const { start, end } = shift;
@@ -76,10 +111,9 @@ const tryPosition = (search, shift, position) => {
 };
 
 const tryNewShift = (search, shift) => {
-  const { random, rules, coverage } = search;
+  const { random, rules } = search;
   const { day, preferredLength } = shift;
   const start = day.start + pickInteger(random, day.end - day.start);
-  if (!hasShortage(coverage, start)) return;
   const length = preferredLength + pickInteger(random, rules.maxShiftSlots - preferredLength + 1);
   shift.position = pickElement(random, shift.worker.positions);
   trySpan(search, shift, start, Math.min(start + length, shift.worker.freeUntil[start]));
@@ -105,13 +139,16 @@ const tryPairMove = (search, first, second) => {
 
   if (random() < 0.35) {
     tryExchange(search, first, second.start, second.end, second, first.start, first.end);
-  } else if (first.end === second.start) {
-    const handover = first.start + pickInteger(random, second.end - first.start + 1);
-    tryExchange(search, first, first.start, handover, second, handover, second.end);
+  } else if (Math.abs(first.end - second.start) < first.preferredLength) {
+    tryMergeOrSplit(search, first, second);
   } else {
     tryExchange(search, first, first.start, second.end, second, second.start, first.end);
   }
 };
+
+/** A shift that runs to the end of its day hands over to one of the next day's. */
+const pickPartner = (random, shift, dayShifts, nextDayShifts) =>
+  pickElement(random, nextDayShifts && shift.end >= shift.day.end && random() < 0.5 ? nextDayShifts : dayShifts);
 
 /** Improves `shifts` in place, cooling quadratically from `initialTemperature` to nearly 0. */
 export const annealShifts = ({ coverage, rules, random }, shifts, { costs, moveCount, initialTemperature }) => {
@@ -119,12 +156,13 @@ export const annealShifts = ({ coverage, rules, random }, shifts, { costs, moveC
   const search = { coverage, rules, random, costs, temperature: initialTemperature };
   for (let step = 0; step < TEMPERATURE_STEP_COUNT; step += 1) {
     search.temperature = initialTemperature * (1 - step / TEMPERATURE_STEP_COUNT) ** 2;
+    adaptCrewCost(coverage, search.temperature);
     for (let move = 0; move < moveCount / TEMPERATURE_STEP_COUNT; move += 1) {
-      const dayShifts = pickElement(random, shiftsPerDay);
-      const shift = pickElement(random, dayShifts);
+      const dayIndex = pickInteger(random, shiftsPerDay.length);
+      const shift = pickElement(random, shiftsPerDay[dayIndex]);
       if (shift.start === shift.end) tryNewShift(search, shift);
       else if (random() < 0.5) trySingleMove(search, shift);
-      else tryPairMove(search, shift, pickElement(random, dayShifts));
+      else tryPairMove(search, shift, pickPartner(random, shift, shiftsPerDay[dayIndex], shiftsPerDay[dayIndex + 1]));
     }
   }
 };

@@ -18,10 +18,15 @@ export const RELAXED_COSTS = {
   missingShiftSlot: 1.5,
 };
 
-// Tie-breakers, far below the cost of a gap: fewer and longer shifts, an even spread of hours, then lower pay.
+// Tie-breakers, below the cost of a gap: fewer and longer shifts, days off, an even spread of hours, lower pay.
 const SHIFT_COST = 0.1;
+const SIXTH_SHIFT_COST = 0.08;
+const SEVENTH_SHIFT_COST = 0.4;
 const SQUARED_SLOTS_COST = 0.0003;
 const RELATIVE_PAY_COST = 0.03;
+
+// There are more ways to cover a day with many shifts than with few, so a hot search would drift to too many.
+const SHIFT_COST_PER_TEMPERATURE = 3;
 
 /** Returns how many of `addedSlots` lie above `limit` when `usedSlots` come before them. */
 const countSlotsOverLimit = (usedSlots, addedSlots, limit) =>
@@ -43,14 +48,15 @@ const countSlotsOverWeeklyLimit = (shift, start, end, limit) => {
 };
 
 /** Returns what it costs for `shift` to span [start, end), given its worker's other shifts. An empty span costs 0. */
-export const getAssignmentCost = ({ rules, costs }, shift, start, end) => {
+export const getAssignmentCost = ({ rules, costs, temperature }, shift, start, end) => {
   const { worker, day } = shift;
   const length = end - start;
   if (length === 0) return 0;
   if (length < 0 || length > rules.maxShiftSlots || start < day.start || start >= day.end) return Infinity;
   if (end > worker.freeUntil[start]) return Infinity;
 
-  let cost = SHIFT_COST + costs.missingShiftSlot * Math.max(0, shift.preferredLength - length);
+  let cost = SHIFT_COST + SHIFT_COST_PER_TEMPERATURE * temperature;
+  cost += costs.missingShiftSlot * Math.max(0, shift.preferredLength - length);
   if (worker.isOpen) return cost;
 
   let otherDaySlots = 0;
@@ -73,6 +79,9 @@ export const getAssignmentCost = ({ rules, costs }, shift, start, end) => {
     cost += costs.overtimeSlot * overtimeSlots;
   }
 
+  const otherShiftCount = worker.shiftCount - Math.sign(shift.end - shift.start);
+  if (otherShiftCount >= 5) cost += otherShiftCount === 5 ? SIXTH_SHIFT_COST : SEVENTH_SHIFT_COST;
+
   const otherSlots = worker.scheduledSlots - (shift.end - shift.start);
   const spreadCost = SQUARED_SLOTS_COST * length * (2 * otherSlots + length);
   return cost + spreadCost + RELATIVE_PAY_COST * worker.relativePay * length;
@@ -84,6 +93,7 @@ export const setShiftSpan = (shift, start, end) => {
   const lengthChange = end - start - (shift.end - shift.start);
   const firstWorkweekChange =
     countFirstWorkweekSlots(worker, start, end) - countFirstWorkweekSlots(worker, shift.start, shift.end);
+  worker.shiftCount += Math.sign(end - start) - Math.sign(shift.end - shift.start);
   worker.scheduledSlots += lengthChange;
   worker.firstWorkweekSlots += firstWorkweekChange;
   worker.secondWorkweekSlots += lengthChange - firstWorkweekChange;

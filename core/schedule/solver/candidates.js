@@ -20,6 +20,7 @@ const createWorker = (values, slotCount) => ({
   firstWorkweekSlots: values.firstWorkweekSlots ?? 0,
   secondWorkweekSlots: values.secondWorkweekSlots ?? 0,
   scheduledSlots: values.scheduledSlots ?? 0,
+  shiftCount: (values.commitments ?? []).filter(({ start }) => start >= 0 && start < slotCount).length,
 });
 
 const createShift = (rules, worker, day, { start = day.start, end = start, isSecond = false } = {}) => ({

@@ -15,6 +15,8 @@ const NEAR_MISS_SLOTS = 4;
 // An hour that needs at least this many people is a shortage when nobody is on duty.
 const MIN_ATTENDED_DEMAND = 0.5;
 
+const MAX_FRINGE_DEMAND = 0.25;
+
 const COSTS = {
   missingCrewSlot: 16,
   slotOutsideDayTolerance: 12,
@@ -32,6 +34,10 @@ const sum = (values) => values.reduce((total, value) => total + value, 0);
 // Integer division by SLOTS_PER_HOUR. Math.floor here would slow the whole search.
 const getHour = (slot) => slot >> 1;
 
+/** A few sales just before opening or just after closing need someone for only half of their hour. */
+const isFringeHour = (demand, hour) =>
+  demand[hour] < MAX_FRINGE_DEMAND && (demand[hour - 1] === 0 || demand[hour + 1] === 0);
+
 const getHourCost = ({ headcount, demand }, hour) => {
   const firstHalf = headcount[hour * SLOTS_PER_HOUR];
   const secondHalf = headcount[hour * SLOTS_PER_HOUR + 1];
@@ -42,9 +48,9 @@ const getHourCost = ({ headcount, demand }, hour) => {
   let cost = gap + (COSTS.squaredGap * gap * gap) / (neededSlots + SLOTS_PER_HOUR);
   const imbalance = Math.abs(firstHalf - secondHalf);
   if (imbalance > 1) cost += COSTS.unevenHalfHours * (imbalance - 1);
-  if (firstHalf === 0) cost += COSTS.unattendedSlot;
-  if (secondHalf === 0) cost += COSTS.unattendedSlot;
-  return cost;
+  if (firstHalf > 0 && secondHalf > 0) return cost;
+  const unattendedSlots = (firstHalf + secondHalf === 0 ? 2 : 1) - (isFringeHour(demand, hour) ? 1 : 0);
+  return cost + COSTS.unattendedSlot * unattendedSlots;
 };
 
 const getDayCost = ({ addedSlots, minAddedSlots, maxAddedSlots, missingSlotCost }) => {
@@ -94,6 +100,7 @@ export const createCoverage = (problem) => {
     headcount,
     days,
     missingCrew,
+    missingCrewCost: COSTS.missingCrewSlot,
     dayByHour: problem.demand.map((_, hour) => days.find((day) => hour * SLOTS_PER_HOUR < day.end)),
     hourCosts: demand.map((_, hour) => getHourCost({ headcount, demand }, hour)),
   };
@@ -115,6 +122,11 @@ export const changeHeadcount = (coverage, from, to) => {
   return costChange;
 };
 
+/** Softens the crew minimums while the search is hot, so that it can pass through states that miss them. */
+export const adaptCrewCost = (coverage, temperature) => {
+  coverage.missingCrewCost = Math.min(COSTS.missingCrewSlot, 1 / temperature);
+};
+
 /** Like changeHeadcount, for the crew minimum of `position`. */
 export const changeCrew = (coverage, position, from, to) => {
   if (position === NO_POSITION) return 0;
@@ -126,7 +138,7 @@ export const changeCrew = (coverage, position, from, to) => {
     missingCounts[slot] -= step;
     if (previousCount > 0 || missingCounts[slot] > 0) missingChange -= step;
   }
-  return COSTS.missingCrewSlot * missingChange;
+  return coverage.missingCrewCost * missingChange;
 };
 
 const hasUnattendedSlot = ({ headcount, demand }, { start, end }) =>
@@ -148,7 +160,3 @@ export const isUnderstaffed = (coverage, day) =>
   day.addedSlots < day.minAddedSlots ||
   hasUnattendedSlot(coverage, day) ||
   coverage.missingCrew.some((missingCounts) => missingCounts.subarray(day.start, day.end).some((count) => count > 0));
-
-/** Returns whether `slot` has fewer people than its demand or than a crew minimum. */
-export const hasShortage = ({ headcount, demand, missingCrew }, slot) =>
-  headcount[slot] < demand[getHour(slot)] || missingCrew.some((missingCounts) => missingCounts[slot] > 0);

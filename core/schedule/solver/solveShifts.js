@@ -28,8 +28,9 @@ import { changeCrew, createCoverage, enforceDayMinimum, isNearMiss, isUnderstaff
  */
 
 const SEED = 1;
-const MOVES_PER_SHIFT = 9000;
-const MAX_MOVE_COUNT = 5_000_000;
+
+// The move count grows with the square root of the candidate count: a large team has many equally good schedules.
+const MOVE_COUNT_FACTOR = 130000;
 
 /** Puts workers back in their main position wherever no crew minimum depends on the other one. */
 const restoreMainPositions = (coverage, shifts) => {
@@ -51,7 +52,7 @@ export const solveShifts = (problem, { effort = 1 } = {}) => {
   const coverage = createCoverage(problem);
   const state = { coverage, rules: problem.rules, random: createRandom(SEED) };
   const runPass = (shifts, { costs, initialTemperature, moveShare }) => {
-    const moveCount = effort * moveShare * Math.min(MAX_MOVE_COUNT, MOVES_PER_SHIFT * shifts.length);
+    const moveCount = effort * moveShare * MOVE_COUNT_FACTOR * Math.sqrt(shifts.length);
     annealShifts(state, shifts, { costs, initialTemperature, moveCount });
   };
   const listUnderstaffedDays = () => coverage.days.filter((day) => isUnderstaffed(coverage, day));

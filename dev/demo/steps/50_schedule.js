@@ -1,10 +1,11 @@
 import { addDays, getWeekStart, listDates } from "../../../core/common/time.js";
 
+const MINIMUM_CREW = ["Line cook", "Server"].map((position) => ({ position, count: 1 }));
 const OVERSTAFFED_RESTAURANT_INDEX = 2;
 const SLOW_DAY_COUNT = 4;
 const EXTRA_PEOPLE_COUNT = 2;
 const OVERTIME_EMPLOYEE_INDEX = 2;
-const OVERTIME_WEEK_HOURS = 44;
+const OVERTIME_WEEK_HOURS = 43;
 
 const buildTimes = (demo, date, startTime, endTime) => ({
   start: demo.getInstant(date, startTime).toISOString(),
@@ -34,7 +35,8 @@ const addOvertime = async (demo, { id: nodeId, manager, employees }, weekStart) 
     const week = await manager.get("/schedules", { nodeId, weekStart });
     if (Number(week.employees.find(({ id }) => id === employeeId).hours) >= OVERTIME_WEEK_HOURS) return;
     const shift = week.shifts.find((candidate) => candidate.employeeId === employeeId && candidate.date === date);
-    const times = buildTimes(demo, date, "12:00", "21:00");
+    const isOpening = shift && new Date(shift.start) < demo.getInstant(date, "12:00");
+    const times = isOpening ? buildTimes(demo, date, "10:00", "20:00") : buildTimes(demo, date, "12:00", "22:00");
     if (shift) await manager.patch(`/shifts/${shift.id}`, times);
     else await manager.post("/shifts", { nodeId, employeeId, ...times });
   }
@@ -46,6 +48,7 @@ const scheduleRestaurant = async (demo, restaurant, restaurantIndex) => {
   const currentWeekStart = getWeekStart(demo.today);
   const sourceWeekStart = addDays(currentWeekStart, 7);
   demo.server.clock.setTime(null);
+  await manager.post("/schedules/minimum-crew", { nodeId, minimumCrew: MINIMUM_CREW });
   const sourceWeek = await manager.post("/schedules/auto", {
     nodeId,
     weekStart: sourceWeekStart,

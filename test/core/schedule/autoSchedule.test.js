@@ -133,25 +133,33 @@ test("the same week always gives the same shifts", () => {
 
 test("hours are spread evenly over equal staff", () => {
   const week = buildPlainWeek({ employeeCount: 7, peopleCount: 2 });
-  assert.deepEqual(measureSchedule(week, planWeek(week)).hoursByEmployee, Array(7).fill(16));
+  assert.deepEqual(measureSchedule(week, planWeek(week, { effort: 0.5 })).hoursByEmployee, Array(7).fill(16));
+});
+
+test("everyone gets a day off when the team is large enough", () => {
+  const week = generateWeek({ seed: 2, employeeCount: 16, weeklyHours: 340 });
+  const shifts = planWeek(week, { effort: 0.3 });
+  const shiftCounts = week.employees.map(({ id }) => shifts.filter((shift) => shift.employeeId === id).length);
+
+  assert.ok(Math.max(...shiftCounts) <= 6, `shiftCounts are ${shiftCounts}`);
 });
 
 test("the lower rate gets the odd shift", () => {
   const week = buildPlainWeek({ employeeCount: 2, peopleCount: 1 });
   week.employees[0].payRate = "20.00";
-  assert.deepEqual(measureSchedule(week, planWeek(week)).hoursByEmployee, [24, 32]);
+  assert.deepEqual(measureSchedule(week, planWeek(week, { effort: 0.5 })).hoursByEmployee, [24, 32]);
 });
 
 test("overtime is used only as far as each day needs to reach 90%", () => {
   const week = buildPlainWeek({ employeeCount: 5, peopleCount: 4 });
-  const { overtimeHours, openHours } = measureSchedule(week, planWeek(week));
+  const { overtimeHours, openHours } = measureSchedule(week, planWeek(week, { effort: 0.5 }));
   // 29 hours a day is the first half-hour step above 90% of 32.
   assert.deepEqual({ overtimeHours, openHours }, { overtimeHours: 7 * 29 - 5 * 40, openHours: 0 });
 });
 
 test("short staff work 48 hours at most, and the rest is open", () => {
   const week = buildPlainWeek({ employeeCount: 1, peopleCount: 3 });
-  const { hoursByEmployee, worstDayGapPct } = measureSchedule(week, planWeek(week));
+  const { hoursByEmployee, worstDayGapPct } = measureSchedule(week, planWeek(week, { effort: 0.5 }));
 
   assert.deepEqual(hoursByEmployee, [48]);
   assert.ok(worstDayGapPct <= 10, `worstDayGapPct is ${worstDayGapPct}`);
@@ -159,7 +167,7 @@ test("short staff work 48 hours at most, and the rest is open", () => {
 
 test("without allowOvertime short staff stop at 40 hours", () => {
   const week = { ...buildPlainWeek({ employeeCount: 1, peopleCount: 3 }), allowOvertime: false };
-  assert.deepEqual(measureSchedule(week, planWeek(week)).hoursByEmployee, [40]);
+  assert.deepEqual(measureSchedule(week, planWeek(week, { effort: 0.5 })).hoursByEmployee, [40]);
 });
 
 test("hours at another restaurant count towards overtime", () => {
@@ -170,7 +178,7 @@ test("hours at another restaurant count towards overtime", () => {
     start: getTimestamp(week, dayIndex, "09:00"),
     end: getTimestamp(week, dayIndex, "19:00"),
   }));
-  assert.deepEqual(measureSchedule(week, planWeek(week)).hoursByEmployee, [10]);
+  assert.deepEqual(measureSchedule(week, planWeek(week, { effort: 0.5 })).hoursByEmployee, [10]);
 });
 
 test("an evening that nobody can work is left open, and the morning is not overstaffed", () => {
@@ -184,7 +192,7 @@ test("an evening that nobody can work is left open, and the morning is not overs
 test("a day that needs two hours gets a two-hour shift", () => {
   const week = buildPlainWeek({ employeeCount: 2, peopleCount: 0.25 });
   assert.deepEqual(
-    planWeek(week).map(({ start, end }) => (end - start) / HOUR_MS),
+    planWeek(week, { effort: 0.5 }).map(({ start, end }) => (end - start) / HOUR_MS),
     Array(7).fill(2),
   );
 });

@@ -46,6 +46,12 @@ test("approved time off flags the shift that falls in it", async () => {
   assert.deepEqual((await readWeek()).shifts[0].warnings, ["timeOff"]);
 });
 
+test("crew who have never punched can request time off", async () => {
+  const crew = await (await server.createOrganization()).addUser("crew");
+
+  assert.equal((await crew.post("/time-off-requests", MONDAY_OFF)).employeeName, "Test crew");
+});
+
 test("a time-off request is decided once", async () => {
   const { owner, ana } = await setUpCrew();
   const request = await ana.post("/time-off-requests", MONDAY_OFF);
@@ -168,5 +174,5 @@ test("terminating the claimant puts the shift back on offer", async () => {
   const { owner, ana, ben } = await setUpClaim();
   await owner.post(`/employees/${ben.employee.id}/terminate`);
 
-  assert.equal((await ana.get("/shifts/mine")).shifts[0].offerStatus, "offered");
+  assert.equal((await ana.get("/shifts/mine")).data[0].offerStatus, "offered");
 });

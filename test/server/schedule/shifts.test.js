@@ -102,7 +102,7 @@ test("crew see no draft on any route", async () => {
   await addShift(null);
 
   assert.deepEqual((await crew.get("/shifts")).data, []);
-  assert.deepEqual((await crew.get("/shifts/mine")).shifts, []);
+  assert.deepEqual((await crew.get("/shifts/mine")).data, []);
   assert.deepEqual((await crew.get("/shifts/available")).data, []);
   assert.deepEqual((await crew.get("/schedules", week)).shifts, []);
   assert.deepEqual((await crew.get("/dashboard")).nextShifts, []);

@@ -30,7 +30,7 @@ const addWarnings = async (context, shifts, getEmployeeId) => {
 
 /** Lists the shifts that the caller could claim, or has claimed, at the restaurants where they work. */
 export const listAvailableShifts = async (context) => {
-  const employee = await roster.findOwnEmployee(context);
+  const employee = await roster.findOwnActiveEmployee(context);
   if (!employee) return [];
   const shifts = await queryAvailableShifts(context.db, {
     nodeIds: roster.listEmployeeNodeIds(employee),
@@ -65,7 +65,7 @@ const requireNotStarted = (context, shift) => {
 const lockShiftAsStaff = async (context, id) => {
   await lockSchedule(context.db);
   const shift = requireFound(await findShiftWithOffer(context.db, id));
-  const employee = await roster.findOwnEmployee(context);
+  const employee = await roster.findOwnActiveEmployee(context);
   if (!employee || !roster.listEmployeeNodeIds(employee).includes(shift.nodeId)) {
     context.scope.requireNode(shift.nodeId);
     throw createScheduleProblem("not_on_staff");

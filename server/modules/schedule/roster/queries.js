@@ -33,11 +33,6 @@ export const queryRosterShifts = (db, { nodeId, range, employeeIds, employeeRang
     ${SELECT_SHIFTS} WHERE s.node_id = ${nodeId} AND s.employee_id IS NULL AND ${buildOverlapCondition(range)}
     ORDER BY start, "end", id`);
 
-export const findEmployeeOfUser = (db, userId) =>
-  db.queryRow(sql`
-    SELECT e.id, e.node_id, e.other_node_ids, e.user_id, e.name, e.position, e.other_positions
-    FROM employees e WHERE e.user_id = ${userId} AND ${IS_EMPLOYED}`);
-
 export const queryUserIds = async (db, employeeIds) => {
   const rows = await db.queryRows(
     sql`SELECT user_id FROM employees WHERE id = ANY(${employeeIds}) AND user_id IS NOT NULL`,

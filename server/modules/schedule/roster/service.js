@@ -6,8 +6,9 @@ import { convertToSpan } from "#core/schedule/spans.js";
 import { checkAssignment } from "#core/schedule/warnings.js";
 import { createProblem, requireFound } from "#server/platform/problems.js";
 import { sendNotice } from "../../inbox/service.js";
+import { findOwnEmployee } from "../../people/self/service.js";
 import { createScheduleProblem } from "../problems.js";
-import { findEmployeeOfUser, queryRosterEmployees, queryRosterShifts, queryUserIds } from "./queries.js";
+import { queryRosterEmployees, queryRosterShifts, queryUserIds } from "./queries.js";
 
 const REST_MS = SCHEDULE_LIMITS.restHours * HOUR_MS;
 
@@ -86,12 +87,10 @@ export const requireNoOverlap = ({ employee, warnings }) => {
   if (warnings.includes("overlap")) throw createScheduleProblem("shift_overlap", { employeeName: employee.name });
 };
 
-export const findOwnEmployee = (context) => findEmployeeOfUser(context.db, context.caller.userId);
-
-export const requireOwnEmployee = async (context) => {
+/** Returns the caller's employee row, or undefined when they have none or have left. */
+export const findOwnActiveEmployee = async (context) => {
   const employee = await findOwnEmployee(context);
-  if (!employee) throw createScheduleProblem("not_on_staff");
-  return employee;
+  return employee?.status === "active" && !employee.voidedAt ? employee : undefined;
 };
 
 /** Sends `notice` to those of `employeeIds` who have an account. Null ids are ignored. */

@@ -8,7 +8,7 @@ import {
 import { createCollectionRoutes } from "#server/platform/collection.js";
 import { EDIT_PERMISSION, VIEW_PERMISSIONS } from "../permissions.js";
 import { createShift, deleteDraftShift, listCandidates, updateShift, voidShift } from "./editing.js";
-import { listScheduledDays, listShifts, readOwnSchedule, readShift } from "./service.js";
+import { listScheduledDays, listShifts, listOwnShifts, readShift } from "./service.js";
 
 export const routes = [
   ...createCollectionRoutes({
@@ -37,7 +37,7 @@ export const routes = [
     url: "/shifts/mine",
     summary: "List the caller's coming published shifts at every restaurant",
     permission: VIEW_PERMISSIONS,
-    handler: (context) => readOwnSchedule(context),
+    handler: async (context) => ({ data: await listOwnShifts(context) }),
   },
   {
     method: "GET",

@@ -3,7 +3,7 @@ import { getDatesSpan } from "#core/schedule/localTime.js";
 import { sumScheduledHours } from "#core/schedule/scheduledHours.js";
 import { createProblem, requireFound } from "#server/platform/problems.js";
 import { EDIT_PERMISSION } from "../permissions.js";
-import { convertToRange, findOwnEmployee } from "../roster/service.js";
+import { convertToRange } from "../roster/service.js";
 import * as queries from "./queries.js";
 
 const OWN_SHIFT_COUNT = 60;
@@ -41,14 +41,11 @@ export const addRestaurantDetails = (context, shift) => {
   return { ...shift, nodeName, timezone };
 };
 
-/** Returns the caller's employee id (null without a record) and their published shifts that have not ended. */
-export const readOwnSchedule = async (context) => {
+/** Lists the caller's published shifts that have not ended, at every restaurant. */
+export const listOwnShifts = async (context) => {
   const { db, now, caller } = context;
   const shifts = await queries.queryOwnNextShifts(db, { userId: caller.userId, now, limit: OWN_SHIFT_COUNT });
-  return {
-    employeeId: (await findOwnEmployee(context))?.id ?? null,
-    shifts: shifts.map((shift) => addRestaurantDetails(context, shift)),
-  };
+  return shifts.map((shift) => addRestaurantDetails(context, shift));
 };
 
 /** Lists the next published shifts under `nodeId` for a scheduler, and the caller's own for anyone else. */

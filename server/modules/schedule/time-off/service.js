@@ -2,9 +2,10 @@ import { getBusinessDate } from "#core/common/time.js";
 import { createFieldProblem, createProblem, requireFound } from "#server/platform/problems.js";
 import { findRow, insertRow, updateRow } from "#server/platform/rows.js";
 import { resolveNotices, sendNotice } from "../../inbox/service.js";
+import { lockOwnEmployee } from "../../people/self/service.js";
 import { EDIT_PERMISSION } from "../permissions.js";
 import { createScheduleProblem } from "../problems.js";
-import { notifyEmployees, requireEmployeeInScope, requireOwnEmployee } from "../roster/service.js";
+import { notifyEmployees, requireEmployeeInScope } from "../roster/service.js";
 import { lockSchedule } from "../shifts/queries.js";
 import { findOverlappingRequest, findRequest, queryRequestPage } from "./queries.js";
 
@@ -55,7 +56,7 @@ const loadManagedEmployee = async (context, employeeId) => {
 
 /** The caller's own request waits for a decision. One that a scheduler enters for `employeeId` is approved. */
 export const createRequest = async (context, { id, employeeId, from, to, note }) => {
-  const employee = employeeId ? await loadManagedEmployee(context, employeeId) : await requireOwnEmployee(context);
+  const employee = employeeId ? await loadManagedEmployee(context, employeeId) : await lockOwnEmployee(context);
   const today = getBusinessDate(context.now, context.tree.nodesById.get(employee.nodeId));
   if (!employeeId && from < today) throw createFieldProblem("from", "time_off_in_past");
   await lockSchedule(context.db);

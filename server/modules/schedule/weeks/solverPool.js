@@ -6,7 +6,7 @@ import { createScheduleProblem } from "../problems.js";
 const WORKER_URL = new URL("./solverWorker.js", import.meta.url);
 const TIMEOUT_MS = 60000;
 
-// Small heaps keep a solve's memory bounded. The largest accepted week needs about half of this.
+// Small heaps keep a solve's memory bounded.
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 96, maxYoungGenerationSizeMb: 4 };
 
 /** Returns `runTask(task)`, which runs `maxRunningCount` tasks at once, in order, and answers 429 when too many wait. */

@@ -1,8 +1,8 @@
 import { isSamePosition } from "#core/schedule/positions.js";
 import { colors, seriesColors } from "#src/theme/palette.js";
 
-// Amber is kept for warnings.
-const POSITION_COLORS = seriesColors.filter((color) => color !== colors.warning);
+// Amber is kept for warnings, and the two blues are kept apart.
+const POSITION_COLORS = [0, 3, 4, 1, 5].map((index) => seriesColors[index]);
 
 export const getPositionColor = (positions, position) => {
   const index = positions.findIndex((other) => isSamePosition(other, position));

@@ -5,11 +5,13 @@ import Row from "#atoms/Row";
 import { listActiveHours } from "#core/schedule/grid.js";
 import Chart from "#molecules/Chart";
 import EmptyState from "#molecules/EmptyState";
+import InlineMessage from "#molecules/InlineMessage";
 import ListRow from "#molecules/ListRow";
 import SectionCard from "#molecules/SectionCard";
 import SummaryBanner from "#molecules/SummaryBanner";
 import WorkingDialog from "#molecules/WorkingDialog";
 import { colors, seriesColors } from "#src/theme/palette.js";
+import { getCoverageTone } from "../scheduleColors.js";
 import { useScheduleFormat } from "../useScheduleFormat.js";
 import { styles } from "./styles.js";
 
@@ -67,9 +69,9 @@ const HourlyChart = ({ day, restaurant }) => {
 };
 
 /** One day's hours needed against hours scheduled, with the sales that the forecast comes from. */
-const DayForecast = ({ day, restaurant, onOverride, onReset }) => {
+const DayForecast = ({ day, today, restaurant, onOverride, onReset }) => {
   const { t } = useTranslation();
-  const { describeHours, formatDate, formatMoney } = useScheduleFormat(restaurant);
+  const { describeGap, describeHours, formatDate, formatMoney } = useScheduleFormat(restaurant);
   const [isWorkingOpen, setIsWorkingOpen] = useState(false);
   const { sales, averageSales, samples, sampleCount, override, salesPerLaborHour } = day.forecast;
   const hasForecast = sales !== null;
@@ -87,6 +89,7 @@ const DayForecast = ({ day, restaurant, onOverride, onReset }) => {
           { label: t("schedule.forecast.hoursScheduled"), value: describeHours(day.scheduledHours) },
         ]}
       />
+      {hasForecast && day.gap && <InlineMessage tone={getCoverageTone(day, today)} text={describeGap(day, today)} />}
       <HourlyChart day={day} restaurant={restaurant} />
       <SectionCard title={t("schedule.forecast.behind")} total={hasForecast ? formatMoney(sales) : undefined}>
         {samples.map((sample) => (

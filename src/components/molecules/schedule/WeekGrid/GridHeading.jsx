@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import ProgressBar from "#atoms/ProgressBar";
+import Row from "#atoms/Row";
 import Text from "#atoms/Text";
 import Touchable from "#atoms/Touchable";
 import { getCoverageTone } from "../scheduleColors.js";
@@ -8,7 +9,8 @@ import { styles } from "./styles.js";
 
 /** The dates and, with `days`, each one's hours, cost and projected labor %. */
 const GridHeading = ({ dates, days, today, onPressDay }) => {
-  const { describeCoverage, formatDate, formatMoney, formatPercent } = useScheduleFormat();
+  const { describeCoverage, describeHours, formatQuantity, formatDate, formatMoney, formatPercent } =
+    useScheduleFormat();
 
   const renderFigures = (day) => (
     <>
@@ -18,12 +20,14 @@ const GridHeading = ({ dates, days, today, onPressDay }) => {
         label={describeCoverage(day)}
       />
       <Text variant="caption" color="body">
-        {describeCoverage(day)}
+        {day.sales !== null && `${formatQuantity(day.scheduledHours)}/`}
+        {describeHours(day.sales === null ? day.scheduledHours : day.neededHours)}
       </Text>
       {Boolean(day.laborCost) && (
-        <Text variant="caption">
-          {[formatMoney(day.laborCost), day.laborPct && formatPercent(day.laborPct)].filter(Boolean).join(" · ")}
-        </Text>
+        <Row wrap gap={0} justify="space-between" style={styles.costs}>
+          <Text variant="caption">{formatMoney(day.laborCost)}</Text>
+          {Boolean(day.laborPct) && <Text variant="caption">{formatPercent(day.laborPct)}</Text>}
+        </Row>
       )}
     </>
   );

@@ -4,7 +4,6 @@ import Icon from "#atoms/Icon";
 import Text from "#atoms/Text";
 import Touchable from "#atoms/Touchable";
 import { useScheduleFormat } from "../useScheduleFormat.js";
-import DraggableShift from "./DraggableShift.jsx";
 import ShiftChip from "./ShiftChip.jsx";
 import { styles } from "./styles.js";
 
@@ -39,7 +38,7 @@ const GridRow = ({
   isLast,
   cellsRef,
   targetDate,
-  dragHandlers,
+  getShiftHandlers,
   onAddShift,
   onPressShift,
   ...chipProps
@@ -48,18 +47,10 @@ const GridRow = ({
   const { formatDate } = useScheduleFormat();
   const canAdd = Boolean(onAddShift) && (employee?.isActive ?? true);
 
-  const renderShift = (shift) =>
-    dragHandlers ? (
-      <DraggableShift
-        key={shift.id}
-        shift={shift}
-        dragHandlers={dragHandlers}
-        onPress={() => onPressShift(shift)}
-        {...chipProps}
-      />
-    ) : (
-      <ShiftChip key={shift.id} shift={shift} {...chipProps} />
-    );
+  const renderShift = (shift) => {
+    const handlers = onPressShift && { ...getShiftHandlers(shift), onPress: () => onPressShift(shift) };
+    return <ShiftChip key={shift.id} shift={shift} {...chipProps} {...handlers} />;
+  };
   const renderAddButton = ({ date, absence }) => (
     <Touchable
       label={t("schedule.shift.addFor", {

@@ -15,10 +15,12 @@ const ShiftChip = ({ shift, restaurant, positions, ...props }) => {
   const { formatDate, formatShiftTimes, formatShortShiftTimes } = useScheduleFormat(restaurant);
   const warningTexts = (shift.warnings ?? []).map((warning) => t(`schedule.warnings.${warning}`));
   const hasWarning = warningTexts.length > 0;
+  const countText = shift.count > 1 && t("schedule.peopleCount", { total: shift.count });
   const labelParts = [
     shift.employeeName ?? t("schedule.openShift"),
     formatDate(shift.date, "weekday"),
     formatShiftTimes(shift),
+    countText,
     shift.position,
     !shift.published && t("schedule.draft"),
     ...warningTexts,
@@ -38,7 +40,7 @@ const ShiftChip = ({ shift, restaurant, positions, ...props }) => {
         <Row gap={3}>
           {hasWarning && <Icon name="warning" size={12} color="warning" />}
           <Text variant="caption" color={hasWarning ? "warning" : "muted"} numberOfLines={1} style={styles.chipText}>
-            {warningTexts[0] ?? [shift.position, shift.note].filter(Boolean).join(" · ")}
+            {warningTexts[0] ?? [countText, shift.position, shift.note].filter(Boolean).join(" · ")}
           </Text>
         </Row>
       </Column>

@@ -37,7 +37,7 @@ const WeekGrid = ({ week, restaurant, today, onAddShift, onPressShift, onDropShi
   const dates = week ? listWeekDates(week.weekStart) : [];
   const rows = week ? buildGridRows(week, dates, { includeOpenRow: Boolean(onAddShift) }) : [];
   const positions = listPositions(week?.employees ?? []);
-  const { containerRef, draggedShift, target, pointer, dragHandlers, registerRow } = useShiftDrag({
+  const { containerRef, draggedShift, target, pointer, panHandlers, getShiftHandlers, registerRow } = useShiftDrag({
     rows,
     onDropShift,
   });
@@ -53,14 +53,14 @@ const WeekGrid = ({ week, restaurant, today, onAddShift, onPressShift, onDropShi
         targetDate={target?.employeeId === item.employeeId ? target.date : undefined}
         restaurant={restaurant}
         positions={positions}
-        dragHandlers={onDropShift && dragHandlers}
+        getShiftHandlers={getShiftHandlers}
         onAddShift={onAddShift}
         onPressShift={onPressShift}
       />
     );
 
   return (
-    <View ref={containerRef} collapsable={false} style={styles.container}>
+    <View ref={containerRef} collapsable={false} style={styles.container} {...panHandlers}>
       <FlatList
         data={rows.length > 0 ? [HEADING_ITEM, ...rows] : []}
         keyExtractor={(item) => String(item.employeeId)}

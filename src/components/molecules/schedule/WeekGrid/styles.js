@@ -20,7 +20,8 @@ export const styles = StyleSheet.create({
   nameCell: { width: 148, justifyContent: "center", paddingLeft: 12, paddingRight: 4, paddingVertical: 4 },
   cells: { flex: 1, flexDirection: "row" },
   cell: { flex: 1, gap: 3, padding: 3, borderLeftWidth: 1, borderLeftColor: colors.divider },
-  headingCell: { paddingHorizontal: 6, paddingVertical: 8 },
+  headingCell: { paddingHorizontal: 5, paddingVertical: 8 },
+  costs: { columnGap: 4 },
   today: { backgroundColor: colors.hover },
   target: { backgroundColor: colors.pale },
   addButton: {

@@ -1,11 +1,12 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Animated } from "react-native";
 import { playSelectionHaptic } from "#src/utils/haptics.js";
+import { createDragGesture } from "./createDragGesture.js";
 
 const measureView = (view, onMeasure) =>
   view.measure((_x, _y, width, height, left, top) => onMeasure({ left, top, width, height }));
 
-/** Tracks the shift being dragged and the cell under the pointer. Rows are measured once, when a drag starts. */
+/** Tracks the shift being dragged and the cell under the pointer. Rows are measured once, when a shift is pressed. */
 export const useShiftDrag = ({ rows, onDropShift }) => {
   const containerRef = useRef(null);
   const rowViewsRef = useRef(new Map());
@@ -25,11 +26,14 @@ export const useShiftDrag = ({ rows, onDropShift }) => {
     return {};
   };
 
-  const startDrag = (shift) => {
+  const measureRows = () => {
     const frames = { ...framesRef.current, rows: new Map() };
     framesRef.current = frames;
     measureView(containerRef.current, (frame) => (frames.container = frame));
     rowViewsRef.current.forEach((view, employeeId) => measureView(view, (frame) => frames.rows.set(employeeId, frame)));
+  };
+
+  const startDrag = (shift) => {
     playSelectionHaptic();
     setDraggedShift(shift);
   };
@@ -57,12 +61,11 @@ export const useShiftDrag = ({ rows, onDropShift }) => {
     else rowViewsRef.current.delete(employeeId);
   };
 
-  return {
-    containerRef,
-    draggedShift,
-    target,
-    pointer,
-    registerRow,
-    dragHandlers: { startDrag, moveDrag, endDrag, cancelDrag },
-  };
+  const callbacksRef = useRef(null);
+  useEffect(() => {
+    callbacksRef.current = { measureRows, startDrag, moveDrag, endDrag, cancelDrag };
+  });
+  const [handlers] = useState(() => createDragGesture(() => callbacksRef.current));
+
+  return { ...handlers, containerRef, draggedShift, target, pointer, registerRow };
 };

@@ -79,7 +79,7 @@ export const useTimeOffAction = defineRequest((id, action, body = {}) => ({
 export const useScheduleOfflineData = () => {
   const { t } = useTranslation();
   const { notifications } = useServices();
-  const shifts = useOwnSchedule(undefined, { skip: !usePermission(["schedule.view", "schedule.edit"]) }).data?.shifts;
+  const shifts = useOwnSchedule(undefined, { skip: !usePermission(["schedule.view", "schedule.edit"]) }).data?.data;
 
   useEffect(() => {
     if (!notifications || !shifts) return undefined;

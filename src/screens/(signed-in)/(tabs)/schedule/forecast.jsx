@@ -31,6 +31,7 @@ const ForecastScreen = () => {
       <>
         <DayForecast
           day={day}
+          today={selection.today}
           restaurant={restaurant}
           onOverride={() => setOpenDialog("override")}
           onReset={resetForecast}

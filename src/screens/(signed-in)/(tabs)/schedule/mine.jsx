@@ -5,7 +5,6 @@ import Column from "#atoms/Column";
 import Grid from "#atoms/Grid";
 import ActionTiles from "#molecules/ActionTiles";
 import EmptyState from "#molecules/EmptyState";
-import InlineMessage from "#molecules/InlineMessage";
 import QueryState from "#molecules/QueryState";
 import SectionCard from "#molecules/SectionCard";
 import Screen from "#shell/Screen";
@@ -37,9 +36,8 @@ const OwnScheduleScreen = () => {
   const createTimeOff = useCreateTimeOff();
   const [offer, setOffer] = useState(null);
   const [isRequestingTimeOff, setIsRequestingTimeOff] = useState(false);
-  const isOnStaff = Boolean(ownQuery.data?.employeeId);
   // Shifts kept for offline use may have ended since.
-  const shifts = ownQuery.data?.shifts.filter((shift) => Date.parse(shift.end) > now) ?? [];
+  const shifts = ownQuery.data?.data.filter((shift) => Date.parse(shift.end) > now) ?? [];
 
   const renderOwnShift = (shift) => {
     const openOffer = () => setOffer({ shift, action: shift.offerId ? "withdraw" : "offer" });
@@ -59,16 +57,15 @@ const OwnScheduleScreen = () => {
   return (
     <Screen title={t("schedule.myShifts")}>
       {shifts.length > 0 && <NextShiftBanner shift={shifts[0]} now={now} />}
-      {ownQuery.data && !isOnStaff && <InlineMessage text={t("schedule.mine.notOnStaff")} />}
       <ActionTiles
         actions={[
           { icon: "people-outline", label: t("schedule.teamSchedule"), onPress: () => router.push("/schedule/week") },
-          isOnStaff && {
+          {
             icon: "time-outline",
             label: t("schedule.mine.availability"),
             onPress: () => router.push("/schedule/availability"),
           },
-          isOnStaff && {
+          {
             icon: "sunny-outline",
             label: t("schedule.timeOff.request"),
             onPress: () => setIsRequestingTimeOff(true),

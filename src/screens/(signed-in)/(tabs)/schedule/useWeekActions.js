@@ -12,13 +12,18 @@ export const useWeekActions = ({ restaurant, weekStart, today }) => {
   const showToast = useToast();
   const [autoRun, setAutoRun] = useState(null);
   const requests = { auto: useAutoSchedule(), copy: useCopyWeek(), undo: useUndoBatch(), publish: usePublishWeek() };
-  const week = { nodeId: restaurant.id, weekStart };
+  // The user may have moved to another week while the solver ran. The result's buttons act on the solved week.
+  const week = { nodeId: autoRun?.result?.nodeId ?? restaurant.id, weekStart: autoRun?.result?.weekStart ?? weekStart };
 
   const [runAutoSchedule, isSolving] = useAction(async ({ allowOvertime = true } = {}) => {
     setAutoRun({});
     try {
       setAutoRun({
-        result: await requests.auto({ ...week, allowOvertime, skipPast: listWeekDates(weekStart).includes(today) }),
+        result: await requests.auto({
+          ...week,
+          allowOvertime,
+          skipPast: listWeekDates(week.weekStart).includes(today),
+        }),
       });
       playSuccessHaptic();
     } catch (problem) {
@@ -31,10 +36,8 @@ export const useWeekActions = ({ restaurant, weekStart, today }) => {
     showToast(t("schedule.week.copied", { count: addedCount }));
   });
   const [undoBatch] = useAction(async () => {
-    // The user may have moved to another week while the solver ran.
-    const { nodeId, weekStart: undoneWeekStart } = autoRun?.result ?? week;
     setAutoRun(null);
-    await requests.undo({ nodeId, weekStart: undoneWeekStart });
+    await requests.undo(week);
   });
   const publishWeek = async () => {
     await requests.publish(week);

@@ -163,7 +163,7 @@ const WeekScreen = () => {
       {isPublishing && (
         <PublishDialog drafts={drafts} onConfirm={actions.publishWeek} onClose={() => setIsPublishing(false)} />
       )}
-      {actions.autoRun && !editor && !isPublishing && (
+      {actions.autoRun && !editor && !editing.unconfirmedMove && !isPublishing && (
         <AutoScheduleDialog
           neededHours={week?.totals?.neededHours ?? 0}
           result={actions.autoRun.result}
