@@ -72,7 +72,8 @@ CREATE TABLE stock_movements (
   id bigint GENERATED ALWAYS AS IDENTITY,
   org_id uuid NOT NULL DEFAULT current_org_id(),
   node_id uuid NOT NULL,
-  item_id uuid NOT NULL REFERENCES items,
+  -- No foreign key: the posting function holds the item's lock, and items are never deleted.
+  item_id uuid NOT NULL,
   at timestamptz NOT NULL,
   date date NOT NULL,
   -- The item's posting that wrote this row, and the posting whose figures it belongs to.
@@ -93,7 +94,8 @@ CREATE TABLE stock_movements (
   residue numeric(22, 2) NOT NULL,
   PRIMARY KEY (item_id, at, id)
 );
-CREATE INDEX ON stock_movements (node_id, date) INCLUDE (item_id, qty, value, org_id) WHERE account = 'variance';
+CREATE INDEX ON stock_movements (node_id, date) INCLUDE (item_id, account, qty, value, org_id)
+  WHERE account IN ('variance', 'opening');
 CALL protect_table('stock_movements');
 REVOKE UPDATE, DELETE ON stock_movements FROM pg_database_owner;
 

@@ -1,7 +1,7 @@
 // Estimates never post to the ledger. Rates are floating point; an estimate becomes a decimal before it meets stock.
 import Big from "big.js";
 import { roundAmount, roundQuantity, sumDecimals } from "../../common/decimal.js";
-import { calculateLineValue } from "../lines.js";
+import { calculateValue } from "../ledger/state.js";
 
 export const USAGE_HISTORY_DAY_COUNT = 56;
 
@@ -39,33 +39,35 @@ export const estimateUse = (span, earlierIntervals, dailyUse) => {
   return { method, qty: roundQuantity(qty) };
 };
 
+const explainCount = ({ level, sales }, { method, qty }) => {
+  const [variance, expectedUse, unitCost] = [level.qty, qty, level.unitCost].map((decimal) => new Big(decimal));
+  const unexplained = variance.plus(expectedUse);
+  const [value, unexplainedValue] = [variance, unexplained].map((quantity) => calculateValue(quantity, unitCost));
+  return { method, sales, variance, expectedUse, unexplained, value, unexplainedValue };
+};
+
 /**
  * Compares the variance of an item's counts dated `from` or later with their expected use.
  * Counts whose use is unknown are left out, so `unexplained = variance + expectedUse`.
  */
 export const explainVariance = (intervals, { from, dailyUse }) => {
-  const counts = intervals
-    .flatMap((interval, index) =>
-      interval.level.date < from
-        ? []
-        : { ...interval.level, sales: interval.sales, ...estimateUse(interval, intervals.slice(0, index), dailyUse) },
-    )
-    .filter((count) => count.method !== "unknown");
+  const counts = [];
+  for (const [index, interval] of intervals.entries()) {
+    if (interval.level.date < from) continue;
+    const estimate = estimateUse(interval, intervals.slice(0, index), dailyUse);
+    if (estimate.method !== "unknown") counts.push(explainCount(interval, estimate));
+  }
   if (counts.length === 0) return null;
 
-  const variance = sumDecimals(counts.map((count) => count.variance));
-  const expectedUse = sumDecimals(counts.map((count) => count.qty));
-  const sumValues = (getQty) =>
-    roundAmount(sumDecimals(counts.map((count) => calculateLineValue(getQty(count), count.unitCost))));
+  const sumField = (key) => sumDecimals(counts.map((count) => count[key]));
+  const hasSales = counts.every((count) => count.sales !== null);
   return {
     methods: [...new Set(counts.map((count) => count.method))],
-    sales: counts.some((count) => count.sales === null)
-      ? null
-      : roundAmount(sumDecimals(counts.map((count) => count.sales))),
-    variance: roundQuantity(variance),
-    value: sumValues((count) => count.variance),
-    expectedUse: roundQuantity(expectedUse),
-    unexplained: roundQuantity(variance.plus(expectedUse)),
-    unexplainedValue: sumValues((count) => new Big(count.variance).plus(count.qty)),
+    variance: roundQuantity(sumField("variance")),
+    value: roundAmount(sumField("value")),
+    expectedUse: roundQuantity(sumField("expectedUse")),
+    unexplained: roundQuantity(sumField("unexplained")),
+    unexplainedValue: roundAmount(sumField("unexplainedValue")),
+    sales: hasSales ? roundAmount(sumField("sales")) : null,
   };
 };

@@ -1,4 +1,22 @@
+import Big from "big.js";
 import { getDayNumber } from "./dayPosition.js";
+
+/** Nets one item's count `movements`, given in posting order, into its unvoided levels in time order. */
+export const buildLevels = (movements) => {
+  const levelsBySequence = new Map();
+  for (const movement of movements) {
+    const earlier = levelsBySequence.get(movement.entrySequence);
+    const level = earlier && {
+      ...movement,
+      qty: new Big(earlier.qty).plus(movement.qty).toFixed(),
+      isReversal: earlier.isReversal || movement.isReversal,
+    };
+    levelsBySequence.set(movement.entrySequence, level ?? movement);
+  }
+  return [...levelsBySequence.values()]
+    .filter((level) => !level.isReversal)
+    .sort((left, right) => left.timestamp - right.timestamp);
+};
 
 /**
  * Pairs an item's consecutive `levels` (its counts in time order, from its first movement on) into intervals.
@@ -11,7 +29,7 @@ export const buildIntervals = (levels, getPosition) => {
   for (const level of levels) {
     const position = getPosition(level.timestamp, level.date);
     // Stock that was first recorded and then counted on one date has that date's sales between the two.
-    const isFirstDay = previous?.level.kind !== "count" && previous?.level.date === level.date;
+    const isFirstDay = !previous?.level.isCount && previous?.level.date === level.date;
     const firstDay = isFirstDay ? getDayNumber(level.date) : (previous?.lastDay ?? -Infinity) + 1;
     const lastDay = isFirstDay ? firstDay : Math.max(Math.round(position), firstDay) - 1;
     // A baseline surplus is stock that was there before the records began, so it says nothing about use.
@@ -21,7 +39,9 @@ export const buildIntervals = (levels, getPosition) => {
         firstDay,
         lastDay,
         dayCount: position - previous.position,
-        use: -Number(level.variance),
+        use: -Number(level.qty),
+        sales: null,
+        recipeUse: null,
       });
     }
     previous = { level, position, lastDay };

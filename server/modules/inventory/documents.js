@@ -16,7 +16,7 @@ export const requireNotVoided = (record) => {
 };
 
 // The lines stay readable on the record itself, so the audit trail does not repeat them.
-const omitLines = (document) => document && { ...document, lines: undefined };
+export const omitLines = (document) => document && { ...document, lines: undefined };
 
 /** Builds the scoped, audited operations on a table of documents. `findDocument(db, id, { lock })` loads one. */
 export const createDocumentStore = ({ table, kind, findDocument }) => {

@@ -88,6 +88,14 @@ test("an item on an open order cannot be voided", async () => {
   await assert.rejects(stock.voidRecord("items", item), { status: 409, code: "item_in_use" });
 });
 
+test("an item on an open order keeps the unit that it was ordered in", async () => {
+  const stock = await createRestaurant();
+  const item = await stock.createItem({ onHand: 0 });
+  await stock.placeOrder(item, 5);
+
+  await assert.rejects(stock.patch(`/items/${item.id}`, { unit: "kg" }), { code: "item_in_use" });
+});
+
 test("an opening quantity cannot be dated in the future", async () => {
   const stock = await createRestaurant();
 

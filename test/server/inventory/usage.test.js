@@ -82,6 +82,23 @@ test("when most days have no sales, expected use follows the daily rate", async 
   assert.deepEqual([expectedUse, methods], ["30.0000", ["days"]]);
 });
 
+test("a count is compared with the one before it, however old that is", async () => {
+  const stock = await createRestaurant();
+  const item = await stock.createItem({ onHand: 500, dailyUse: 2, at: getInstant("22:30", "2026-06-17") });
+  await stock.submitCount(item, 90, getInstant("22:30", "2027-01-03"));
+
+  assert.equal((await stock.readReport("unexplained-loss")).data[0].unexplained, "-10.0000");
+});
+
+test("the use before an item's first count starts at its first delivery", async () => {
+  const stock = await createRestaurant();
+  const item = await stock.createItem({ onHand: 0, dailyUse: 10 });
+  await stock.receiveItem(item, 100, 2, getInstant("08:00", "2027-01-01"));
+  await stock.submitCount(item, 65, getInstant("22:30", "2027-01-03"));
+
+  assert.equal((await stock.readReport("unexplained-loss")).data[0].unexplained, "-5.0000");
+});
+
 test("logged waste and voided counts are not part of the rate of use", async () => {
   const stock = await createRestaurant();
   const item = await createCountedItem(stock);

@@ -46,10 +46,17 @@ const createItem = async (context, { nodeId, onHand, at, ...values }) => {
   return collection.recordChange(context, "create", { after: await findRow(context.db, "items", item.id) });
 };
 
+const requireUnusedItem = async (context, item) => {
+  if (await isItemInUse(context.db, item)) {
+    throw createInventoryProblem("item_in_use", { current: presentItem(context, item) });
+  }
+};
+
 const updateItem = async (context, id, { name, unit, unitCost, ...values }) => {
   const before = await collection.lockRow(context, id);
   await requireSupplier(context, before.nodeId, values.supplierId);
   const identity = await changeItemIdentity(context, before, { name, unit });
+  if (identity.unit && identity.unit !== before.unit) await requireUnusedItem(context, before);
   const costCommands = buildCostCommands(before, unitCost, context.now);
   await postStock(context, indexBy([before]), costCommands);
   const after = await updateRow(context.db, "items", id, { ...values, ...identity });
@@ -60,8 +67,7 @@ const updateItem = async (context, id, { name, unit, unitCost, ...values }) => {
 const voidItem = async (context, id, { reason }) => {
   const { db, now } = context;
   const before = await collection.lockRow(context, id);
-  if (await isItemInUse(db, before))
-    throw createInventoryProblem("item_in_use", { current: presentItem(context, before) });
+  await requireUnusedItem(context, before);
   const removal = { action: "post", kind: "removal", itemId: id, sourceId: id, level: "0" };
   // A concurrent posting can be dated after this request's clock reading. The removal must come last.
   if (before.lastMovedAt) {

@@ -19,8 +19,8 @@ export const listMovementsSince = (db, ranges) =>
     ) movement
     ORDER BY movement.id`);
 
-/** Appends `movements`, adds them to both rollups and stores the state of `items`, in one round trip. */
-export const writePosting = (db, { movements, items }) =>
+/** Appends `movements`, adds them to both rollups and stores each item's state, in one round trip. */
+export const writePosting = (db, { movements, statesByItemId }) =>
   db.execute(sql`
     WITH posted AS (
       INSERT INTO stock_movements (node_id, item_id, at, date, sequence, entry_sequence, kind, role, account,
@@ -53,15 +53,13 @@ export const writePosting = (db, { movements, items }) =>
       ON CONFLICT (node_id, month, item_id)
       DO UPDATE SET qty = total.qty + excluded.qty, value = total.value + excluded.value
     )
-    UPDATE items SET on_hand = state."onHand", opening_cost = state."openingCost", unit_cost = state."unitCost",
-      purchase_cost = state."purchaseCost", last_sequence = state."lastSequence",
-      baseline_sequence = state."baselineSequence", last_moved_at = state."lastMovedAt",
-      last_count_at = state."lastCountAt", needs_recount = state."needsRecount"
-    FROM json_to_recordset(${JSON.stringify(items)}) AS state(id uuid, "onHand" numeric, "openingCost" numeric,
-      "unitCost" numeric, "purchaseCost" numeric, "lastSequence" integer, "baselineSequence" integer,
-      "lastMovedAt" timestamptz, "lastCountAt" timestamptz, "needsRecount" boolean)
-    -- ANY cannot be hashed, so the join reads each item by its key whatever the table's size was when it was planned.
-    WHERE items.id = ANY(ARRAY[state.id])`);
+    -- A look-up by key instead of a join, whose plan is quadratic while the table has no statistics.
+    UPDATE items SET (on_hand, opening_cost, unit_cost, purchase_cost, last_sequence, baseline_sequence, last_moved_at,
+      last_count_at, needs_recount) = (
+      SELECT * FROM jsonb_to_record(${JSON.stringify(statesByItemId)}::jsonb -> id::text) AS state("onHand" numeric,
+        "openingCost" numeric, "unitCost" numeric, "purchaseCost" numeric, "lastSequence" integer,
+        "baselineSequence" integer, "lastMovedAt" timestamptz, "lastCountAt" timestamptz, "needsRecount" boolean))
+    WHERE id = ANY(${Object.keys(statesByItemId)})`);
 
 /** The condition that the stock_movements row aliased `movement` is an original that has not been voided. */
 export const IS_UNVOIDED_ORIGINAL = sql`

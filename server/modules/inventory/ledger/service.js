@@ -66,10 +66,10 @@ const loadLedgers = async (db, itemsById, commands) => {
 };
 
 const buildPosting = (itemsById, ledgers) => {
-  const posting = { items: [], movements: [] };
+  const posting = { statesByItemId: {}, movements: [] };
   for (const [id, { history, entries, postedMovements, ...state }] of ledgers) {
     const { nodeId } = itemsById.get(id);
-    posting.items.push({ id, ...state });
+    posting.statesByItemId[id] = state;
     for (const movement of postedMovements) posting.movements.push({ itemId: id, nodeId, ...movement });
   }
   return posting;

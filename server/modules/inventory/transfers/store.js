@@ -1,6 +1,6 @@
 import { createProblem, requireFound } from "#server/platform/problems.js";
 import { updateRow } from "#server/platform/rows.js";
-import { requireNotVoided } from "../documents.js";
+import { omitLines, requireNotVoided } from "../documents.js";
 import { findTransfer } from "./queries.js";
 
 export const presentTransfer = ({ tree }, { orgId, endNodeId, ...transfer }) => ({
@@ -21,7 +21,16 @@ export const lockTransfer = async (context, id) => requireNotVoided(await readTr
 /** Audits `action` at restaurant `nodeId`, publishes the change to both ends, and returns `after`. */
 export const recordTransferChange = (context, { action, nodeId, before, after, reason }) => {
   const label = `${after.fromNodeName} → ${after.toNodeName}`;
-  context.recordChange({ kind: "transfer", action, nodeId, recordId: after.id, label, reason, before, after });
+  context.recordChange({
+    kind: "transfer",
+    action,
+    nodeId,
+    recordId: after.id,
+    label,
+    reason,
+    before: omitLines(before),
+    after: omitLines(after),
+  });
   for (const endNodeId of [after.fromNodeId, after.toNodeId]) context.publishChange("transfer", { nodeId: endNodeId });
   return after;
 };

@@ -1,49 +1,55 @@
 import sql from "sql-template-tag";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 
+export const listUsageItems = (db, nodeIds) =>
+  db.queryRows(sql`
+    SELECT id, node_id, catalog_entry_id, name, unit, par_level, on_hand, purchase_cost, supplier_id, pack_name,
+      pack_size, daily_use, last_moved_at IS NOT NULL AS has_moved
+    FROM items WHERE node_id = ANY(${nodeIds}) AND voided_at IS NULL ORDER BY node_id, name, id`);
+
+const parseLevelMovement = (text) => {
+  const [entrySequence, seconds, date, qty, unitCost, kind, role, account] = text.split(" ");
+  return {
+    entrySequence: Number(entrySequence),
+    timestamp: seconds * 1000,
+    date,
+    qty,
+    unitCost,
+    isCount: kind === "count",
+    isReversal: role === "reversal",
+    isOpeningStock: account === "opening",
+  };
+};
+
 /**
- * Lists the active items of `nodeIds`, each with `levels` in time order: its unvoided counts from `since` through
- * business date `to`, preceded by the count before them or else by its first movement.
+ * Returns a Map from item id to the movements of its counts and opening quantity in the period, in posting order.
+ * They travel as one text per item, because the driver's cost is per row and per column.
  */
-export const listItemLevels = async (db, { nodeIds, since, to }) => {
-  const items = await db.queryRows(sql`
-    SELECT item.id, node_id, catalog_entry_id, name, unit, par_level, on_hand, purchase_cost, supplier_id, pack_name,
-      pack_size, daily_use, (
-        SELECT json_agg(json_build_array(timestamp, date, kind, variance::text, unit_cost::text, is_opening_stock))
-        FROM (
-          SELECT date_part('epoch', at) * 1000 AS timestamp, min(date) AS date, min(kind) AS kind,
-            coalesce(sum(qty) FILTER (WHERE account = 'variance'), 0) AS variance,
-            (max(ARRAY[id, unit_cost]))[2] AS unit_cost,
-            sum(qty) FILTER (WHERE account = 'opening') > 0 AS is_opening_stock
-          FROM stock_movements
-          WHERE item_id = item.id AND at >= start.at AND date <= ${to}
-            AND (level IS NOT NULL OR entry_sequence = start.entry_sequence)
-          GROUP BY at, entry_sequence HAVING NOT bool_or(role = 'reversal') ORDER BY at, entry_sequence
-        ) entry
-      ) AS levels
-    FROM items item
-    LEFT JOIN LATERAL (
-      (SELECT at, entry_sequence FROM stock_movements movement
-        WHERE item_id = item.id AND at < ${since} AND level IS NOT NULL AND ${IS_UNVOIDED_ORIGINAL}
+export const loadLevelMovements = async (db, { nodeIds, from, to }) => {
+  const rows = await db.queryRows(sql`
+    SELECT item_id,
+      string_agg(concat_ws(' ', entry_sequence, date_part('epoch', at), date, qty, unit_cost, kind, role, account), ','
+        ORDER BY id) AS movements
+    FROM stock_movements
+    WHERE node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to} AND account IN ('variance', 'opening')
+      AND level IS NOT NULL
+    GROUP BY item_id`);
+  return new Map(rows.map(({ itemId, movements }) => [itemId, movements.split(",").map(parseLevelMovement)]));
+};
+
+/** Lists each item's last unvoided count before the business date `before`, or else its first unvoided movement. */
+export const listStartingPoints = (db, itemIds, before) =>
+  db.queryRows(sql`
+    SELECT item_id, entry_sequence, date_part('epoch', at) * 1000 AS timestamp, date, kind = 'count' AS is_count
+    FROM unnest(${itemIds}::uuid[]) AS item(id), LATERAL (
+      (SELECT * FROM stock_movements movement
+        WHERE item_id = item.id AND date < ${before} AND level IS NOT NULL AND ${IS_UNVOIDED_ORIGINAL}
         ORDER BY at DESC, id DESC LIMIT 1)
       UNION ALL
-      (SELECT at, entry_sequence FROM stock_movements movement
+      (SELECT * FROM stock_movements movement
         WHERE item_id = item.id AND ${IS_UNVOIDED_ORIGINAL} ORDER BY at, id LIMIT 1)
       LIMIT 1
-    ) start ON true
-    WHERE node_id = ANY(${nodeIds}) AND voided_at IS NULL ORDER BY node_id, name, item.id`);
-  for (const item of items) {
-    item.levels = (item.levels ?? []).map(([timestamp, date, kind, variance, unitCost, isOpeningStock]) => ({
-      timestamp,
-      date,
-      kind,
-      variance,
-      unitCost,
-      isOpeningStock,
-    }));
-  }
-  return items;
-};
+    ) start`);
 
 export const listDailySales = (db, { nodeIds, from, to }) =>
   db.queryRows(sql`

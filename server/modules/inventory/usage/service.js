@@ -1,13 +1,35 @@
-import { groupBy } from "#core/common/collections.js";
+import { groupBy, indexBy } from "#core/common/collections.js";
 import { addDays, getBusinessDate, getRecentPeriod } from "#core/common/time.js";
 import { createPositionResolver, formatDayNumber, getDayNumber } from "#core/inventory/usage/dayPosition.js";
 import { estimateUse, explainVariance, USAGE_HISTORY_DAY_COUNT } from "#core/inventory/usage/estimates.js";
-import { buildIntervals } from "#core/inventory/usage/intervals.js";
+import { buildIntervals, buildLevels } from "#core/inventory/usage/intervals.js";
 import { createSalesForecast, sumSales } from "#core/inventory/usage/salesSeries.js";
 import { calculateRecipeUse } from "#server/modules/recipes/usage/service.js";
-import { listDailySales, listItemLevels } from "./queries.js";
+import { listDailySales, listStartingPoints, listUsageItems, loadLevelMovements } from "./queries.js";
 
 const RECIPE_RATE_DAY_COUNT = 14;
+// Reading one more week finds the earlier count of every item that is counted weekly, without a look-up per item.
+const EARLIER_COUNT_DAY_COUNT = 7;
+// Bounds the memory of a report over a chain, and the time for which it holds the event loop.
+const RESTAURANTS_PER_BATCH = 4;
+
+/** Returns the active items, each with `levels`: its counts in the period, after an earlier count or its first movement. */
+const loadItemLevels = async (db, { nodeIds, from, to }) => {
+  const firstDate = addDays(from, -EARLIER_COUNT_DAY_COUNT);
+  const items = await listUsageItems(db, nodeIds);
+  const movementsByItemId = await loadLevelMovements(db, { nodeIds, from: firstDate, to });
+  for (const item of items) item.levels = buildLevels(movementsByItemId.get(item.id) ?? []);
+
+  const incompleteItems = indexBy(
+    items.filter(({ hasMoved, levels }) => hasMoved && levels.every((level) => level.date >= from)),
+  );
+  const starts = incompleteItems.size > 0 ? await listStartingPoints(db, [...incompleteItems.keys()], firstDate) : [];
+  for (const start of starts) {
+    const { levels } = incompleteItems.get(start.itemId);
+    if (start.entrySequence !== levels[0]?.entrySequence) levels.unshift(start);
+  }
+  return items;
+};
 
 /** Groups `intervals` by their sales days. Items that were counted together share one window. */
 const groupByWindow = (intervals) => [
@@ -17,9 +39,8 @@ const groupByWindow = (intervals) => [
 /** Returns, per restaurant, `{ node, getPosition, salesByDay, items }`. Each item has its `intervals` with sales. */
 const loadUsageHistory = async ({ db }, nodes, { from, to }) => {
   const nodeIds = nodes.map((node) => node.id);
-  // The two extra days cover a morning count, which belongs to the day before, and any offset from UTC.
-  const historyStart = addDays(from, -USAGE_HISTORY_DAY_COUNT - 2);
-  const allItems = await listItemLevels(db, { nodeIds, since: new Date(historyStart), to });
+  const historyStart = addDays(from, -USAGE_HISTORY_DAY_COUNT - 1);
+  const allItems = await loadItemLevels(db, { nodeIds, from: historyStart, to });
   const [firstDate] = [...new Set(allItems.map((item) => item.levels[0]?.date)), historyStart].sort();
   const salesByNodeId = groupBy(await listDailySales(db, { nodeIds, from: firstDate, to }), (day) => day.nodeId);
   const itemsByNodeId = groupBy(allItems, (item) => item.nodeId);
@@ -72,19 +93,21 @@ const addRecipeUse = async (context, restaurants, from) => {
 /**
  * Lists every active item that was counted in the period and whose use can be estimated, largest unexplained loss
  * first: `{ itemId, nodeId, catalogEntryId, name, unit, methods, variance, value, expectedUse, unexplained,
- * unexplainedValue }`.
+ * unexplainedValue, sales }`. `restaurants`, which the caller has checked against its scope, replaces `nodeId`.
  */
-export const listItemUsage = async (context, { nodeId, from, to, restaurants: nodes }) => {
-  const restaurants = await loadUsageHistory(context, nodes ?? context.scope.listRestaurants(nodeId), { from, to });
-  await addRecipeUse(context, restaurants, from);
-  return restaurants
-    .flatMap((restaurant) => restaurant.items)
-    .flatMap((item) => {
+export const listItemUsage = async (context, { nodeId, from, to, restaurants }) => {
+  const nodes = restaurants ?? context.scope.listRestaurants(nodeId);
+  const rows = [];
+  for (let index = 0; index < nodes.length; index += RESTAURANTS_PER_BATCH) {
+    const histories = await loadUsageHistory(context, nodes.slice(index, index + RESTAURANTS_PER_BATCH), { from, to });
+    await addRecipeUse(context, histories, from);
+    for (const item of histories.flatMap((history) => history.items)) {
       const { id, catalogEntryId, name, unit, intervals, dailyUse } = item;
       const figures = explainVariance(intervals, { from, dailyUse });
-      return figures ? { itemId: id, nodeId: item.nodeId, catalogEntryId, name, unit, ...figures } : [];
-    })
-    .sort((left, right) => left.unexplainedValue - right.unexplainedValue);
+      if (figures) rows.push({ itemId: id, nodeId: item.nodeId, catalogEntryId, name, unit, ...figures });
+    }
+  }
+  return rows.sort((left, right) => left.unexplainedValue - right.unexplainedValue);
 };
 
 /**

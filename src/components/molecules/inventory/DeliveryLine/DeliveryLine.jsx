@@ -24,7 +24,7 @@ const DeliveryLine = ({ form, index, item, orderedQty, onRemove }) => {
   const { t, formatUnits, formatPacks, formatPackSize, getPackName, formatMoney, formatPercent } = useStockFormat();
   const path = `lines.${index}`;
   const line = useWatch({ control: form.control, name: path });
-  if (!line) return null;
+  if (!line || !item) return null;
   const { qty, unitCost } = getLineInUnits(line);
   const risePct = isRate(unitCost) && calculatePriceRise(item.purchaseCost, unitCost);
   const unit = line.isInPacks ? getPackName(item) : item.unit;
@@ -35,21 +35,21 @@ const DeliveryLine = ({ form, index, item, orderedQty, onRemove }) => {
   return (
     <Card>
       <Row>
-        <Column gap={2} grow>
+        <Column gap={2} align="flex-start" grow>
           <Text variant="title">{item.name}</Text>
           {Boolean(orderedQty) && (
             <Text variant="caption">
               {t("inventory.order.orderedQty", { qty: formatPacks(orderedQty, item) ?? formatUnits(orderedQty, item) })}
             </Text>
           )}
+          {Boolean(risePct) && (
+            <Tag
+              tone="warning"
+              icon="trending-up"
+              label={t("inventory.order.priceUp", { percent: formatPercent(risePct) })}
+            />
+          )}
         </Column>
-        {Boolean(risePct) && (
-          <Tag
-            tone="warning"
-            icon="trending-up"
-            label={t("inventory.order.priceUp", { percent: formatPercent(risePct) })}
-          />
-        )}
         {isQuantity(qty) && isRate(unitCost) && (
           <Text variant="strong" color="action">
             {formatMoney(calculateLineValue(qty, unitCost))}

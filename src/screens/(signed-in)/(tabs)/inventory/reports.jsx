@@ -17,9 +17,12 @@ import VarianceDialog from "#src/components/molecules/inventory/VarianceDialog/V
 import { useAction } from "#src/hooks/useAction.js";
 import { useToday } from "#src/hooks/useNow.js";
 import { shareCsv } from "#src/services/files.js";
-import { useSelectedNode } from "#src/store/session.js";
+import { useRestaurants, useSelectedNode } from "#src/store/session.js";
 import { useFetchReportCsv, useStockReport } from "./api.js";
 import { REPORT_VIEWS } from "./reportViews.js";
+
+// Expected use takes time in proportion to the number of items. Above this size it loads for the row that is opened.
+const MAX_USAGE_RESTAURANT_COUNT = 10;
 
 const getRowKey = (row) => joinParts([row.nodeId, row.itemId, row.reason, row.transferId]);
 
@@ -32,19 +35,21 @@ const InventoryReportsScreen = () => {
   const viewName = Object.keys(REPORT_VIEWS).includes(viewParam) ? viewParam : "gainLoss";
   const period = periodQuerySchema.isValidSync({ from, to }) ? { from, to } : getRecentPeriod(today, LIVE_DAY_COUNT);
   const { name, buildView, showsUsage } = REPORT_VIEWS[viewName];
+  const [dialog, setDialog] = useState(null);
+  const closeDialog = () => setDialog(null);
   const scope = { nodeId: node.id, ...period };
   const query = useStockReport({ name, ...scope, limit: LIMITS.pageSize });
+  const isChain = useRestaurants().filter(({ path }) => path.includes(node.id)).length > MAX_USAGE_RESTAURANT_COUNT;
+  const usageNodeId = isChain && viewName !== "unexplained" ? dialog?.variance?.nodeId : node.id;
   const usageRows = useStockReport(
-    { name: "unexplained-loss", ...scope, limit: LIMITS.pageSize },
-    { skip: !showsUsage },
+    { name: "unexplained-loss", ...scope, nodeId: usageNodeId, limit: LIMITS.pageSize },
+    { skip: !showsUsage || !usageNodeId },
   ).data?.data;
   const weeks = useStockReport({ name: "stock-trend", ...scope }).data?.data;
   const fetchReportCsv = useFetchReportCsv();
   const [exportCsv] = useAction(async () =>
     shareCsv(`${name}-${period.from}-${period.to}.csv`, await fetchReportCsv({ name, ...scope })),
   );
-  const [dialog, setDialog] = useState(null);
-  const closeDialog = () => setDialog(null);
 
   const usageByItemId = useMemo(() => indexBy(usageRows ?? [], (row) => row.itemId), [usageRows]);
   const getItemLabel = (row) => joinParts([row.name, (node.type !== "restaurant" || !row.name) && row.nodeName]);
