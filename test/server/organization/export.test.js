@@ -87,10 +87,10 @@ describe("the archive", () => {
   test("continues a long table in a second file without losing a row", async () => {
     const { id, owner } = await server.createOrganization();
     await server.pool.query("CREATE TABLE numbers (number integer, org_id uuid); CALL protect_table('numbers')");
-    await server.pool.query("INSERT INTO numbers SELECT generate_series(1, 200001), $1", [id]);
+    await server.pool.query("INSERT INTO numbers SELECT generate_series(1, 203000), $1", [id]);
     const archive = await downloadArchive(owner);
     const rows = ["numbers", "numbers.2"].flatMap(archive.readTable);
-    assert.deepEqual([rows.length, new Set(rows.map((row) => row.number)).size], [200001, 200001]);
+    assert.deepEqual([rows.length, new Set(rows.map((row) => row.number)).size], [203000, 203000]);
   });
 
   test("holds no token, pair code or PIN hash", async () => {

@@ -4,8 +4,8 @@ import sql, { join, raw } from "sql-template-tag";
 // Stored responses can hold messages and other users' private data. File contents are exported as files.
 const EXCLUDED_TABLES = ["idempotency_keys", "media_chunks"];
 const BATCH_ROW_COUNT = 2000;
-// One json value can hold a whole count or order.
-const JSON_BATCH_ROW_COUNT = 100;
+// One json value can hold a whole count or a batch of an import, so batches are also sized by their text.
+const BATCH_CHARACTER_COUNT = 1000000;
 
 const quoteIdentifier = (name) => raw(pg.escapeIdentifier(name));
 
@@ -61,17 +61,29 @@ const selectAsText = ({ name, type }, index) => {
   return sql`${value} AS ${quoteIdentifier(`column${index}`)}`;
 };
 
+const calculateNextRowCount = (batch) => {
+  const characterCount = batch.flat().reduce((total, cell) => total + (cell?.length ?? 0), 0);
+  return Math.min(
+    Math.ceil((batch.length * BATCH_CHARACTER_COUNT) / characterCount),
+    batch.length * 4,
+    BATCH_ROW_COUNT,
+  );
+};
+
 /** Yields the table's rows in batches from a server-side cursor. A row is an array of strings and nulls. */
 export async function* readTableBatches(db, table, userId) {
   const runStatement = (statement) => db.queryRows(statement, { prepare: false });
-  const hasJson = table.columns.some(({ type }) => type.startsWith("json"));
-  const fetchBatch = () =>
-    runStatement(sql`FETCH ${raw(hasJson ? JSON_BATCH_ROW_COUNT : BATCH_ROW_COUNT)} FROM exported_rows`);
+  const fetchRows = (rowCount) => runStatement(sql`FETCH ${raw(rowCount)} FROM exported_rows`);
   await runStatement(sql`
     DECLARE exported_rows NO SCROLL CURSOR FOR
     SELECT ${join(table.columns.map(selectAsText))} FROM ${quoteIdentifier(table.name)}
     WHERE ${buildRowFilter(table, userId)}`);
-  for (let rows = await fetchBatch(); rows.length > 0; rows = await fetchBatch()) yield rows.map(Object.values);
+  let rows = await fetchRows(1);
+  while (rows.length > 0) {
+    const batch = rows.map(Object.values);
+    yield batch;
+    rows = await fetchRows(calculateNextRowCount(batch));
+  }
   await runStatement(sql`CLOSE exported_rows`);
 }
 
