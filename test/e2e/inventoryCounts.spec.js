@@ -152,6 +152,31 @@ test("a count refused because one item was voided is fixed with its other lines 
   await expect.poll(() => readOnHand(owner, item)).toBe(8);
 });
 
+test("a refused correction is fixed in its own draft", async ({
+  page,
+  context,
+  organization: { owner },
+  createItem,
+  openApp,
+}) => {
+  const item = await createItem();
+  const voidedItem = await createItem({ name: "Kale" });
+  const lines = [item, voidedItem].map(({ id }) => ({ itemId: id, counted: 80 }));
+  const { id } = await owner.post("/counts", { nodeId: item.nodeId, lines });
+  const { draftId } = await owner.post(`/counts/${id}/void`, { reason: "Typed 80 for 8", copyToDraft: true });
+  await openApp(owner, `/inventory/count?correctionId=${draftId}`);
+  await expect(getField(page, "Kale")).toHaveValue("80");
+  await context.route("**/counts/sync", (route) => route.abort());
+  await getField(page, "Tomatoes").fill("8");
+  await submitCount(page);
+  await owner.post(`/items/${voidedItem.id}/void`, { reason: "Discontinued" });
+  await context.unrouteAll();
+  await getButton(page, "Fix").click();
+
+  await expect(getVisibleText(page, "You are correcting a voided count.")).toBeVisible();
+  await expect(getField(page, "Tomatoes")).toHaveValue("8");
+});
+
 test.describe("with the service worker", () => {
   test.use({ serviceWorkers: "allow" });
 

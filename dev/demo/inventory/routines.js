@@ -45,6 +45,7 @@ export const placeOrders = async (site, date) => {
         return { itemId: id, qty: Math.ceil(neededQty / packSize) * packSize };
       })
       .filter((line) => line.qty > 0);
+    if (lines.length === 0) continue;
     site.openOrders.push(await site.manager.post("/orders", { nodeId: site.nodeId, supplierId, lines, submit: true }));
   }
 };

@@ -26,10 +26,10 @@ export const useEnqueueWaste = () => {
   };
 };
 
-/** Returns `enqueueCount({ id, nodeId, lines }, review)`. With a `review` (see reviewCount), the count is submitted. */
+/** Returns `enqueueCount({ id, nodeId, lines, correctionId }, review)`. A `review` from reviewCount submits it. */
 export const useEnqueueCount = () => {
   const enqueueEntry = useEnqueueEntry();
-  return (count, review) =>
+  return ({ correctionId, ...count }, review) =>
     enqueueEntry({
       kind: review ? "count" : "countDraft",
       summary: {
@@ -37,7 +37,7 @@ export const useEnqueueCount = () => {
         params: { count: (review ?? count).lines.length },
       },
       fixPath: "/inventory/count",
-      meta: review && { lines: review.lines, total: review.total },
+      meta: { correctionId, lines: review?.lines, total: review?.total },
       request: { method: "POST", url: "/counts/sync", body: { ...count, submit: Boolean(review) } },
     });
 };

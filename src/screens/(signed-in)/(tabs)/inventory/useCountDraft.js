@@ -96,6 +96,7 @@ export const useCountDraft = ({ nodeId, correctionId, stockItems }) => {
     const activeIds = new Set(items.map((item) => item.id));
     return {
       id: countId ?? createId(),
+      correctionId,
       nodeId,
       lines: lines.filter((line) => activeIds.has(line.itemId)).map(buildRequestLine),
     };
@@ -136,7 +137,7 @@ export const useCountDraft = ({ nodeId, correctionId, stockItems }) => {
 
 /** Applies the count screen's link: `countId` continues that draft, and `fixEntryId` takes back a refused count. */
 export const useCountLink = (nodeId, { joinDraft, restoreLines }) => {
-  const { countId } = useLocalSearchParams();
+  const { countId, correctionId } = useLocalSearchParams();
   const entry = useEntryToFix();
   const { discardEntry } = useOutboxActions();
   const restoredEntryIdRef = useRef(null);
@@ -147,9 +148,14 @@ export const useCountLink = (nodeId, { joinDraft, restoreLines }) => {
 
   useEffect(() => {
     if (entry?.request.body.nodeId !== nodeId || restoredEntryIdRef.current === entry.id) return;
+    // A refused correction goes back to its own draft. Changing the parameter mounts that draft.
+    if (entry.meta.correctionId !== correctionId) {
+      router.setParams({ correctionId: entry.meta.correctionId });
+      return;
+    }
     restoredEntryIdRef.current = entry.id;
     restoreLines(entry.request.body, entry.status === "superseded").then(
       (isStored) => isStored && discardEntry(entry.id),
     );
-  }, [entry, nodeId, restoreLines, discardEntry]);
+  }, [entry, nodeId, correctionId, restoreLines, discardEntry]);
 };
