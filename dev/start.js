@@ -10,6 +10,7 @@ import { startJobWorker } from "../server/platform/jobs.js";
 import { migrateDatabase } from "../server/platform/migrate.js";
 import { DEV_DATABASE_URL, hasDatabase, withAdminClient } from "./databases.js";
 import { loadDemo } from "./demo/loadDemo.js";
+import { DEMO_PIN } from "./demo/people/staff.js";
 import { DEMO_LOGINS } from "./demo/settings.js";
 import { startDevServer } from "./server.js";
 import { createMailbox } from "./stand-ins/mailbox.js";
@@ -50,6 +51,7 @@ Test logins, or use any new email to start an empty organization:
 ${Object.entries(DEMO_LOGINS)
   .map(([role, email]) => `  ${role.padEnd(11)} ${email}`)
   .join("\n")}
+Every demo employee's kiosk PIN is ${DEMO_PIN}.
 `);
 };
 

@@ -8,6 +8,7 @@ import { renderScreenLayout } from "#shell/ModuleStack";
 import ToastHost from "#shell/ToastHost";
 import i18n, { getDeviceLanguage } from "#src/locales/i18n.js";
 import { colors } from "#src/theme/palette.js";
+import { usePairedDeviceMode } from "./usePairedDeviceMode.js";
 import { usePendingLink } from "./usePendingLink.js";
 
 const THEME = {
@@ -22,6 +23,7 @@ const RootLayout = () => {
     i18n.changeLanguage(language ?? getDeviceLanguage());
   }, [language]);
   usePendingLink(status === "member");
+  usePairedDeviceMode(status === "member");
 
   return (
     <GestureHandlerRootView>

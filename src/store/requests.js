@@ -1,10 +1,29 @@
 // The functions with which a module's api.js declares its reads and writes.
+import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useMemo, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { createId } from "#src/utils/ids.js";
 import { getSnapshotKey, serverApi } from "./serverApi.js";
 
 const isRefusal = (problem) => problem?.status === 403 || problem?.status === 404;
+
+/**
+ * Subscribes only while the screen is focused, because screens stay mounted behind others and would otherwise refetch
+ * on every change. RTK Query drops an invalidated entry that has no subscriber, so the last result is retained here.
+ */
+const useEndpoint = (endpoint, target, { skip = false, ...options } = {}) => {
+  const isFocused = useIsFocused();
+  const subscription = (endpoint.useQuerySubscription ?? endpoint.useInfiniteQuerySubscription)(target, {
+    ...options,
+    skip: skip || !isFocused,
+  });
+  const state = (endpoint.useQueryState ?? endpoint.useInfiniteQueryState)(target, { skip });
+  const key = skip || isRefusal(state.error) ? null : getSnapshotKey(target);
+
+  const retainedRef = useRef({});
+  if (state.currentData || retainedRef.current.key !== key) retainedRef.current = { key, result: state.currentData };
+  return { ...state, ...subscription, problem: state.error, result: key ? retainedRef.current.result : undefined };
+};
 
 /**
  * Returns a hook `(argument, { skip, pollingInterval }) => { data, problem, isFetching, requestedAt, refetch }`.
@@ -16,27 +35,29 @@ const isRefusal = (problem) => problem?.status === 403 || problem?.status === 40
  */
 export const defineQuery = ({ request, topics, allPages = false, offline = false }) =>
   function useQuery(argument, options) {
-    const target = request(argument);
-    const query = serverApi.useReadQuery(
-      { ...target, topics: Array.isArray(topics) ? topics : topics(argument), allPages, offline },
-      options,
-    );
-    const needsSnapshot = offline && !options?.skip && !query.currentData;
-    const snapshot = useSelector((state) =>
-      needsSnapshot ? state.device.snapshots[getSnapshotKey(target)] : undefined,
-    );
-    const result = isRefusal(query.error) ? undefined : (query.currentData ?? snapshot);
-    const { error: problem, isFetching, refetch } = query;
-    return { data: result?.body, requestedAt: result?.requestedAt, problem, isFetching, refetch };
+    const target = {
+      ...request(argument),
+      topics: Array.isArray(topics) ? topics : topics(argument),
+      allPages,
+      offline,
+    };
+    const { result, problem, isFetching, refetch } = useEndpoint(serverApi.endpoints.read, target, options);
+    const needsSnapshot = offline && !options?.skip && !isRefusal(problem);
+    const snapshot = useSelector((state) => {
+      const stored = needsSnapshot ? state.device.snapshots[getSnapshotKey(target)] : undefined;
+      return !result || stored?.requestedAt > result.requestedAt ? stored : undefined;
+    });
+    const { body: data, requestedAt } = snapshot ?? result ?? {};
+    return { data, requestedAt, problem, isFetching, refetch };
   };
 
 /** Like defineQuery, for a history that loads on scroll. `data` is the records so far; `fetchNextPage` adds more. */
 export const definePagedQuery = ({ request, topics }) =>
   function usePagedQuery(argument, options) {
-    const query = serverApi.useReadPagesInfiniteQuery({ ...request(argument), topics }, options);
-    const pages = isRefusal(query.error) ? undefined : query.currentData?.pages;
+    const query = useEndpoint(serverApi.endpoints.readPages, { ...request(argument), topics }, options);
+    const pages = query.result?.pages;
     const data = useMemo(() => pages?.flatMap((page) => page.data), [pages]);
-    const { error: problem, isFetching, refetch, hasNextPage } = query;
+    const { problem, isFetching, refetch, hasNextPage } = query;
     const fetchNextPage = () => hasNextPage && !isFetching && query.fetchNextPage();
     const firstPage = pages?.[0];
     return {

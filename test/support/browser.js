@@ -48,5 +48,12 @@ export const selectOption = async (page, label, optionName) => {
 /** Like page.getByText, without the text of inactive screens, which stay mounted and hidden. */
 export const getVisibleText = (page, text, options) => page.getByText(text, options).filter({ visible: true });
 
+/** Resolves once the screen shows its title and no spinner. */
+export const waitForScreen = (page) =>
+  page.waitForFunction(() => {
+    const isShown = (selector) => [...document.querySelectorAll(selector)].some((element) => element.checkVisibility());
+    return isShown("h1") && !isShown("[aria-label=Loading]");
+  });
+
 /** Resolves once the service worker controls the page, after which it can reload with no network. */
 export const waitForOfflineShell = (page) => page.waitForFunction(() => navigator.serviceWorker.controller);

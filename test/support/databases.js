@@ -13,13 +13,13 @@ const hashValues = (values) =>
     .digest("hex")
     .slice(0, 10);
 
-const readSources = (directory) =>
+export const readSources = (directory) =>
   readdirSync(new URL(directory, ROOT_URL), { recursive: true })
     .filter((file) => /\.(js|sql)$/.test(file))
     .sort()
     .map((file) => readFileSync(new URL(`${directory}/${file}`, ROOT_URL)));
 
-const applyMigrations = async (databaseUrl) => {
+export const applyMigrations = async (databaseUrl) => {
   const { migrateDatabase } = await import("#server/platform/migrate.js");
   const pool = createPool(databaseUrl);
   await migrateDatabase(pool).finally(() => pool.end());
@@ -44,25 +44,25 @@ const TEMPLATES = {
 const dropDatabase = (client, name) => client.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
 
 /** Returns the name of an up-to-date template. The advisory lock lasts until `client` disconnects. */
-const prepareTemplate = async (client, kind) => {
+const prepareTemplate = async (client, kind, { listInputs, fillDatabase }) => {
   const prefix = `trivet_${kind}_${hashValues([ROOT_URL.href, DEMO_TIMEZONE])}`;
-  const name = `${prefix}_${hashValues(TEMPLATES[kind].listInputs())}`;
+  const name = `${prefix}_${hashValues(listInputs())}`;
   await client.query("SELECT pg_advisory_lock(hashtext($1))", [prefix]);
   if (await hasDatabase(client, name)) return name;
 
   const outdated = await client.query("SELECT datname FROM pg_database WHERE starts_with(datname, $1)", [prefix]);
   for (const { datname } of outdated.rows) await dropDatabase(client, datname);
   await client.query(`CREATE DATABASE ${prefix}_partial`);
-  await TEMPLATES[kind].fillDatabase(buildDatabaseUrl(`${prefix}_partial`));
+  await fillDatabase(buildDatabaseUrl(`${prefix}_partial`));
   await client.query(`ALTER DATABASE ${prefix}_partial RENAME TO ${name}`);
   return name;
 };
 
 /** Creates a throwaway database. `kind` is "migrated", "demo" (with the demo organization) or "blank". */
-export const createTestDatabase = async (kind = "migrated") => {
+export const createTestDatabase = async (kind = "migrated", definition = TEMPLATES[kind]) => {
   const name = `trivet_test_${randomBytes(6).toString("hex")}`;
   await withAdminClient(async (client) => {
-    const template = kind === "blank" ? "template0" : await prepareTemplate(client, kind);
+    const template = kind === "blank" ? "template0" : await prepareTemplate(client, kind, definition);
     await client.query(`CREATE DATABASE ${name} TEMPLATE ${template}`);
   });
   return { name, url: buildDatabaseUrl(name), drop: () => withAdminClient((client) => dropDatabase(client, name)) };

@@ -1,5 +1,5 @@
 import { nodeQuerySchema } from "#core/common/fields.js";
-import { readDashboard } from "./service.js";
+import { readDashboard, readFirstSteps } from "./service.js";
 
 export const routes = [
   {
@@ -9,5 +9,12 @@ export const routes = [
     access: "member",
     query: nodeQuerySchema,
     handler: (context, { query }) => readDashboard(context, query),
+  },
+  {
+    method: "GET",
+    url: "/first-steps",
+    summary: "Read which set-up steps the organization has completed",
+    permission: "organization.edit",
+    handler: readFirstSteps,
   },
 ];

@@ -1,5 +1,6 @@
 import { FORM_PERMISSIONS } from "#core/forms/schemas.js";
 import { createFieldProblem } from "#server/platform/problems.js";
+import { findRow } from "#server/platform/rows.js";
 import { requireAssignment } from "../assignments/access.js";
 import { insertWasteLink } from "./queries.js";
 
@@ -19,6 +20,8 @@ export const requireLinkableAssignment = async (context, { formAssignmentId, fie
 /** The waste entry may still be in an outbox. It appears on the result once it exists at the same restaurant. */
 export const linkWasteEntry = async (context, formAssignmentId, { fieldKey, wasteEntryId }) => {
   const { nodeId } = await requireLinkableAssignment(context, { formAssignmentId, fieldKey });
+  const wasteEntry = await findRow(context.db, "waste_entries", wasteEntryId);
+  if (wasteEntry) context.scope.requireNode(wasteEntry.nodeId);
   await insertWasteLink(context.db, { formAssignmentId, fieldKey, wasteEntryId });
   context.publishChange("formAssignment", { nodeId });
 };

@@ -33,10 +33,10 @@ const TILE_BUILDERS = {
     tone: overdueMaintenance > 0 ? "danger" : "action",
     path: overdueMaintenance > 0 ? "/equipment?filter=overdue" : "/equipment",
   }),
-  unreadMessages: ({ unreadMessages }, { t }) => ({
+  unreadMessages: (_dashboard, { t, unreadCount }) => ({
     icon: "chatbubbles-outline",
-    value: unreadMessages,
-    caption: t(unreadMessages > 0 ? "dashboard.openMessages" : "dashboard.allRead"),
+    value: unreadCount,
+    caption: t(unreadCount > 0 ? "dashboard.openMessages" : "dashboard.allRead"),
     path: "/messages",
   }),
   nextShifts: ({ nextShifts }, { t, format }) => ({

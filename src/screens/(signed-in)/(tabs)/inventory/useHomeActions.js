@@ -1,10 +1,23 @@
 import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
 import { joinParts, useStockFormat } from "#src/components/molecules/inventory/useStockFormat.js";
 import { usePermission } from "#src/store/session.js";
 import { useExpectedOrders, usePendingTransfers } from "./api.js";
 import { describeOrderDate } from "./cards.js";
 
 const openScreen = (name) => () => router.push(`/inventory/${name}`);
+
+/** The ActionTiles for the stock tasks that the role may do. */
+export const useStockTasks = () => {
+  const { t } = useTranslation();
+  const buildTask = (name, icon) => ({ icon, label: t(`inventory.${name}.action`), onPress: openScreen(name) });
+  return [
+    usePermission("inventory.count") && buildTask("count", "clipboard-outline"),
+    usePermission("inventory.order") && buildTask("order", "cart-outline"),
+    usePermission("inventory.waste") && buildTask("waste", "trash-outline"),
+    usePermission("inventory.transfer") && buildTask("transfer", "swap-horizontal-outline"),
+  ].filter(Boolean);
+};
 
 /** The inventory home's four `tasks`, and the `reminders` of what is waiting at `restaurant`. */
 export const useHomeActions = (restaurant) => {
@@ -14,15 +27,9 @@ export const useHomeActions = (restaurant) => {
   const canTransfer = usePermission("inventory.transfer");
   const orders = useExpectedOrders(restaurant.id, { skip: !canOrder }).data ?? [];
   const transfers = usePendingTransfers(restaurant.id, { skip: !canTransfer }).data ?? [];
-  const buildTask = (name, icon) => ({ icon, label: t(`inventory.${name}.action`), onPress: openScreen(name) });
 
   return {
-    tasks: [
-      usePermission("inventory.count") && buildTask("count", "clipboard-outline"),
-      canOrder && buildTask("order", "cart-outline"),
-      usePermission("inventory.waste") && buildTask("waste", "trash-outline"),
-      canTransfer && buildTask("transfer", "swap-horizontal-outline"),
-    ],
+    tasks: useStockTasks(),
     reminders: [
       ...transfers
         .filter((transfer) => transfer.toNodeId === restaurant.id)

@@ -1,4 +1,23 @@
+import { execFileSync } from "node:child_process";
+import { createRequire } from "node:module";
 import { generateSW } from "workbox-build";
+
+// Tree shaking drops Reanimated and Gesture Handler, which only the phone's drawer uses.
+const DEFAULT_ENVIRONMENT = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
+  EXPO_UNSTABLE_TREE_SHAKING: "1",
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+};
+
+execFileSync(
+  process.execPath,
+  [createRequire(import.meta.url).resolve("expo/bin/cli"), "export", "--platform", "web"],
+  {
+    stdio: "inherit",
+    env: { ...DEFAULT_ENVIRONMENT, ...process.env },
+  },
+);
 
 // Precaches the exported web app, so that it starts with no network.
 await generateSW({
