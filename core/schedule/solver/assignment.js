@@ -18,10 +18,10 @@ export const RELAXED_COSTS = {
   missingShiftSlot: 1.5,
 };
 
-// Tie-breakers, below the cost of a gap: fewer and longer shifts, days off, an even spread of hours, lower pay.
+// Preferences that are small beside the hourly gaps: fewer shifts, days off, an even spread, lower pay.
 const SHIFT_COST = 0.1;
 const SIXTH_SHIFT_COST = 0.08;
-const SEVENTH_SHIFT_COST = 0.4;
+const SEVENTH_SHIFT_COST = 0.55;
 const SQUARED_SLOTS_COST = 0.0003;
 const RELATIVE_PAY_COST = 0.03;
 

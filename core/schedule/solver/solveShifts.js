@@ -30,7 +30,7 @@ import { changeCrew, createCoverage, enforceDayMinimum, isNearMiss, isUnderstaff
 const SEED = 1;
 
 // The move count grows with the square root of the candidate count: a large team has many equally good schedules.
-const MOVE_COUNT_FACTOR = 130000;
+const MOVE_COUNT_FACTOR = 120000;
 
 /** Puts workers back in their main position wherever no crew minimum depends on the other one. */
 const restoreMainPositions = (coverage, shifts) => {

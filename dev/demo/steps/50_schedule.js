@@ -15,7 +15,7 @@ const buildTimes = (demo, date, startTime, endTime) => ({
 const isOff = (shifts, employeeId, date) =>
   !shifts.some((shift) => shift.employeeId === employeeId && shift.date === date);
 
-/** Adds people on Monday to Thursday afternoons, when sales are lowest. */
+/** Adds extra people on Monday to Thursday afternoons, when sales are lowest. */
 const overstaffAfternoons = async (demo, { id: nodeId, manager }, { weekStart, shifts }) => {
   for (const date of listDates(weekStart, addDays(weekStart, SLOW_DAY_COUNT - 1))) {
     const shift = { nodeId, ...buildTimes(demo, date, "14:00", "17:00") };
