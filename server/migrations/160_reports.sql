@@ -7,4 +7,6 @@ CREATE UNLOGGED TABLE usage_summary_cache (
   fingerprint text NOT NULL,
   summary json NOT NULL
 );
+-- Summaries are read far more often than written, and their ids barely compress.
+ALTER TABLE usage_summary_cache ALTER summary SET STORAGE EXTERNAL;
 CALL protect_table('usage_summary_cache');

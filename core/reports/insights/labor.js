@@ -1,6 +1,6 @@
 import Big from "big.js";
 import { groupBy } from "../../common/collections.js";
-import { roundAmount, sumDecimals } from "../../common/decimal.js";
+import { roundAmount } from "../../common/decimal.js";
 import { getBusinessDate, getWeekday } from "../../common/time.js";
 import { calculatePayPieces, sumHours } from "../../payroll/pay.js";
 import { isSpanRunning } from "../../time-clock/punchOrder.js";
@@ -10,7 +10,9 @@ const MIN_STAFFING_RATIO = 1.1;
 const MIN_EXCESS_HOURS = 4;
 const MIN_OVERTIME_HOURS = 0.5;
 
-const sumField = (rows, key) => sumDecimals(rows.map((row) => row[key]));
+// Every field has two decimals. Whole hundredths are exact in a Number, and much faster than Big over a chain's days.
+const sumField = (rows, key) =>
+  new Big(rows.reduce((total, row) => total + Math.round(row[key] * 100), 0)).times("0.01");
 
 /** Returns a Map from node id to its average labor cost per hour. A restaurant with no pay rates is absent. */
 export const calculateHourlyCosts = (laborDays) => {

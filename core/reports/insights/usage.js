@@ -1,6 +1,5 @@
 // Rates of use are estimates in floating point. Amounts that the inventory reports also show stay decimal strings.
 import Big from "big.js";
-import { groupBy } from "../../common/collections.js";
 import { roundAmount, roundQuantity } from "../../common/decimal.js";
 import { MIN_AMOUNT } from "./settings.js";
 
@@ -39,7 +38,7 @@ export const summarizeUsage = (rows) => {
   return {
     itemCount: rows.length,
     losses: rows.filter(isSignificantLoss).slice(0, MAX_LOSSES_PER_RESTAURANT),
-    rates: usedRows.map((row) => [row.catalogEntryId, calculateUseRate(row)]),
+    ratesByEntryId: Object.fromEntries(usedRows.map((row) => [row.catalogEntryId, calculateUseRate(row)])),
     comparedItems,
   };
 };
@@ -72,18 +71,16 @@ const getMedianOfOthers = (sortedValues, ownValue) => {
   return (getOther(Math.floor(middle)) + getOther(Math.ceil(middle))) / 2;
 };
 
-const collectSortedRates = (summaries) => {
-  const groups = groupBy(
-    summaries.flatMap((summary) => summary.rates),
-    ([catalogEntryId]) => catalogEntryId,
-  );
-  const sortRates = (pairs) => pairs.map(([, rate]) => rate).sort((left, right) => left - right);
-  return new Map([...groups].map(([catalogEntryId, pairs]) => [catalogEntryId, sortRates(pairs)]));
-};
+const listSortedRates = (summaries, catalogEntryId) =>
+  summaries
+    .map((summary) => summary.ratesByEntryId[catalogEntryId])
+    .filter(Boolean)
+    .sort((left, right) => left - right);
 
 /** Compares the items of `summaries` with the median of the other members of `allSummaries`, which includes them. */
 export const findFasterUse = (summaries, allSummaries) => {
-  const ratesByEntryId = collectSortedRates(allSummaries);
+  const entryIds = new Set(summaries.flatMap((summary) => summary.comparedItems).map((item) => item.catalogEntryId));
+  const ratesByEntryId = new Map([...entryIds].map((id) => [id, listSortedRates(allSummaries, id)]));
   const comparisons = summaries.flatMap(({ nodeId, comparedItems }) =>
     comparedItems.flatMap((item) => {
       const rates = ratesByEntryId.get(item.catalogEntryId);

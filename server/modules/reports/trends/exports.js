@@ -1,6 +1,6 @@
 import { formatCsv } from "#core/common/csv.js";
 import { METRIC_NAMES, METRICS } from "#core/reports/metrics.js";
-import { readTrend } from "./service.js";
+import { readRanking, readTrend } from "./service.js";
 
 const VALUE_HEADERS = {
   sales: "sales",
@@ -49,17 +49,17 @@ export const exportTrend = async (context, query) => {
 
 /** One row per restaurant with every metric, ordered by its rank in `query.metric`, and a total. */
 export const exportRanking = async (context, query) => {
-  const trends = {};
-  for (const metric of METRIC_NAMES) trends[metric] = await readTrend(context, { ...query, metric });
-  const listCells = (getFigure) => RANKING_COLUMNS.map(([, metric, key]) => getFigure(trends[metric])?.[key]);
+  const rankings = {};
+  for (const metric of METRIC_NAMES) rankings[metric] = await readRanking(context, { ...query, metric });
+  const listCells = (getFigure) => RANKING_COLUMNS.map(([, metric, key]) => getFigure(rankings[metric])?.[key]);
   // An archived restaurant is listed only under the metrics for which it has data.
-  const allRows = [query.metric, ...METRIC_NAMES].flatMap((metric) => trends[metric].restaurants);
+  const allRows = [query.metric, ...METRIC_NAMES].flatMap((metric) => rankings[metric].restaurants);
   const rows = [...new Map(allRows.map((row) => [row.nodeId, row.nodeName]))].map(([nodeId, nodeName]) => [
     nodeName,
-    ...listCells((trend) => trend.restaurants.find((row) => row.nodeId === nodeId)),
+    ...listCells((ranking) => ranking.restaurants.find((row) => row.nodeId === nodeId)),
   ]);
   return formatCsv(
     ["restaurant", ...RANKING_COLUMNS.map(([header]) => header)],
-    [...rows, ["total", ...listCells((trend) => trend.total)]],
+    [...rows, ["total", ...listCells((ranking) => ranking.total)]],
   );
 };

@@ -88,13 +88,15 @@ export const describeWaste = (flowRows) => ({
   isPartial: startsBeforeStock(flowRows),
 });
 
+const listBucketFlows = (context, query) => (query.omitsSeries ? [] : listFoodCostBuckets(context, query));
+
 const loadWaste = async (context, query) => {
   const flowRows = await loadPeriodFlows(context, query, { withClosingValue: false });
   const bucketsByDate = indexBy(query.buckets, (bucket) => bucket.date);
   return {
     total: describeWaste(flowRows),
     getByNodeId: createLookup(flowRows, "nodeId", (row) => describeWaste([row])),
-    getByDate: createLookup(await listFoodCostBuckets(context, query), "date", (flows) =>
+    getByDate: createLookup(await listBucketFlows(context, query), "date", (flows) =>
       describeWasteFlows(flows, hasStockBy(flowRows, bucketsByDate.get(flows.date).to)),
     ),
   };
@@ -117,11 +119,12 @@ const loadFoodCost = async (context, query) => {
     ...describeFoodCost(calculateFoodCost(rows), hasStockBy(rows, to)),
     isPartial: startsBeforeStock(rows),
   });
-  const bucketFlows = query.omitsSeries ? [] : await listFoodCostBuckets(context, query);
   return {
     total: describeRows(flowRows),
     getByNodeId: createLookup(flowRows, "nodeId", (row) => describeRows([row])),
-    getByDate: createLookup(bucketFlows, "date", (flows) => describeFoodCost(flows, flows.isWhole && flows.hasCount)),
+    getByDate: createLookup(await listBucketFlows(context, query), "date", (flows) =>
+      describeFoodCost(flows, flows.isWhole && flows.hasCount),
+    ),
   };
 };
 
