@@ -12,7 +12,7 @@ import { restoreSession } from "./store/sessionActions.js";
 export const createApp = ({ routes, services, location }) => {
   SplashScreen.preventAutoHideAsync();
   // On the web this removes inactive screens from the layout and the tab order, as on phones.
-  enableScreens(true);
+  if (process.env.EXPO_OS === "web") enableScreens(true);
   const { store, persistor } = createStore(services);
   const loadSession = () => store.dispatch(restoreSession()).finally(SplashScreen.hideAsync);
 

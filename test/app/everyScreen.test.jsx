@@ -17,8 +17,9 @@ const dataAccess = {
 let messages;
 beforeEach(() => {
   messages = [];
-  // Replies arrive outside act(), which says nothing about the screen.
-  const recordMessage = (...parts) => String(parts[0]).includes("act(") || messages.push(parts.join(" "));
+  // React Navigation's drawer triggers this deprecation warning when it is imported.
+  const recordMessage = (...parts) =>
+    String(parts[0]).startsWith("InteractionManager") || messages.push(parts.join(" "));
   for (const level of ["error", "warn"]) jest.spyOn(console, level).mockImplementation(recordMessage);
 });
 

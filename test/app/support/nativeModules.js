@@ -4,6 +4,11 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 20000 });
 
+// The whole app runs, with real timers and replies that arrive between act() scopes. Tests wait with findBy.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
