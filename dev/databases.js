@@ -7,6 +7,13 @@ export const DEV_DATABASE_URL =
 
 export const buildDatabaseUrl = (name) => Object.assign(new URL(DEV_DATABASE_URL), { pathname: name }).href;
 
+/** Returns `databaseUrl` with a PostgreSQL setting, such as "work_mem=64MB", applied to its sessions. */
+export const addSessionSetting = (databaseUrl, setting) => {
+  const url = new URL(databaseUrl);
+  url.searchParams.set("options", `-c${setting}`);
+  return url.href;
+};
+
 /** Runs `action(client)` on the server's maintenance database. */
 export const withAdminClient = async (action) => {
   const client = new pg.Client(buildDatabaseUrl("postgres"));

@@ -1,5 +1,7 @@
 import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { generateSW } from "workbox-build";
 
 // Tree shaking drops Reanimated and Gesture Handler, which only the phone's drawer uses.
@@ -33,3 +35,12 @@ await generateSW({
   clientsClaim: true,
   skipWaiting: true,
 });
+
+// The server sends these in place of compressing several megabytes on each request.
+const BUNDLE_DIRECTORY = "dist/_expo/static/js/web";
+for (const file of readdirSync(BUNDLE_DIRECTORY)) {
+  const path = `${BUNDLE_DIRECTORY}/${file}`;
+  const source = readFileSync(path);
+  writeFileSync(`${path}.gz`, gzipSync(source, { level: 9 }));
+  writeFileSync(`${path}.br`, brotliCompressSync(source, { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } }));
+}

@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { ExpoRoot } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { enableScreens } from "react-native-screens";
@@ -14,12 +15,15 @@ export const createApp = ({ routes, services, location }) => {
   // On the web this removes inactive screens from the layout and the tab order, as on phones.
   if (process.env.EXPO_OS === "web") enableScreens(true);
   const { store, persistor } = createStore(services);
-  const loadSession = () => store.dispatch(restoreSession()).finally(SplashScreen.hideAsync);
+  // The app is usable without its icon font, so a failure to load it does not stop the start.
+  const loadIconFont = () => Ionicons.loadFont().catch(() => {});
+  const prepareApp = () =>
+    Promise.all([store.dispatch(restoreSession()), loadIconFont()]).finally(SplashScreen.hideAsync);
 
   const App = () => (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <PersistGate persistor={persistor} onBeforeLift={loadSession}>
+        <PersistGate persistor={persistor} onBeforeLift={prepareApp}>
           <ExpoRoot context={routes} location={location} />
         </PersistGate>
       </Provider>

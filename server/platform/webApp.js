@@ -8,7 +8,7 @@ const HASHED_FILE_PATTERN = /^(_expo|assets)\//;
 /** Serves the exported web app under /app, when it has been built. */
 export const registerWebApp = async (app) => {
   if (!existsSync(BUILD_DIRECTORY)) return;
-  await app.register(fastifyStatic, { root: BUILD_DIRECTORY, serve: false });
+  await app.register(fastifyStatic, { root: BUILD_DIRECTORY, serve: false, preCompressed: true });
   const options = { config: { route: { access: "public" } } };
   const sendIndex = (_request, reply) => reply.sendFile("index.html");
 

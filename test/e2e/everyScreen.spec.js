@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { hasPermission } from "#core/organization/permissions.js";
 import { MODULES } from "#src/shell/navigation.js";
 import { DEMO_LOGINS } from "../../dev/demo/settings.js";
-import { openAppAs, waitForScreen } from "../support/browser.js";
+import { navigateInApp, openAppAs, waitForScreen } from "../support/browser.js";
 import { loadSampleIds } from "../support/sampleRecords.js";
 import { listScreenPaths } from "../support/screenPaths.js";
 import { test as base, expect } from "./fixtures.js";
@@ -42,7 +42,9 @@ const checkScreens = async (page, server, client, paths, { checksAccessibility }
   await openAppAs(page, server, client);
 
   for (const path of paths) {
-    await page.goto(`${server.url}/app${path}`);
+    // A reload for each module keeps the page small, and also tests its links from a cold start.
+    if (path.split("/").length === 2) await page.goto(`${server.url}/app${path}`);
+    else await navigateInApp(page, path);
     await waitForScreen(page);
     expect.soft(await page.locator("body").innerText(), path).not.toMatch(DEFECT_PATTERN);
     if (!isModuleVisible(client, path))

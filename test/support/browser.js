@@ -48,6 +48,14 @@ export const selectOption = async (page, label, optionName) => {
 /** Like page.getByText, without the text of inactive screens, which stay mounted and hidden. */
 export const getVisibleText = (page, text, options) => page.getByText(text, options).filter({ visible: true });
 
+/** Opens `path` without reloading the app, as the browser's history buttons do. */
+export const navigateInApp = (page, path) =>
+  page.evaluate(async (url) => {
+    history.pushState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  }, `/app${path}`);
+
 /** Resolves once the screen shows its title and no spinner. */
 export const waitForScreen = (page) =>
   page.waitForFunction(() => {

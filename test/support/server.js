@@ -1,5 +1,6 @@
 import { createOrganization, signIn } from "../../dev/accounts.js";
 import { createApiClient } from "../../dev/apiClient.js";
+import { addSessionSetting } from "../../dev/databases.js";
 import { startDevServer } from "../../dev/server.js";
 import { createTestDatabase } from "./databases.js";
 
@@ -9,7 +10,11 @@ import { createTestDatabase } from "./databases.js";
  */
 export const startTestServer = async ({ now = null, databaseKind, ...options } = {}) => {
   const database = await createTestDatabase(databaseKind);
-  const server = await startDevServer({ databaseUrl: database.url, ...options });
+  // A throwaway database need not wait for the disk on each commit.
+  const server = await startDevServer({
+    databaseUrl: addSessionSetting(database.url, "synchronous_commit=off"),
+    ...options,
+  });
   server.clock.setTime(now);
   return {
     ...server,
