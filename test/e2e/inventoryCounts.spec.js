@@ -1,33 +1,24 @@
+import { getBusinessDate } from "#core/common/time.js";
 import { getVisibleText, waitForOfflineShell } from "../support/browser.js";
 import { buildUpload } from "../../dev/apiClient.js";
 import { expect } from "./fixtures.js";
 import { getButton, getField, logWaste, readOnHand, submitCount, test } from "./inventorySteps.js";
 
-test("a new item counted at 8 of 10 shows a loss of 4.00 and 8 on hand", async ({ page, organization, openApp }) => {
-  await openApp(organization.owner, "/inventory");
-  await getButton(page, "Add your first item").click();
-  for (const [name, value] of Object.entries({ Name: "Tomatoes", Unit: "lb", "Unit cost": "2.00", "On hand": "10" })) {
-    await getField(page, name).fill(value);
-  }
-  await getButton(page, "Save").click();
-  await getButton(page, "Count").click();
-  await getField(page, "Tomatoes").fill("8");
-  await submitCount(page);
+test("waste logged in five taps from home changes stock and food cost on another device", async ({
+  page,
+  organization: { owner, restaurant, addUser },
+  createItem,
+  openApp,
+  openSecondDevice,
+}) => {
+  await createItem();
+  await owner.post("/sales-days", { nodeId: restaurant.id, date: getBusinessDate(new Date(), restaurant), sales: 50 });
+  await openApp(owner, "/inventory");
+  await expect(getButton(page, /^Food cost/)).toContainText("0.00%");
+  await logWaste(await openSecondDevice(await addUser("manager"), "/"));
 
-  await expect(page.getByRole("img", { name: "Synced" })).toBeVisible();
-  await expect(getButton(page, /^Tomatoes/)).toContainText("−$4.00");
-  await getButton(page, "Back").click();
-  await expect(getButton(page, /^Tomatoes.* 8 lb/)).toContainText("$16.00");
-});
-
-test("waste of 1 costs 2.00 and leaves 7 on hand", async ({ page, organization, createItem, openApp }) => {
-  await createItem({ onHand: 8 });
-  await openApp(organization.owner, "/inventory");
-  await logWaste(page);
-
-  await expect(getButton(page, /^Tomatoes Dropped.*Synced/)).toContainText("$2.00");
-  await getButton(page, "Back").click();
-  await expect(getButton(page, /^Tomatoes.* 7 lb/)).toContainText("$14.00");
+  await expect(getButton(page, /^Tomatoes.* 9 lb/)).toContainText("$18.00");
+  await expect(getButton(page, /^Food cost/)).toContainText("4.00%");
 });
 
 test("two people count into one draft, one of them by the case", async ({

@@ -23,3 +23,27 @@ test("a suggested order is edited, submitted, and received short at a higher pri
   await expect(getVisibleText(page, "1 item cost more than last time.")).toBeVisible();
   expect(await readOnHand(owner, item)).toBe(40);
 });
+
+test("a long delivery scrolls back to an invalid line that is no longer rendered", async ({
+  page,
+  organization: { owner, restaurant },
+  createItem,
+  openApp,
+}) => {
+  const items = await Promise.all(Array.from({ length: 20 }, (_, index) => createItem({ name: `Item ${10 + index}` })));
+  const lines = items.map((item) => ({ itemId: item.id, qty: 1 }));
+  const order = await owner.post("/orders", { nodeId: restaurant.id, lines });
+  await owner.post(`/orders/${order.id}/submit`);
+  await openApp(owner, `/inventory/receive?orderId=${order.id}`);
+  const firstField = getField(page, "Arrived: Item 10");
+  await firstField.hover();
+  await firstField.clear();
+  await page.mouse.wheel(0, 10000);
+  await expect(firstField).toHaveCount(0);
+  await getButton(page, /^Receive \$/).click();
+
+  await expect(firstField).toBeInViewport();
+  await firstField.fill("3");
+  await getButton(page, "Receive $44.00").click();
+  await expect.poll(() => readOnHand(owner, items[0])).toBe(13);
+});

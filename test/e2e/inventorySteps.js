@@ -29,13 +29,24 @@ export const submitCount = async (page) => {
   await getButton(page, "Submit count").click();
 };
 
-/** Logs 1 lb of dropped Tomatoes from the inventory home, in five taps. */
+/** Logs 1 lb of dropped Tomatoes from the dashboard or the inventory home, in five taps. */
 export const logWaste = async (page) => {
   await getButton(page, "Waste").click();
   await getButton(page, /^Tomatoes \d+ lb$/).click();
   await getButton(page, "+1").click();
   await page.getByRole("radio", { name: "Dropped" }).click();
   await getButton(page, "Log waste").click();
+};
+
+export const enterTransferLine = async (page, qty) => {
+  await getButton(page, "Add item").click();
+  await page.getByRole("option", { name: "Tomatoes" }).click();
+  await getField(page, "Tomatoes").fill(qty);
+};
+
+export const validateTransfer = async (page, receivedQty) => {
+  await getField(page, "Tomatoes").fill(receivedQty);
+  await getButton(page, "Validate transfer").click();
 };
 
 export const readOnHand = async (client, item) => Number((await client.get(`/items/${item.id}`)).onHand);

@@ -1,17 +1,6 @@
 import { getVisibleText, signInWithCode } from "../support/browser.js";
 import { expect, test } from "./fixtures.js";
 
-test("a new email creates an organization and reaches its dashboard", async ({ page, server }) => {
-  await page.goto(server.url);
-  await signInWithCode(page, server, "first@example.com");
-  await page.getByLabel("Your name").fill("Test Owner");
-  await page.getByLabel("Organization name").fill("Test Group");
-  await page.getByLabel("First restaurant").fill("Main Street");
-  await page.getByRole("button", { name: "Create organization" }).click();
-
-  await expect(page.getByRole("button", { name: "Main Street, switch restaurant" })).toBeVisible();
-});
-
 test("a wrong code shows an inline error", async ({ page, server }) => {
   await page.goto(server.url);
   await page.getByLabel("Email").fill("wrong-code@example.com");

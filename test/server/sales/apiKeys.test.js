@@ -25,6 +25,17 @@ test("a key shows a last use only once it was used", async () => {
   assert.equal((await owner.get(`/api-keys/${key.id}`)).lastUsedAt, NOW);
 });
 
+test("a key names its creator and is marked once that user is disabled", async () => {
+  const manager = await addUser("manager");
+  const { user } = await manager.get("/auth/session");
+  const { id } = await manager.post("/api-keys", { nodeId: restaurant.id, name: "Bar register" });
+  assert.equal((await owner.get(`/api-keys/${id}`)).isCreatorDisabled, false);
+
+  await owner.post(`/users/${user.id}/void`, { reason: "Left" });
+  const key = await owner.get(`/api-keys/${id}`);
+  assert.deepEqual([key.createdByName, key.isCreatorDisabled], [user.displayName, true]);
+});
+
 test("a key cannot post outside its node", async () => {
   const { register } = await createRegister();
   await assert.rejects(register.post("/sales-days", { ...day, nodeId: (await addNode()).id }), {

@@ -1,24 +1,24 @@
 import { indexBy } from "#core/common/collections.js";
 import { createCollection } from "#server/platform/collection.js";
 import { issueCredential, revokeCredential } from "#server/platform/credentials.js";
-import { listCredentialUses, markCredentialUnused } from "./queries.js";
+import { listKeyDetails, markCredentialUnused } from "./queries.js";
 
 const TOKEN_SUFFIX_LENGTH = 4;
 
 const collection = createCollection({ table: "api_keys", kind: "apiKey" });
 
-const addLastUse = async ({ db }, keys) => {
-  const credentialIds = keys.map((key) => key.credentialId);
-  const uses = indexBy(await listCredentialUses(db, credentialIds));
-  return keys.map((key) => ({ ...key, lastUsedAt: uses.get(key.credentialId)?.lastUsedAt ?? null }));
+const addDetails = async ({ db }, keys) => {
+  const keyIds = keys.map((key) => key.id);
+  const detailsById = indexBy(await listKeyDetails(db, keyIds));
+  return keys.map((key) => ({ ...key, ...detailsById.get(key.id) }));
 };
 
 const listApiKeys = async (context, query) => {
   const page = await collection.listRecords(context, query);
-  return { ...page, data: await addLastUse(context, page.data) };
+  return { ...page, data: await addDetails(context, page.data) };
 };
 
-const readApiKey = async (context, id) => (await addLastUse(context, [await collection.readRecord(context, id)]))[0];
+const readApiKey = async (context, id) => (await addDetails(context, [await collection.readRecord(context, id)]))[0];
 
 /** The result is the only place where `token` appears: the server keeps its hash. */
 export const createApiKey = async (context, values) => {

@@ -39,13 +39,10 @@ const TILE_BUILDERS = {
     caption: t(unreadCount > 0 ? "dashboard.openMessages" : "dashboard.allRead"),
     path: "/messages",
   }),
-  nextShifts: ({ nextShifts }, { t, format }) => ({
+  nextShifts: ({ nextShifts: [shift] }, { t, format }) => ({
     icon: "calendar-number-outline",
-    value: nextShifts.length,
-    caption:
-      nextShifts.length > 0
-        ? format.formatDateTime(nextShifts[0].start, nextShifts[0].timezone)
-        : t("dashboard.noShifts"),
+    value: shift ? format.formatTime(shift.start, shift.timezone) : 0,
+    caption: shift ? format.formatDate(shift.start, "weekday", shift.timezone) : t("dashboard.noShifts"),
     path: "/schedule",
   }),
 };

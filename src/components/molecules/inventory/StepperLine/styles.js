@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
-import { spacing } from "#src/theme/sizes.js";
+import { cardSurface, spacing } from "#src/theme/sizes.js";
 
 export const styles = StyleSheet.create({
-  line: { paddingHorizontal: spacing.listPadding, paddingVertical: 10 },
+  line: { ...cardSurface, paddingHorizontal: spacing.listPadding, paddingVertical: 10 },
   remove: { marginRight: -10 },
 });

@@ -23,6 +23,7 @@ import FormField from "#molecules/FormField";
 import FormScreen from "#shell/FormScreen";
 import AddItemButton from "#src/components/molecules/inventory/AddItemButton/AddItemButton.jsx";
 import DeliveryLine from "#src/components/molecules/inventory/DeliveryLine/DeliveryLine.jsx";
+import FormLineList from "#src/components/molecules/inventory/FormLineList/FormLineList.jsx";
 import SupplierField from "#src/components/molecules/inventory/SupplierField/SupplierField.jsx";
 import { joinParts, useStockFormat } from "#src/components/molecules/inventory/useStockFormat.js";
 import { useGoBack } from "#src/hooks/useGoBack.js";
@@ -82,49 +83,55 @@ const ReceiveForm = ({ restaurant, order, items }) => {
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "lines" });
   const [lines, isBackdated] = useWatch({ control: form.control, name: ["lines", "isBackdated"] });
 
+  const header = (
+    <Card>
+      <Text color="muted">
+        {t(order ? "inventory.receive.orderExplanation" : "inventory.receive.deliveryExplanation")}
+      </Text>
+      {!order && <FormField form={form} name="supplierId" as={SupplierField} suppliers={suppliers} />}
+      {!order && <FormField form={form} name="note" label={t("inventory.optionalNote")} />}
+      <FormField
+        form={form}
+        name="isBackdated"
+        as={SwitchField}
+        label={t("inventory.receive.backdated")}
+        hint={t("inventory.receive.backdatedHint")}
+      />
+      {isBackdated && (
+        <Grid>
+          <FormField form={form} name="date" as={DateField} label={t("date")} />
+          <FormField form={form} name="at" as={TimeField} label={t("inventory.receive.time")} />
+        </Grid>
+      )}
+    </Card>
+  );
+  const renderLine = ({ id, itemId }, index) => (
+    <DeliveryLine
+      key={id}
+      form={form}
+      index={index}
+      item={itemsById.get(itemId)}
+      orderedQty={orderLines.get(itemId)?.qty}
+      onRemove={() => remove(index)}
+    />
+  );
+  const footer = (
+    <AddItemButton
+      items={items}
+      lines={fields}
+      error={form.formState.errors.lines?.message}
+      onAdd={(item) => append(buildFormLine(item))}
+    />
+  );
   return (
     <FormScreen
       title={t("inventory.receive.title")}
       subtitle={joinParts([restaurant.name, order?.supplierName])}
       form={form}
+      scroll={false}
       submitLabel={t("inventory.receive.submit", { total: formatMoney(sumDeliveryLines(lines)) })}
     >
-      <Card>
-        <Text color="muted">
-          {t(order ? "inventory.receive.orderExplanation" : "inventory.receive.deliveryExplanation")}
-        </Text>
-        {!order && <FormField form={form} name="supplierId" as={SupplierField} suppliers={suppliers} />}
-        {!order && <FormField form={form} name="note" label={t("inventory.optionalNote")} />}
-        <FormField
-          form={form}
-          name="isBackdated"
-          as={SwitchField}
-          label={t("inventory.receive.backdated")}
-          hint={t("inventory.receive.backdatedHint")}
-        />
-        {isBackdated && (
-          <Grid>
-            <FormField form={form} name="date" as={DateField} label={t("date")} />
-            <FormField form={form} name="at" as={TimeField} label={t("inventory.receive.time")} />
-          </Grid>
-        )}
-      </Card>
-      {fields.map(({ id, itemId }, index) => (
-        <DeliveryLine
-          key={id}
-          form={form}
-          index={index}
-          item={itemsById.get(itemId)}
-          orderedQty={orderLines.get(itemId)?.qty}
-          onRemove={() => remove(index)}
-        />
-      ))}
-      <AddItemButton
-        items={items}
-        lines={fields}
-        error={form.formState.errors.lines?.message}
-        onAdd={(item) => append(buildFormLine(item))}
-      />
+      <FormLineList form={form} lines={fields} header={header} footer={footer} renderLine={renderLine} />
     </FormScreen>
   );
 };

@@ -32,12 +32,19 @@ const ApiKeysScreen = () => {
   const renderKey = (key) => (
     <RecordCard
       title={key.name}
-      subtitle={nodeOptions.find((option) => option.value === key.nodeId)?.label}
+      subtitle={t("sales.keys.origin", {
+        node: nodeOptions.find((option) => option.value === key.nodeId)?.label,
+        name: key.createdByName,
+      })}
+      tone={key.isCreatorDisabled ? "warning" : "action"}
       figure={`••••${key.tokenSuffix}`}
       figureColor="muted"
     >
-      <Row justify="space-between">
-        <Text variant="caption">
+      {key.isCreatorDisabled && (
+        <InlineMessage tone="warning" text={t("sales.keys.creatorDisabled", { name: key.createdByName })} />
+      )}
+      <Row>
+        <Text variant="caption" grow>
           {key.lastUsedAt
             ? t("sales.keys.lastUsed", { time: formatDateTime(key.lastUsedAt) })
             : t("sales.keys.neverUsed")}

@@ -14,6 +14,7 @@ import SectionCard from "#molecules/SectionCard";
 import StatePanel from "#molecules/StatePanel";
 import FormScreen from "#shell/FormScreen";
 import Screen from "#shell/Screen";
+import FormLineList from "#src/components/molecules/inventory/FormLineList/FormLineList.jsx";
 import StepperLine from "#src/components/molecules/inventory/StepperLine/StepperLine.jsx";
 import { joinParts, useStockFormat } from "#src/components/molecules/inventory/useStockFormat.js";
 import VoidNotice from "#src/components/molecules/inventory/VoidNotice/VoidNotice.jsx";
@@ -78,29 +79,48 @@ const TransferValidation = ({ transfer }) => {
     },
     onSubmit: (values) => validateTransfer(id, values).then(playSuccessHaptic),
   });
+
+  const header = (
+    <>
+      <TransferHeading transfer={transfer} />
+      <Text variant="heading" role="heading" aria-level={2}>
+        {t("inventory.transfer.whatArrived")}
+      </Text>
+    </>
+  );
+  const renderLine = (line, index) => (
+    <FormField
+      key={line.itemId}
+      form={form}
+      name={`lines.${index}.receivedQty`}
+      as={StepperLine}
+      label={line.name}
+      hint={describeTransferQuantities(format, line)}
+      onChange={() => form.trigger(`lines.${index}.receivedQty`)}
+    />
+  );
+  const footer = (
+    <>
+      <Text variant="caption">{t("inventory.transfer.shortfallExplanation")}</Text>
+      <Button variant="danger" label={t("inventory.transfer.reject")} onPress={() => setIsRejecting(true)} />
+    </>
+  );
   return (
     <FormScreen
       title={t("inventory.transfer.label")}
       subtitle={transfer.toNodeName}
       form={form}
+      scroll={false}
       submitLabel={t("inventory.transfer.validate")}
     >
-      <TransferHeading transfer={transfer} />
-      <SectionCard title={t("inventory.transfer.whatArrived")}>
-        {lines.map((line, index) => (
-          <FormField
-            key={line.itemId}
-            form={form}
-            name={`lines.${index}.receivedQty`}
-            as={StepperLine}
-            label={line.name}
-            hint={describeTransferQuantities(format, line)}
-            onChange={() => form.trigger(`lines.${index}.receivedQty`)}
-          />
-        ))}
-      </SectionCard>
-      <Text variant="caption">{t("inventory.transfer.shortfallExplanation")}</Text>
-      <Button variant="danger" label={t("inventory.transfer.reject")} onPress={() => setIsRejecting(true)} />
+      <FormLineList
+        form={form}
+        lines={lines}
+        getKey={(line) => line.itemId}
+        header={header}
+        footer={footer}
+        renderLine={renderLine}
+      />
       {isRejecting && (
         <ReasonDialog
           title={t("inventory.transfer.reject")}
