@@ -8,41 +8,49 @@ const CENTIHOUR_MS = HOUR_MS / 100;
 const WEEKLY_LIMIT_CENTIHOURS = 4000;
 const DAILY_LIMIT_CENTIHOURS = 800;
 
+export const PAY_AMOUNT_KEYS = ["centihours", "overtimeCentihours", "grossCents"];
+
+export const hasAmount = (piece) => PAY_AMOUNT_KEYS.some((key) => piece[key] !== 0);
+
 /** Divides non-negative integers and rounds half up. */
 const divideRounded = (dividend, divisor) => Math.floor((2 * dividend + divisor) / (2 * divisor));
 
 const sumValues = (values, getValue) => values.reduce((total, value) => total + getValue(value), 0);
 
 /** Adds the piece to its day's totals and returns how many of its centihours lie past the daily limit. */
-const addToDay = (dayTotals, { date, durationMs }, centihours) => {
-  const day = dayTotals.get(date) ?? { durationMs: 0, centihours: 0 };
+const addToDay = (dayTotals, { weekStart, date, durationMs }, centihours) => {
+  const day = dayTotals.get(date) ?? { weekStart, durationMs: 0, centihours: 0 };
+  // A day that straddles two workweeks carries over its duration, but not the earlier week's rounding.
+  if (day.weekStart !== weekStart) day.centihours = divideRounded(day.durationMs, CENTIHOUR_MS);
+  day.weekStart = weekStart;
   day.durationMs += durationMs;
   day.centihours += centihours;
   dayTotals.set(date, day);
-  // A day that straddles two workweeks is rounded twice, which alone must not create overtime.
+  // Such a day is rounded twice, which alone must not create overtime.
   if (day.durationMs <= DAILY_LIMIT_CENTIHOURS * CENTIHOUR_MS) return 0;
   return Math.min(centihours, Math.max(0, day.centihours - DAILY_LIMIT_CENTIHOURS));
 };
 
 /** Rounds and classes one workweek's hours. Daily overtime does not count toward the weekly limit. */
-const classifyHours = (workPieces, nodesById, dayTotals) => {
+const assignHours = (pieces, dayTotals) => {
   const week = { durationMs: 0, centihours: 0, regularCentihours: 0 };
-  return workPieces.map((piece) => {
-    const { weekStart, date, nodeId, rateCents } = piece;
+  for (const piece of pieces) {
     week.durationMs += piece.durationMs;
     const centihours = divideRounded(week.durationMs, CENTIHOUR_MS) - week.centihours;
     const pastDailyLimit = addToDay(dayTotals, piece, centihours);
-    const dailyOvertime = nodesById.get(nodeId).dailyOvertime ? pastDailyLimit : 0;
+    const dailyOvertime = piece.hasDailyRule ? pastDailyLimit : 0;
     const regular = Math.min(centihours - dailyOvertime, WEEKLY_LIMIT_CENTIHOURS - week.regularCentihours);
     week.centihours += centihours;
     week.regularCentihours += regular;
-    return { weekStart, date, nodeId, rateCents, centihours, overtimeCentihours: centihours - regular, grossCents: 0 };
-  });
+    piece.centihours = centihours;
+    piece.overtimeCentihours = centihours - regular;
+    piece.grossCents = 0;
+  }
 };
 
 /** Sets `grossCents` on one workweek's pieces: straight time, plus half the average rate per overtime hour. */
 const assignGross = (pieces) => {
-  const ratedPieces = pieces.filter((piece) => piece.rateCents !== null);
+  const ratedPieces = pieces.filter((piece) => piece.rateCents !== null && piece.centihours > 0);
   const weekCentihours = sumValues(ratedPieces, (piece) => piece.centihours);
   const weekStraightPay = sumValues(ratedPieces, (piece) => piece.centihours * piece.rateCents);
   // The average rate is weekStraightPay / weekCentihours. A common denominator keeps it unrounded.
@@ -58,22 +66,27 @@ const assignGross = (pieces) => {
 };
 
 /**
- * Returns an employee's `[{ weekStart, date, nodeId, rateCents, centihours, overtimeCentihours, grossCents }]`.
+ * Sets `centihours`, `overtimeCentihours` and `grossCents` on one employee's `pieces` (in time order) and returns them.
  * Hours and gross are differences of rounded running totals, so any partition of the pieces adds up to the whole.
- * `employee.spans` must cover whole workweeks at all restaurants. The parameters are those of cutWorkPieces.
  */
-export const calculatePayPieces = (employee, rules, live) => {
+export const assignPay = (pieces) => {
   const dayTotals = new Map();
-  const payPieces = [];
-  for (const workPieces of groupBy(cutWorkPieces(employee, rules, live), (piece) => piece.weekStart).values()) {
-    const pieces = classifyHours(workPieces, rules.nodesById, dayTotals).filter((piece) => piece.centihours > 0);
-    assignGross(pieces);
-    payPieces.push(...pieces);
+  for (const weekPieces of groupBy(pieces, (piece) => piece.weekStart).values()) {
+    assignHours(weekPieces, dayTotals);
+    assignGross(weekPieces);
   }
-  return payPieces;
+  return pieces;
 };
 
-const formatHundredths = (value) => `${Math.floor(value / 100)}.${String(value % 100).padStart(2, "0")}`;
+/**
+ * Returns the pieces of cutWorkPieces, whose parameters it takes, with their pay. It ignores closed periods.
+ * `employee.spans` must cover whole workweeks at all restaurants.
+ */
+export const calculatePayPieces = (employee, rules, live) =>
+  assignPay(cutWorkPieces(employee, rules, live)).filter(hasAmount);
+
+const formatHundredths = (value) =>
+  value < 0 ? `-${formatHundredths(-value)}` : `${Math.floor(value / 100)}.${String(value % 100).padStart(2, "0")}`;
 
 /** Returns `{ hours, regularHours, overtimeHours }` as decimal strings. */
 export const sumHours = (pieces) => {
@@ -91,10 +104,15 @@ export const sumGross = (pieces) => formatHundredths(sumValues(pieces, (piece) =
 
 export const hasMissingRate = (pieces) => pieces.some((piece) => piece.rateCents === null);
 
-/** Returns the weighted-average `rate` and the `gross`. Both are null when there are no hours or a rate is missing. */
+/**
+ * Returns the weighted-average `rate` and the `gross`. Both are null when there are no pieces or a rate is missing.
+ * Adjustments count in the gross only.
+ */
 export const sumPay = (pieces) => {
   if (pieces.length === 0 || hasMissingRate(pieces)) return { rate: null, gross: null };
-  const straightPay = sumValues(pieces, (piece) => piece.centihours * piece.rateCents);
-  const centihours = sumValues(pieces, (piece) => piece.centihours);
-  return { rate: formatHundredths(divideRounded(straightPay, centihours)), gross: sumGross(pieces) };
+  const workedPieces = pieces.filter((piece) => !piece.isAdjustment);
+  const straightPay = sumValues(workedPieces, (piece) => piece.centihours * piece.rateCents);
+  const centihours = sumValues(workedPieces, (piece) => piece.centihours);
+  const rate = centihours > 0 ? formatHundredths(divideRounded(straightPay, centihours)) : null;
+  return { rate, gross: sumGross(pieces) };
 };

@@ -29,41 +29,43 @@ const findRateCents = (rates, date, nodeId) => {
   return rate === null ? null : Math.round(Number(rate) * 100);
 };
 
-/**
- * Cuts an employee's paid time, in time order, by workweek, business day and restaurant (which fix the rate).
- * Returns `[{ weekStart, date, nodeId, rateCents, durationMs }]`.
- * @param {{ nodeId: string, spans: object[], rates: object[] }} employee `nodeId` is the home restaurant.
- * @param {{ calendar: object, nodesById: Map, paidBreakMinutes: number }} rules
- * @param {{ now: number, until: number }} [live] Also counts running spans, and nothing after `until`.
- */
-export const cutWorkPieces = (employee, { calendar, nodesById, paidBreakMinutes }, live) => {
+const cutSpan = (span, employee, { calendar, nodesById, paidBreakMinutes }, live) => {
+  const { nodeId } = span;
+  const restaurant = nodesById.get(nodeId);
   const homeTimezone = nodesById.get(employee.nodeId).timezone;
+  // A planned shift has no stored time zone.
+  const { dayStart, timezone = restaurant.timezone } = span.punches[0];
+  let { date } = span.punches[0];
   const pieces = [];
-
-  const addTime = (weekStart, date, nodeId, durationMs) => {
-    const last = pieces.at(-1);
-    if (last?.weekStart === weekStart && last.date === date && last.nodeId === nodeId) last.durationMs += durationMs;
-    else pieces.push({ weekStart, date, nodeId, rateCents: findRateCents(employee.rates, date, nodeId), durationMs });
-  };
-
-  for (const span of employee.spans) {
-    const { timezone } = nodesById.get(span.nodeId);
-    const { dayStart } = span.punches[0];
-    let { date } = span.punches[0];
-    for (const interval of listPaidIntervals(span, paidBreakMinutes * MINUTE_MS, live)) {
-      let time = interval.start;
-      while (time < interval.end) {
-        const dayEnd = calendar.findDayEnd(date, dayStart, timezone);
-        if (dayEnd <= time) {
-          date = addDays(date, 1);
-          continue;
-        }
-        const workweek = calendar.findWorkweek(time, homeTimezone);
-        const cutTime = Math.min(interval.end, dayEnd, workweek.end);
-        addTime(workweek.start, date, span.nodeId, cutTime - time);
-        time = cutTime;
+  let piece;
+  for (const interval of listPaidIntervals(span, paidBreakMinutes * MINUTE_MS, live)) {
+    let start = interval.start;
+    while (start < interval.end) {
+      const dayEnd = calendar.findDayEnd(date, dayStart, timezone);
+      if (dayEnd <= start) {
+        date = addDays(date, 1);
+        continue;
       }
+      const { start: weekStart, end: weekEnd } = calendar.findWorkweek(start, homeTimezone);
+      if (piece?.weekStart !== weekStart || piece.date !== date) {
+        const rateCents = findRateCents(employee.rates, date, nodeId);
+        piece = { weekStart, start, date, nodeId, rateCents, hasDailyRule: restaurant.dailyOvertime, durationMs: 0 };
+        pieces.push(piece);
+      }
+      const end = Math.min(interval.end, dayEnd, weekEnd);
+      piece.durationMs += end - start;
+      start = end;
     }
   }
   return pieces;
 };
+
+/**
+ * Cuts an employee's paid time, in time order, by span, workweek and business day (which fix the rate).
+ * Returns `[{ weekStart, start, date, nodeId, rateCents, hasDailyRule, durationMs }]`, with times in epoch ms.
+ * @param {{ nodeId: string, spans: object[], rates: object[] }} employee `nodeId` is the home restaurant.
+ * @param {{ calendar: object, nodesById: Map, paidBreakMinutes: number }} rules
+ * @param {{ now: number, until: number }} [live] Also counts running spans, and nothing after `until`.
+ */
+export const cutWorkPieces = (employee, rules, live) =>
+  employee.spans.flatMap((span) => cutSpan(span, employee, rules, live));

@@ -87,9 +87,9 @@ export const applyPunchChanges = (punches, changedPunches) => {
   };
 };
 
-/** Returns the inclusive range of business dates that `span` covers until `end`, at a restaurant in `timezone`. */
-export const getSpanDates = (span, timezone, end = span.punches.at(-1).at) => {
-  const { date: from, dayStart } = span.punches[0];
+/** Returns the inclusive range of business dates that `span` covers until `end`. */
+export const getSpanDates = (span, end = span.punches.at(-1).at) => {
+  const { date: from, dayStart, timezone } = span.punches[0];
   const lastDate = getBusinessDate(end - 1, { timezone, dayStart });
   return { from, to: lastDate > from ? lastDate : from };
 };

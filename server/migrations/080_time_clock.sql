@@ -7,9 +7,10 @@ CREATE TABLE punches (
   employee_id uuid NOT NULL REFERENCES employees,
   type text NOT NULL CHECK (type IN ('in', 'out', 'breakStart', 'breakEnd')),
   at timestamptz NOT NULL,
-  -- The business date of `at`, and the restaurant's business-day start when it was stamped.
+  -- The business date of `at`, and the restaurant's business-day start and time zone when it was stamped.
   date date NOT NULL,
   day_start text NOT NULL DEFAULT '00:00',
+  timezone text NOT NULL,
   source text NOT NULL DEFAULT 'app' CHECK (source IN ('app', 'kiosk', 'manager')),
   device_at timestamptz,
   received_at timestamptz NOT NULL,
@@ -26,9 +27,10 @@ CREATE TABLE punches (
   void_reason text,
   seq bigint GENERATED ALWAYS AS IDENTITY
 );
-CREATE INDEX ON punches (employee_id, at, seq) INCLUDE (type, node_id, date, day_start, held, voided_at, org_id);
+CREATE INDEX ON punches (employee_id, at, seq)
+  INCLUDE (type, node_id, date, day_start, timezone, held, voided_at, org_id);
 CREATE INDEX ON punches (node_id, date);
-CREATE INDEX punches_in ON punches (node_id, date) INCLUDE (employee_id, day_start, org_id) WHERE type = 'in';
+CREATE INDEX punches_in ON punches (node_id, date) INCLUDE (employee_id, day_start, timezone, org_id) WHERE type = 'in';
 CREATE INDEX punches_to_review ON punches (node_id, date)
   WHERE voided_at IS NULL AND (held OR (clock_drift_minutes IS NOT NULL AND edited_by IS NULL));
 CALL protect_table('punches');

@@ -17,6 +17,22 @@ CREATE TABLE payroll_periods (
 CREATE INDEX ON payroll_periods (org_id, "to", id) WHERE voided_at IS NULL;
 CALL protect_table('payroll_periods');
 
+-- The pay that a period closed, per employee and workweek. The rows of a reopened period are kept but not exported.
+CREATE TABLE closed_workweeks (
+  org_id uuid NOT NULL DEFAULT current_org_id(),
+  employee_id uuid NOT NULL REFERENCES employees,
+  week_start timestamptz NOT NULL,
+  period_id uuid NOT NULL REFERENCES payroll_periods DEFERRABLE INITIALLY DEFERRED,
+  pieces json NOT NULL,
+  -- The week's last worked day that the closing left open.
+  open_node_id uuid,
+  open_date date,
+  PRIMARY KEY (employee_id, week_start, period_id)
+);
+CREATE INDEX ON closed_workweeks (open_node_id, open_date) WHERE open_date IS NOT NULL;
+CALL protect_table('closed_workweeks');
+REVOKE UPDATE, DELETE ON closed_workweeks FROM pg_database_owner;
+
 CREATE FUNCTION get_period_lock_key() RETURNS bigint LANGUAGE sql STABLE
   RETURN hashtextextended('payroll_periods:' || current_org_id(), 0);
 

@@ -35,6 +35,23 @@ test("removing a mistaken rate restores the previous one", async () => {
   assert.equal((await owner.delete(`/employees/${employee.id}/pay-rates/${payRates[1].id}`)).payRate, "15.00");
 });
 
+test("the home restaurant's manager is not shown the rate at another restaurant", async () => {
+  const workplace = await createWorkplace(server);
+  const { owner, employee, addNode, addSpans } = workplace;
+  const manager = await addUserWithPermissions(workplace, ["people.pay", "payroll.export", "audit.view"]);
+  const { id: nodeId } = await addNode();
+  await owner.post(`/employees/${employee.id}/pay-rates`, { nodeId, rate: "71.39", effectiveDate: "2027-01-01" });
+  await owner.patch(`/employees/${employee.id}`, { payRate: "66.11" });
+  await addSpans(buildDailySpans("2027-01-04", [1]));
+  await addSpans(buildDailySpans("2027-01-05", [1]), { nodeId });
+
+  const auditText = JSON.stringify(await manager.get("/audit-entries"));
+  assert.match(auditText, /66\.11/);
+  assert.doesNotMatch(auditText, /71\.39/);
+  const query = { employeeId: employee.id, from: "2027-01-04", to: "2027-01-05" };
+  assert.equal((await manager.get("/payroll/working", query)).weeks[0].averageRate, undefined);
+});
+
 test("without people.pay no employee or audit response holds a rate", async () => {
   const workplace = await createWorkplace(server, { payRate: "71.39" });
   const clerk = await addUserWithPermissions(workplace, ["people.view", "people.edit", "audit.view"]);

@@ -115,6 +115,14 @@ test("a kiosk cannot punch another restaurant's employee", async () => {
   await assert.rejects(readHeldReason(buildRequest(PIN, other.id)), { status: 403 });
 });
 
+test("a queued punch is held when the employee has since moved to another restaurant", async () => {
+  const { owner, employee, addNode, addSpans, buildRequest, readHeldReason } = await createKiosk();
+  await addSpans([buildSpan("2027-01-07 09:00", "2027-01-07 15:00")]);
+  await owner.patch(`/employees/${employee.id}`, { nodeId: (await addNode()).id });
+
+  assert.equal(await readHeldReason(buildRequest(PIN)), "notOnRoster");
+});
+
 test("a terminated employee's queued punch is held", async () => {
   const { owner, employee, buildRequest, readHeldReason } = await createKiosk();
   await owner.post(`/employees/${employee.id}/terminate`);

@@ -88,6 +88,17 @@ test("a queued punch keeps its device time and records its arrival", async () =>
   assert.deepEqual({ at, receivedAt, flags }, { at: parseLocalTime(`${TODAY} 09:00`), receivedAt: NOW, flags: [] });
 });
 
+test("a queued punch counts although its restaurant has since been archived", async () => {
+  const { owner, restaurant, addNode } = await server.createOrganization();
+  await owner.post("/employees", { nodeId: restaurant.id, name: "Owner", userId: owner.user.id });
+  const { id: nodeId } = await addNode();
+  await owner.post(`/nodes/${nodeId}/void`, { reason: "Closed down" });
+
+  const punches = buildQueuedPunches(nodeId, [["in", `${TODAY} 09:00`]]);
+  const { data } = await owner.post("/punches/sync", { sentAt: NOW, punches });
+  assert.equal(data[0].heldReason, null);
+});
+
 test("a future device time is taken as now, flagged, and kept as deviceAt", async () => {
   const { syncToday } = await createCrew();
   const [{ at, deviceAt, flags }] = await syncToday([["in", "20:00"]]);

@@ -3,12 +3,13 @@ import { formatCsv } from "#core/common/csv.js";
 import { roundAmount, sumDecimals } from "#core/common/decimal.js";
 import { getBusinessDate } from "#core/common/time.js";
 import { hasMissingRate, sumHours, sumPay } from "#core/payroll/pay.js";
+import { findPayRate } from "#core/people/payRates.js";
 import { requireFound } from "#server/platform/problems.js";
 import { listPunchFlags } from "../../time-clock/board/service.js";
 import { forEachTimesheet } from "../hours/service.js";
 import { listClosedPeriods } from "../periods/service.js";
 
-const PROBLEM_ORDER = ["openOver16h", "open", "missingRate", "held", "longSpan", "clockDrift"];
+const PROBLEM_ORDER = ["openOver16h", "open", "missingRate", "closedWithoutRate", "held", "longSpan", "clockDrift"];
 
 const buildRange = ({ scope }, { nodeId, from, to }) => ({ nodeIds: scope.listNodeIds(nodeId), from, to });
 
@@ -28,6 +29,10 @@ const listDetailLines = (context, employee, pieces) =>
     return { date, nodeId, restaurant, ...summarizePieces(context, employee, linePieces) };
   });
 
+/** A rate that was supplied after closing applies only once the period is reopened. */
+const getRateProblemKind = ({ rates }, pieces) =>
+  pieces.some((piece) => findPayRate(rates, piece) === null) ? "missingRate" : "closedWithoutRate";
+
 /** Returns `{ data, problems }`: one row per employee with hours, and the span flags and missing rates. */
 export const calculatePayroll = async (context, query) => {
   const data = [];
@@ -35,7 +40,7 @@ export const calculatePayroll = async (context, query) => {
   await forEachTimesheet(context, buildRange(context, query), ({ employee, pieces, flags }) => {
     const subject = { employeeId: employee.id, employee: employee.name };
     if (pieces.length > 0) data.push({ ...subject, ...summarizePieces(context, employee, pieces) });
-    if (hasMissingRate(pieces)) problems.push({ kind: "missingRate", ...subject });
+    if (hasMissingRate(pieces)) problems.push({ kind: getRateProblemKind(employee, pieces), ...subject });
     problems.push(...flags);
   });
   return { data, problems };
@@ -66,10 +71,14 @@ export const readPayrollWorking = async (context, { employeeId, ...query }) => {
   const { timezone } = context.tree.nodesById.get(employee.nodeId);
   const weeks = [...groupBy(pieces, (piece) => piece.weekStart)].map(([weekStart, exportedPieces]) => {
     const allPieces = weekPieces.filter((piece) => piece.weekStart === weekStart);
+    const adjustments = exportedPieces.filter((piece) => piece.isAdjustment);
+    // The average can reveal a rate at a restaurant out of scope, so it is given only where it explains a premium.
+    const hasOvertime = exportedPieces.some((piece) => piece.overtimeCentihours !== 0);
     return {
       weekStart: getBusinessDate(weekStart, { timezone }),
       weekHours: sumHours(allPieces).hours,
-      averageRate: summarizePieces(context, employee, allPieces).rate,
+      averageRate: hasOvertime ? summarizePieces(context, employee, allPieces).rate : undefined,
+      adjustment: adjustments.length > 0 ? summarizePieces(context, employee, adjustments) : null,
       ...summarizePieces(context, employee, exportedPieces),
       lines: listDetailLines(context, employee, exportedPieces),
     };

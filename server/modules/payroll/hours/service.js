@@ -1,9 +1,11 @@
 import { addDays, DAY_MS } from "#core/common/time.js";
-import { calculatePayPieces } from "#core/payroll/pay.js";
+import { reconcilePayPieces } from "#core/payroll/closedPay.js";
+import { hasAmount } from "#core/payroll/pay.js";
 import { getSpanFlag, LONG_SPAN_MS } from "#core/time-clock/punchOrder.js";
 import { loadPayRates } from "../../people/employees/service.js";
 import { buildSpanFlag } from "../../time-clock/board/service.js";
 import { getPayCalendar, listWorkers, loadSpans } from "../../time-clock/spans/service.js";
+import { loadClosedPeriods } from "../closed-pay/service.js";
 
 // About 30,000 punches, which bounds both memory and the time that one batch holds the event loop.
 const EMPLOYEE_DAYS_PER_BATCH = 10000;
@@ -15,12 +17,18 @@ export const getPayRules = (context) => ({
   paidBreakMinutes: context.organization.paidBreakMinutes,
 });
 
+const listDistinctValues = (values) => [...new Set(values)].filter(Boolean);
+
 /** Returns the `{ start, end }` (epoch ms) that covers every workweek of `workers` that touches the date range. */
 const findWorkweekWindow = ({ calendar, nodesById }, workers, { nodeIds, from, to }) => {
-  const listTimezones = (ids) => [...new Set(ids.map((id) => nodesById.get(id).timezone))];
-  const timezones = listTimezones(nodeIds);
-  const homeTimezones = listTimezones(workers.map((worker) => worker.nodeId));
-  const latestDayStart = [...new Set(workers.map((worker) => worker.latestDayStart))].sort().at(-1);
+  const nodes = nodeIds.map((id) => nodesById.get(id));
+  const timezones = listDistinctValues([
+    ...nodes.map((node) => node.timezone),
+    ...workers.flatMap((worker) => worker.timezones),
+  ]);
+  const dayStarts = [...nodes.map((node) => node.dayStart), ...workers.map((worker) => worker.latestDayStart)];
+  const latestDayStart = listDistinctValues(dayStarts).sort().at(-1);
+  const homeTimezones = listDistinctValues(workers.map((worker) => nodesById.get(worker.nodeId).timezone));
   const firstTime = Math.min(...timezones.map((zone) => calendar.findDayEnd(addDays(from, -1), "00:00", zone)));
   const lastTime = Math.max(...timezones.map((zone) => calendar.findDayEnd(to, latestDayStart, zone))) - 1;
   return {
@@ -30,31 +38,42 @@ const findWorkweekWindow = ({ calendar, nodesById }, workers, { nodeIds, from, t
 };
 
 /**
- * Calls `onWorker` in name order with each employee who may have worked in `range`: `{ nodeIds, from, to, employeeId? }`.
- * Each has the `spans` and `rates` of whole workweeks at all restaurants, in scope or not.
+ * Awaits `onWorker(employee, rules)`, the arguments of reconcilePayPieces, in name order for each employee who may have
+ * pay in `range`: `{ nodeIds, from, to, employeeId? }`. They cover whole workweeks at all restaurants, in scope or not.
  */
 export const forEachWorker = async (context, range, onWorker) => {
   const workers = await listWorkers(context, range);
   if (workers.length === 0) return;
   const window = findWorkweekWindow(getPayRules(context), workers, range);
+  const { isDayClosed, loadClosedWeeks } = await loadClosedPeriods(context, window);
+  const rules = { ...getPayRules(context), isDayClosed };
   const batchSize = Math.ceil((EMPLOYEE_DAYS_PER_BATCH * DAY_MS) / (window.end - window.start));
   for (let offset = 0; offset < workers.length; offset += batchSize) {
     const batch = workers.slice(offset, offset + batchSize);
     const listSpans = await loadSpans(context, batch, window);
     const employeeIds = batch.map((worker) => worker.id);
     const ratesByEmployeeId = await loadPayRates(context, employeeIds);
+    const closedWeeksByEmployeeId = await loadClosedWeeks(employeeIds);
     for (const { id, name, nodeId, userId } of batch) {
-      onWorker({ id, name, nodeId, userId, spans: listSpans(id), rates: ratesByEmployeeId.get(id) });
+      const rates = ratesByEmployeeId.get(id);
+      const closedWeeks = closedWeeksByEmployeeId.get(id) ?? [];
+      await onWorker({ id, name, nodeId, userId, spans: listSpans(id), rates, closedWeeks }, rules);
     }
   }
 };
 
 /** An open span is taken to reach 16 hours past its start: its missing end may lie on the next business day. */
-const isSpanInRange = ({ calendar, nodesById }, span, { from, to }) => {
-  const { date, dayStart } = span.punches[0];
+const isSpanInRange = ({ calendar }, span, { from, to }) => {
+  const { date, dayStart, timezone } = span.punches[0];
   if (date >= from) return date <= to;
-  const rangeStart = calendar.findDayEnd(addDays(from, -1), dayStart, nodesById.get(span.nodeId).timezone);
+  const rangeStart = calendar.findDayEnd(addDays(from, -1), dayStart, timezone);
   return (span.end ?? span.start + LONG_SPAN_MS) > rangeStart;
+};
+
+/** Returns a predicate for the `{ nodeId, date }` values that lie in the range. */
+export const createRangeFilter = ({ nodeIds, from, to }) => {
+  const nodeIdSet = new Set(nodeIds);
+  return ({ nodeId, date }) => date >= from && date <= to && nodeIdSet.has(nodeId);
 };
 
 /**
@@ -62,15 +81,13 @@ const isSpanInRange = ({ calendar, nodesById }, span, { from, to }) => {
  * `weekPieces` is not cut to the range, and can hold pay from restaurants outside the caller's scope.
  */
 export const forEachTimesheet = (context, range, onTimesheet) => {
-  const rules = getPayRules(context);
+  const isInRange = createRangeFilter(range);
   const now = context.now.getTime();
   const nodeIds = new Set(range.nodeIds);
   const getFlagKind = (span) => getSpanFlag(span, now) ?? (span.end === null ? "open" : null);
-  return forEachWorker(context, range, (employee) => {
-    const weekPieces = calculatePayPieces(employee, rules);
-    const pieces = weekPieces.filter(
-      ({ nodeId, date }) => date >= range.from && date <= range.to && nodeIds.has(nodeId),
-    );
+  return forEachWorker(context, range, (employee, rules) => {
+    const weekPieces = reconcilePayPieces(employee, rules).filter(hasAmount);
+    const pieces = weekPieces.filter(isInRange);
     const flags = employee.spans
       .filter((span) => getFlagKind(span) && nodeIds.has(span.nodeId) && isSpanInRange(rules, span, range))
       .map((span) => buildSpanFlag(getFlagKind(span), employee, span));

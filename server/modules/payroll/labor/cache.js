@@ -1,9 +1,10 @@
 // Labor per restaurant and day. It is calculated by the payroll rules, and cached under a fingerprint of its inputs.
 import { groupBy, indexBy } from "#core/common/collections.js";
 import { getWeekStart, MINUTE_MS } from "#core/common/time.js";
-import { calculatePayPieces, sumGross, sumHours } from "#core/payroll/pay.js";
+import { reconcilePayPieces } from "#core/payroll/closedPay.js";
+import { sumGross, sumHours } from "#core/payroll/pay.js";
 import { hashText } from "#server/platform/credentials.js";
-import { forEachWorker, getPayRules } from "../hours/service.js";
+import { forEachWorker } from "../hours/service.js";
 import { selectCachedDays, upsertCachedDays } from "./queries.js";
 
 const getDayKey = ({ nodeId, date }) => nodeId + date;
@@ -30,7 +31,6 @@ const buildFingerprint = ({ settingsHash, revision, until, now }) => {
 };
 
 const calculateDays = async (context, days) => {
-  const rules = getPayRules(context);
   const now = context.now.getTime();
   const totals = days.map((day) => ({ ...day, centihours: 0, overtimeCentihours: 0, grossCents: 0 }));
   const totalsByKey = indexBy(totals, getDayKey);
@@ -39,10 +39,10 @@ const calculateDays = async (context, days) => {
     cutoffsByNodeId.set(nodeId, [...new Set(nodeDays.map((day) => day.until))]);
   }
 
-  await forEachWorker(context, getDayRange(days), (employee) => {
+  await forEachWorker(context, getDayRange(days), (employee, rules) => {
     const nodeIds = [...new Set(employee.spans.map((span) => span.nodeId))];
     for (const until of new Set(nodeIds.flatMap((nodeId) => cutoffsByNodeId.get(nodeId) ?? []))) {
-      for (const piece of calculatePayPieces(employee, rules, until && { now, until })) {
+      for (const piece of reconcilePayPieces(employee, rules, until && { now, until })) {
         const total = totalsByKey.get(getDayKey(piece));
         if (!total || total.until !== until) continue;
         total.centihours += piece.centihours;

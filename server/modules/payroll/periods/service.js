@@ -1,9 +1,17 @@
+import { randomUUID } from "node:crypto";
 import { addDays, getBusinessDate } from "#core/common/time.js";
+import { buildClosedWeeks, reconcilePayPieces } from "#core/payroll/closedPay.js";
 import { createCollection } from "#server/platform/collection.js";
 import { listPunchFlags } from "../../time-clock/board/service.js";
-import { forEachTimesheet } from "../hours/service.js";
+import { reviseAllTimesheets } from "../../time-clock/revisions/service.js";
+import { insertClosedWeeks } from "../closed-pay/queries.js";
+import { createRangeFilter, forEachTimesheet, forEachWorker } from "../hours/service.js";
 import { createPayrollProblem } from "../problems.js";
 import { lockPeriodsForClosing, selectOverlappingPeriods } from "./queries.js";
+
+const WEEKS_PER_INSERT = 2000;
+// A workweek that touches a period reaches this far beyond it, in the business dates of any time zone.
+const WORKWEEK_REACH_DAYS = 10;
 
 /** A period that was closed above the caller is visible to them, but its other restaurants are not. */
 const presentPeriod = ({ scope, tree }, period) => ({
@@ -55,7 +63,20 @@ const requireNoUnsettledPunches = async (context, range) => {
   }
 };
 
-const closePeriod = async (context, values) => {
+/** Stores the pay that `range` exports now. The period's own row must be inserted afterwards. */
+const storeClosedPay = async (context, periodId, range) => {
+  const isInPeriod = createRangeFilter(range);
+  const pendingWeeks = [];
+  const insertPendingWeeks = () => insertClosedWeeks(context.db, periodId, pendingWeeks.splice(0));
+  await forEachWorker(context, range, async (employee, rules) => {
+    const weeks = buildClosedWeeks(reconcilePayPieces(employee, rules), { isInPeriod, isDayClosed: rules.isDayClosed });
+    pendingWeeks.push(...weeks.map((week) => ({ ...week, employeeId: employee.id })));
+    if (pendingWeeks.length >= WEEKS_PER_INSERT) await insertPendingWeeks();
+  });
+  await insertPendingWeeks();
+};
+
+const closePeriod = async (context, { id = randomUUID(), ...values }) => {
   const { nodeId, from, to } = values;
   const restaurants = context.scope.listRestaurants(nodeId);
   if (restaurants.some((restaurant) => to >= getBusinessDate(context.now, restaurant))) {
@@ -65,9 +86,22 @@ const closePeriod = async (context, values) => {
   const { isClosed, closedPeriods } = await listClosedPeriods(context, values);
   if (isClosed) throw createPayrollProblem("period_already_closed", { current: closedPeriods[0] });
   const restaurantIds = restaurants.map((restaurant) => restaurant.id);
-  await requireNoUnsettledPunches(context, { nodeIds: restaurantIds, from, to });
-  const closing = { restaurantIds, closedByName: context.caller.displayName, closedAt: context.now };
+  const range = { nodeIds: restaurantIds, from, to };
+  await requireNoUnsettledPunches(context, range);
+  await storeClosedPay(context, id, range);
+  const closing = { id, restaurantIds, closedByName: context.caller.displayName, closedAt: context.now };
   return collection.createRecord(context, { ...values, ...closing });
 };
 
-export const periodService = { ...collection, createRecord: closePeriod };
+/** The period follows the current settings again, and the adjustments of its workweeks can change at any restaurant. */
+const reopenPeriod = async (context, id, values) => {
+  await lockPeriodsForClosing(context.db);
+  const period = await collection.voidRecord(context, id, values);
+  await reviseAllTimesheets(context, {
+    from: addDays(period.from, -WORKWEEK_REACH_DAYS),
+    to: addDays(period.to, WORKWEEK_REACH_DAYS),
+  });
+  return period;
+};
+
+export const periodService = { ...collection, createRecord: closePeriod, voidRecord: reopenPeriod };

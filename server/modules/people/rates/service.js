@@ -14,7 +14,7 @@ export const loadPayRates = async ({ db }, employeeIds) => {
   return ratesByEmployeeId;
 };
 
-/** Supplying a missing rate is allowed: it changes no amount that was exported. */
+/** Closed pay is stored, so such a rate would silently not apply. Supplying a missing rate is allowed. */
 const requireClosedPayUnchanged = async ({ db }, ratesBefore, ratesAfter) => {
   for (const day of await selectClosedWorkDays(db, [...ratesBefore.keys()])) {
     const previousRate = findPayRate(ratesBefore.get(day.employeeId), day);
@@ -22,6 +22,25 @@ const requireClosedPayUnchanged = async ({ db }, ratesBefore, ratesAfter) => {
       throw createPeopleProblem("rate_period_closed", { from: day.from, to: day.to });
     }
   }
+};
+
+/** A restaurant's own rate is audited at that restaurant, since the home restaurant's managers may not see it. */
+const recordRateChange = (context, employee, ratesBefore, ratesAfter) => {
+  const findDifferentRate = (rates, otherRates) =>
+    rates.find(({ id, rate }) => !otherRates.some((other) => other.id === id && other.rate === rate));
+  const changedRate = findDifferentRate(ratesAfter, ratesBefore) ?? findDifferentRate(ratesBefore, ratesAfter);
+  if (!changedRate) return;
+  const buildPayload = (rates) => ({ payRates: rates.filter((rate) => rate.nodeId === changedRate.nodeId) });
+  context.recordChange({
+    kind: "employee",
+    action: "changePay",
+    nodeId: changedRate.nodeId ?? employee.nodeId,
+    recordId: employee.id,
+    label: employee.name,
+    before: buildPayload(ratesBefore),
+    after: buildPayload(ratesAfter),
+  });
+  context.publishChange("employee", { nodeId: employee.nodeId });
 };
 
 /** Runs `writeRates`, then validates and audits what it did to the rates of `employees`. */
@@ -34,19 +53,11 @@ const changePayRates = async (context, employees, writeRates) => {
   await requireClosedPayUnchanged(context, ratesBefore, ratesAfter);
   await reviseEmployeeTimesheets(context, employeeIds);
 
-  for (const { id, nodeId, name } of employees) {
-    if (ratesAfter.get(id).length > MAX_RATE_COUNT) {
+  for (const employee of employees) {
+    if (ratesAfter.get(employee.id).length > MAX_RATE_COUNT) {
       throw createPeopleProblem("too_many_pay_rates", { max: MAX_RATE_COUNT });
     }
-    context.recordChange({
-      kind: "employee",
-      action: "changePay",
-      nodeId,
-      recordId: id,
-      label: name,
-      before: { payRates: ratesBefore.get(id) },
-      after: { payRates: ratesAfter.get(id) },
-    });
+    recordRateChange(context, employee, ratesBefore.get(employee.id), ratesAfter.get(employee.id));
   }
 };
 

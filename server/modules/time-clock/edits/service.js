@@ -92,9 +92,7 @@ export const editPunch = async (context, id, { type, at, editReason }) => {
       throw createTimeClockProblem("too_many_punch_versions", { max: MAX_EDIT_COUNT });
     }
     if (!at) return { type: type ?? punch.type };
-    const { timezone } = context.tree.nodesById.get(punch.nodeId);
-    const date = getBusinessDate(at, { timezone, dayStart: punch.dayStart });
-    return { type: type ?? punch.type, at: parsePastInstant(context, at, "at"), date };
+    return { type: type ?? punch.type, at: parsePastInstant(context, at, "at"), date: getBusinessDate(at, punch) };
   };
   return (await changePunches(context, [id], { action: "update", reason: editReason, getValues }))[0];
 };

@@ -7,6 +7,7 @@ import { isEmployeeInScope } from "../../people/employees/service.js";
 import { verifyPin } from "../../people/pins/service.js";
 import { listPublishedShifts } from "../../schedule/shifts/service.js";
 import { createTimeClockProblem } from "../problems.js";
+import { hasPunchAtNode } from "../punches/queries.js";
 import { attachSpans } from "../spans/service.js";
 import { recordQueuedPunches } from "../sync/service.js";
 import { selectRoster } from "./queries.js";
@@ -35,16 +36,16 @@ export const readRoster = async (context) => {
   };
 };
 
-const lockRosterEmployee = async (context, employeeId) => {
-  const employee = requireFound(await findRow(context.db, "employees", employeeId, { lock: true }));
-  if (!isEmployeeInScope(context, employee)) throw createProblem("out_of_scope");
+const lockEmployee = async ({ db }, employeeId) => {
+  const employee = requireFound(await findRow(db, "employees", employeeId, { lock: true }));
   if (employee.voidedAt) throw createProblem("not_found");
   return employee;
 };
 
 /** Checks a PIN and returns the employee's open punches and next shifts. It issues no token. */
 export const unlockKiosk = async (context, { employeeId, pin }) => {
-  const employee = await lockRosterEmployee(context, employeeId);
+  const employee = await lockEmployee(context, employeeId);
+  if (!isEmployeeInScope(context, employee)) throw createProblem("out_of_scope");
   if (employee.status === "terminated") throw createProblem("not_found");
   const outcome = await verifyPin(context, employeeId, pin);
   // Returned instead of thrown, so that the attempt count commits.
@@ -60,15 +61,21 @@ export const unlockKiosk = async (context, { employeeId, pin }) => {
   return { openPunches, nextShifts };
 };
 
+/** Someone who has punched here before may have left the roster while the kiosk was offline. Their punches are held. */
 export const syncKioskPunches = async (context, { sentAt, ...request }) => {
   const restaurant = context.scope.requireRestaurant();
-  const employee = await lockRosterEmployee(context, request.employeeId);
-  const outcome = await verifyPin(context, employee.id, unsealPin(request, getSecretKey(context)));
+  const employee = await lockEmployee(context, request.employeeId);
+  let heldReason = "notOnRoster";
+  if (isEmployeeInScope(context, employee)) {
+    heldReason = HELD_REASONS[await verifyPin(context, employee.id, unsealPin(request, getSecretKey(context)))];
+  } else if (!(await hasPunchAtNode(context.db, { employeeId: employee.id, nodeId: restaurant.id }))) {
+    throw createProblem("out_of_scope");
+  }
   const { data } = await recordQueuedPunches(context, employee, {
     punches: request.punches.map((punch) => ({ ...punch, nodeId: restaurant.id })),
     sentAt,
     source: "kiosk",
-    heldReason: HELD_REASONS[outcome],
+    heldReason,
   });
   return { data: data.map(({ id, heldReason }) => ({ id, heldReason })) };
 };

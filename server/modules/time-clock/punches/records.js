@@ -11,11 +11,12 @@ export const buildPunch = (context, { employee, restaurant }, { id = randomUUID(
   employeeId: employee.id,
   date: getBusinessDate(values.at, restaurant),
   dayStart: restaurant.dayStart,
+  timezone: restaurant.timezone,
   receivedAt: context.now,
 });
 
 /** A manager's edit or approval settles the clock drift flag. */
-export const presentPunch = ({ orgId, seq, dayStart, ...punch }) => ({
+export const presentPunch = ({ orgId, seq, dayStart, timezone, ...punch }) => ({
   ...punch,
   flags: [punch.held && "held", punch.clockDriftMinutes !== null && !punch.editedBy && "clockDrift"].filter(Boolean),
 });

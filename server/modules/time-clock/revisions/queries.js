@@ -7,6 +7,13 @@ export const buildRevisionUpsert = (selectDays) => sql`
   SELECT DISTINCT node_id, date FROM (${selectDays}) AS day ORDER BY node_id, date
   ON CONFLICT (node_id, date) DO UPDATE SET revision = existing.revision + 1`;
 
+export const incrementRangeRevisions = (db, { from, to }) =>
+  db.execute(
+    buildRevisionUpsert(sql`
+      SELECT id AS node_id, ${from}::date + generate_series(0, ${to}::date - ${from}::date) AS date
+      FROM nodes WHERE type = 'restaurant'`),
+  );
+
 export const incrementEmployeeRevisions = (db, employeeIds) =>
   db.execute(
     buildRevisionUpsert(sql`

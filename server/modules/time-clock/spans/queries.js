@@ -7,15 +7,25 @@ import { addDays } from "#core/common/time.js";
 const buildEmployeeFilter = ({ employeeId, from, to }) =>
   sql`AND employee_id = ${employeeId} AND at BETWEEN ${new Date(addDays(from, -1))} AND ${new Date(addDays(to, 3))}`;
 
-/** Lists the employees with an "in" at `nodeIds` in the date range, and the latest day start stamped on one. */
+/**
+ * Lists the employees with an "in" or a possible pay adjustment at `nodeIds` in the date range.
+ * `timezones` and `latestDayStart` are those stamped on the punches.
+ */
 export const selectWorkers = (db, { nodeIds, from, to, employeeId }) =>
   db.queryRows(
     sql`
-      SELECT id, name, node_id, user_id, latest_day_start
+      SELECT id, name, node_id, user_id, timezones, latest_day_start
       FROM (
-        SELECT employee_id, max(day_start COLLATE "C") AS latest_day_start FROM punches
-        WHERE type = 'in' AND node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to}
-          ${employeeId ? buildEmployeeFilter({ employeeId, from, to }) : empty}
+        SELECT employee_id, json_agg(timezone) AS timezones, max(day_start COLLATE "C") AS latest_day_start
+        FROM (
+          SELECT employee_id, timezone, day_start FROM punches
+          WHERE type = 'in' AND node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to}
+            ${employeeId ? buildEmployeeFilter({ employeeId, from, to }) : empty}
+          UNION
+          SELECT employee_id, NULL, NULL FROM closed_workweeks
+          WHERE open_node_id = ANY(${nodeIds}) AND open_date BETWEEN ${from} AND ${to}
+            ${employeeId ? sql`AND employee_id = ${employeeId}` : empty}
+        ) AS stamps
         GROUP BY employee_id
       ) AS worked
       JOIN employees ON id = employee_id ORDER BY name, id`,
@@ -30,7 +40,7 @@ const readTimestamp = (bytes, index) =>
   POSTGRES_EPOCH_MS + Math.round(Number(bytes.readBigInt64BE(index * TIMESTAMP_BYTE_COUNT)) / 1000);
 
 /**
- * Returns `listPunches(employeeId)`: counted punches in time order. Only an "in" has nodeId, date and dayStart.
+ * Returns `listPunches(employeeId)`: counted punches in time order. Only an "in" has more than `at` and `type`.
  * A chain's fortnight is 250,000 punches, so each employee's travel as one packed row that is decoded on demand.
  */
 export const selectCountedPunches = async (db, { employeeIds, start, end }) => {
@@ -38,10 +48,10 @@ export const selectCountedPunches = async (db, { employeeIds, start, end }) => {
     SELECT worker_id, times, descriptions
     FROM unnest(${employeeIds}::uuid[]) AS worker_id, LATERAL (
       SELECT string_agg(timestamptz_send(at), '') AS times,
-        string_agg(CASE type WHEN 'in' THEN concat_ws(',', type, node_id, date, day_start) ELSE type END, ';')
+        string_agg(CASE type WHEN 'in' THEN concat_ws(',', type, node_id, date, day_start, timezone) ELSE type END, ';')
           AS descriptions
       FROM (
-        SELECT at, type, node_id, date, day_start FROM punches
+        SELECT at, type, node_id, date, day_start, timezone FROM punches
         WHERE employee_id = worker_id AND at BETWEEN ${start} AND ${end} AND NOT held AND voided_at IS NULL
         ORDER BY at, seq
       ) AS ordered_punches
@@ -52,8 +62,8 @@ export const selectCountedPunches = async (db, { employeeIds, start, end }) => {
   return (employeeId) => {
     const { times, descriptions } = rowsByEmployeeId.get(employeeId);
     return (descriptions?.split(";") ?? []).map((description, index) => {
-      const [type, nodeId, date, dayStart] = splitDescription(description);
-      return { at: readTimestamp(times, index), type, nodeId, date, dayStart };
+      const [type, nodeId, date, dayStart, timezone] = splitDescription(description);
+      return { at: readTimestamp(times, index), type, nodeId, date, dayStart, timezone };
     });
   };
 };

@@ -39,15 +39,21 @@ const loadRepeatedPunches = async (context, employee, ids) => {
   return rows;
 };
 
+/** A restaurant still takes the punches that were made before it was archived. */
+const requirePunchRestaurant = ({ scope }, nodeId, at) => {
+  const node = scope.requireNode(nodeId);
+  return node.type === "restaurant" && node.voidedAt > at ? node : scope.requireRestaurant(nodeId);
+};
+
 /**
  * Stores the queued punches of `employee`, whose row must be locked. An id that is already stored is left as it is.
  * `heldReason` holds all of them. Returns `{ data }` in the order of `punches`.
  */
 export const recordQueuedPunches = async (context, employee, { punches, sentAt, source, heldReason }) => {
   const receivedPunches = punches.map(({ id, nodeId, type, at }) => {
-    const restaurant = context.scope.requireRestaurant(nodeId);
     const deviceAt = new Date(at);
     const time = resolveDeviceTime({ deviceAt, sentAt: new Date(sentAt), now: context.now });
+    const restaurant = requirePunchRestaurant(context, nodeId, time.at);
     const punch = buildPunch(context, { employee, restaurant }, { id, type, source, deviceAt, ...time });
     const isAfterTermination = employee.status === "terminated" && punch.date >= employee.terminationDate;
     return { ...punch, heldReason: heldReason ?? (isAfterTermination ? "terminated" : null) };

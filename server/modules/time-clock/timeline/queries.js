@@ -7,18 +7,22 @@ export const selectTimeline = (db, { employeeId, start, end, punchIds }) =>
     SELECT
       (SELECT coalesce(json_agg(json_build_object(
           'id', id, 'nodeId', node_id, 'type', type, 'at', round(date_part('epoch', at) * 1000), 'date', date,
-          'dayStart', day_start) ORDER BY at, seq), '[]')
+          'dayStart', day_start, 'timezone', timezone) ORDER BY at, seq), '[]')
         FROM punches
         WHERE employee_id = ${employeeId} AND at BETWEEN ${start} AND ${end} AND NOT held AND voided_at IS NULL
       ) AS punches,
       lock_closed_periods(${start.toISOString().slice(0, 10)}) AS closed_periods,
+      (SELECT coalesce(json_agg(json_build_object('nodeId', open_node_id, 'date', open_date)), '[]')
+        FROM closed_workweeks
+        WHERE employee_id = ${employeeId} AND week_start BETWEEN ${start} AND ${end} AND open_date IS NOT NULL
+      ) AS adjustment_days,
       ARRAY(SELECT id FROM punches WHERE id = ANY(${punchIds})) AS existing_ids`);
 
 const buildPunchRows = (punches) => sql`
   json_to_recordset(${JSON.stringify(punches)}) AS input(
-    id uuid, "nodeId" uuid, "employeeId" uuid, type text, at timestamptz, date date, "dayStart" text, source text,
-    "deviceAt" timestamptz, "receivedAt" timestamptz, "clockDriftMinutes" integer, "heldReason" text, "editedBy" uuid,
-    "editReason" text, versions jsonb, "voidedAt" timestamptz, "voidReason" text)`;
+    id uuid, "nodeId" uuid, "employeeId" uuid, type text, at timestamptz, date date, "dayStart" text, timezone text,
+    source text, "deviceAt" timestamptz, "receivedAt" timestamptz, "clockDriftMinutes" integer, "heldReason" text,
+    "editedBy" uuid, "editReason" text, versions jsonb, "voidedAt" timestamptz, "voidReason" text)`;
 
 const buildRevisions = (days) =>
   buildRevisionUpsert(sql`
@@ -27,7 +31,7 @@ const buildRevisions = (days) =>
 export const insertPunches = (db, punches, revisedDays) =>
   db.queryRows(sql`
     WITH revisions AS (${buildRevisions(revisedDays)})
-    INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, source, device_at, received_at,
+    INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, timezone, source, device_at, received_at,
       clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
     SELECT * FROM ${buildPunchRows(punches)} RETURNING *`);
 

@@ -11,8 +11,8 @@ import { insertPunches, selectTimeline, updatePunches } from "./queries.js";
  */
 export const loadTimeline = async (context, employee, { times, punchIds = [] }) => {
   const { db, tree } = context;
-  const getTimezone = (nodeId) => tree.nodesById.get(nodeId).timezone;
-  const findWorkweek = (time) => getPayCalendar(context).findWorkweek(Number(time), getTimezone(employee.nodeId));
+  const homeTimezone = tree.nodesById.get(employee.nodeId).timezone;
+  const findWorkweek = (time) => getPayCalendar(context).findWorkweek(Number(time), homeTimezone);
 
   // A changed span can reach into the adjacent workweek, and that week's first and last spans beyond it.
   const stored = await selectTimeline(db, {
@@ -22,14 +22,24 @@ export const loadTimeline = async (context, employee, { times, punchIds = [] }) 
     punchIds,
   });
   let { punches } = stored;
-  const revisedDays = new Map();
+  // A partly closed workweek's adjustment can lie on a day that no longer has a span.
+  const revisedDays = [...stored.adjustmentDays];
 
   const findClosedPeriod = (nodeId, { from, to }) =>
     stored.closedPeriods.find(
       (period) => period.from <= to && period.to >= from && period.restaurantIds.includes(nodeId),
     );
 
-  const findSpanPeriod = (span) => findClosedPeriod(span.nodeId, getSpanDates(span, getTimezone(span.nodeId)));
+  const findSpanPeriod = (span) => findClosedPeriod(span.nodeId, getSpanDates(span));
+
+  /** Lists the spans whose daily overtime in a later workweek depends on a changed span. No adjustment covers that. */
+  const listNextWeekDependents = ({ spans, changedSpans }) => {
+    const dependsOn = (span, changedSpan) =>
+      span.end > findWorkweek(changedSpan.start).end && getSpanDates(span).from <= getSpanDates(changedSpan).to;
+    return spans
+      .filter((span) => tree.nodesById.get(span.nodeId).dailyOvertime)
+      .filter((span) => changedSpans.some((changedSpan) => dependsOn(span, changedSpan)));
+  };
 
   /** Overtime and the average rate tie each day's cost to the rest of its workweek, at every restaurant. */
   const listAffectedSpans = ({ spans, changedSpans }) => {
@@ -47,18 +57,19 @@ export const loadTimeline = async (context, employee, { times, punchIds = [] }) 
     /** Returns applyPunchChanges' result, with the `closedPeriod` that the change would alter, if any. */
     checkChange: (changedPunches) => {
       const change = applyPunchChanges(punches, changedPunches);
-      return { ...change, closedPeriod: change.changedSpans.map(findSpanPeriod).find(Boolean) };
+      const alteredSpans = [...change.changedSpans, ...listNextWeekDependents(change)];
+      return { ...change, closedPeriod: alteredSpans.map(findSpanPeriod).find(Boolean) };
     },
     /** Makes a checked `change` the basis of later checks. */
     acceptChange: (change) => {
       punches = change.punches;
       for (const span of listAffectedSpans(change)) {
         const end = isSpanRunning(span, context.now) ? context.now : undefined;
-        const { from, to } = getSpanDates(span, getTimezone(span.nodeId), end);
-        for (const date of listDates(from, to)) revisedDays.set(span.nodeId + date, { nodeId: span.nodeId, date });
+        const { from, to } = getSpanDates(span, end);
+        for (const date of listDates(from, to)) revisedDays.push({ nodeId: span.nodeId, date });
       }
     },
-    insertPunches: (newPunches) => insertPunches(db, newPunches, [...revisedDays.values()]),
-    updatePunches: (changedPunches) => updatePunches(db, changedPunches, [...revisedDays.values()]),
+    insertPunches: (newPunches) => insertPunches(db, newPunches, revisedDays),
+    updatePunches: (changedPunches) => updatePunches(db, changedPunches, revisedDays),
   };
 };
