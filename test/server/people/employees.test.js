@@ -35,6 +35,12 @@ test("removing a mistaken rate restores the previous one", async () => {
   assert.equal((await owner.delete(`/employees/${employee.id}/pay-rates/${payRates[1].id}`)).payRate, "15.00");
 });
 
+/** The list leaves out the payloads, so each entry is read by id. */
+const readAuditEntries = async (client) => {
+  const { data } = await client.get("/audit-entries");
+  return Promise.all(data.map(({ id }) => client.get(`/audit-entries/${id}`)));
+};
+
 test("the home restaurant's manager is not shown the rate at another restaurant", async () => {
   const workplace = await createWorkplace(server);
   const { owner, employee, addNode, addSpans } = workplace;
@@ -45,7 +51,7 @@ test("the home restaurant's manager is not shown the rate at another restaurant"
   await addSpans(buildDailySpans("2027-01-04", [1]));
   await addSpans(buildDailySpans("2027-01-05", [1]), { nodeId });
 
-  const auditText = JSON.stringify(await manager.get("/audit-entries"));
+  const auditText = JSON.stringify(await readAuditEntries(manager));
   assert.match(auditText, /66\.11/);
   assert.doesNotMatch(auditText, /71\.39/);
   const query = { employeeId: employee.id, from: "2027-01-04", to: "2027-01-05" };
@@ -61,7 +67,7 @@ test("without people.pay no employee or audit response holds a rate", async () =
     clerk.get("/employees"),
     clerk.get(path),
     clerk.patch(path, { phone: "1" }),
-    clerk.get("/audit-entries"),
+    readAuditEntries(clerk),
   ];
   for (const text of (await Promise.all(responses)).map((body) => JSON.stringify(body))) {
     assert.match(text, /Ana Ruiz/);
