@@ -5,7 +5,7 @@ import { reconcilePayPieces } from "#core/payroll/closedPay.js";
 import { sumGross, sumHours } from "#core/payroll/pay.js";
 import { hashText } from "#server/platform/credentials.js";
 import { forEachWorker } from "../hours/service.js";
-import { selectCachedDays, upsertCachedDays } from "./queries.js";
+import { selectCachedDays, selectExpiredDays, upsertCachedDays } from "./queries.js";
 
 const getDayKey = ({ nodeId, date }) => nodeId + date;
 
@@ -29,6 +29,9 @@ const buildFingerprint = ({ settingsHash, revision, until, now }) => {
   const minutes = until === undefined ? [] : [until, now].map((time) => Math.floor(time / MINUTE_MS));
   return [settingsHash, revision ?? 0, ...minutes].join();
 };
+
+/** Lists the `{ nodeId, date }` of a settled `range` (`{ nodeIds, from, to }`) that have no current cache entry. */
+export const listExpiredDays = (context, range) => selectExpiredDays(context.db, range, hashPaySettings(context));
 
 const calculateDays = async (context, days) => {
   const now = context.now.getTime();

@@ -25,3 +25,26 @@ export const selectSalesDays = (db, days) =>
     SELECT node_id, date, sales, hourly
     FROM unnest(${days.map((day) => day.nodeId)}::uuid[], ${days.map((day) => day.date)}::date[]) AS day(node_id, date)
     JOIN sales_days USING (node_id, date) WHERE voided_at IS NULL`);
+
+/** The comparison must match buildFingerprint in cache.js for a settled day. */
+export const selectExpiredDays = (db, { nodeIds, from, to }, settingsHash) => {
+  const filter = sql`node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to}`;
+  const statement = sql`
+    SELECT node_id, date
+    FROM unnest(${nodeIds}::uuid[]) AS node_id
+    CROSS JOIN (SELECT ${from}::date + generate_series(0, ${to}::date - ${from}::date) AS date) AS dates
+    LEFT JOIN (SELECT * FROM timesheet_revisions WHERE ${filter}) AS revisions USING (node_id, date)
+    LEFT JOIN (SELECT * FROM labor_day_cache WHERE ${filter}) AS cache USING (node_id, date)
+    WHERE fingerprint IS DISTINCT FROM ${settingsHash}::text || ',' || coalesce(revision::text, '0')`;
+  return db.queryRows(statement, { prepare: false });
+};
+
+/** Selects the days with hours among `calculatedDays` and the rest of the range's cache entries. */
+export const buildLaborDaysSelect = ({ nodeIds, from, to }, calculatedDays) => sql`
+  SELECT node_id, date, coalesce(calculated.hours, cache.hours) AS hours, coalesce(calculated.cost, cache.cost) AS cost
+  FROM (SELECT * FROM labor_day_cache WHERE node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to}) AS cache
+  FULL JOIN (
+    SELECT "nodeId" AS node_id, date, hours, cost
+    FROM json_to_recordset(${JSON.stringify(calculatedDays)}) AS day("nodeId" uuid, date date, hours numeric, cost numeric)
+  ) AS calculated USING (node_id, date)
+  WHERE coalesce(calculated.hours, cache.hours) > 0`;

@@ -2,8 +2,8 @@ import { indexBy } from "#core/common/collections.js";
 import { calculatePercent, roundAmount, sumDecimals } from "#core/common/decimal.js";
 import { addDays, getBusinessDate, listDates } from "#core/common/time.js";
 import { findSalesCutoff } from "#core/payroll/salesCutoff.js";
-import { loadLaborDays } from "./cache.js";
-import { selectSalesDays } from "./queries.js";
+import { listExpiredDays, loadLaborDays } from "./cache.js";
+import { buildLaborDaysSelect, selectSalesDays } from "./queries.js";
 
 const listTodays = ({ now }, restaurants) =>
   restaurants.map((restaurant) => ({ nodeId: restaurant.id, date: getBusinessDate(now, restaurant) }));
@@ -34,6 +34,21 @@ export const listLaborDays = async (context, { nodeId, from, to }) => {
   const dates = listDates(from, to);
   const days = restaurants.flatMap((node) => buildDays(context, node, dates, salesByNodeId.get(node.id)));
   return (await loadLaborDays(context, days)).filter((day) => Number(day.hours) > 0);
+};
+
+/**
+ * Returns an `sql` SELECT of listLaborDays' rows, as node_id, date, hours and cost.
+ * A report sums a chain's year with it inside the database, instead of transferring every day.
+ */
+export const prepareLaborDaysSelect = async (context, { nodeId, from, to }) => {
+  const restaurants = context.scope.listRestaurants(nodeId);
+  const todays = listTodays(context, restaurants);
+  const [lastSettledDate] = [to, ...todays.map(({ date }) => addDays(date, -2))].sort();
+  const settledRange = { nodeIds: restaurants.map(({ id }) => id), from, to: lastSettledDate };
+  const recalculatedDays = await loadLaborDays(context, await listExpiredDays(context, settledRange));
+  const recentRange = { nodeId, from: [from, addDays(lastSettledDate, 1)].sort().at(-1), to };
+  const recentDays = lastSettledDate < to ? await listLaborDays(context, recentRange) : [];
+  return buildLaborDaysSelect(settledRange, [...recalculatedDays, ...recentDays]);
 };
 
 /**

@@ -4,14 +4,14 @@
  * where a figure is `{ value, ...details }` and `value` is null without data. With `omitsSeries`, getByDate is unused.
  */
 import { groupBy, indexBy } from "#core/common/collections.js";
-import { calculatePercent, roundAmount, sumDecimals } from "#core/common/decimal.js";
+import { calculatePercent, roundAmount } from "#core/common/decimal.js";
 import { getBusinessDate, getRecentPeriod, listDates } from "#core/common/time.js";
 import { calculateScore } from "#core/forms/answers.js";
 import { calculateFoodCost, LIVE_DAY_COUNT } from "#core/inventory/foodCost.js";
 import { listFormScores } from "#server/modules/forms/results/service.js";
 import { listFoodCostBuckets, loadPeriodFlows } from "#server/modules/inventory/food-cost/service.js";
-import { listLaborDays } from "#server/modules/payroll/labor/service.js";
-import { listSalesDates, sumSales } from "./queries.js";
+import { prepareLaborDaysSelect } from "#server/modules/payroll/labor/service.js";
+import { sumLabor, sumSales } from "./queries.js";
 
 const createLookup = (rows, key, describeRow) => {
   const rowsByKey = indexBy(rows, (row) => row[key]);
@@ -23,48 +23,32 @@ const groupByBucket = (dayRows, buckets) => {
   return groupBy(dayRows, (row) => bucketDates.get(row.date));
 };
 
-const loadSales = async ({ db }, { bucket, buckets, ...period }) => {
-  const rows = await sumSales(db, {
-    ...period,
-    firstBucketDate: buckets[0].date,
-    bucketDayCount: bucket === "week" ? 7 : 1,
-  });
-  const describeRow = ({ value = null, dayCount = 0 } = {}) => ({ value, dayCount });
-  return {
-    total: describeRow(rows.find((row) => !row.nodeId && !row.date)),
-    getByNodeId: createLookup(rows, "nodeId", describeRow),
-    getByDate: createLookup(rows, "date", describeRow),
-  };
-};
+/** `rows` are grouped by restaurant (`date` is null), by bucket (`nodeId` is null) and in total (both are null). */
+const indexGroupedRows = (rows, describeRow) => ({
+  total: describeRow(rows.find((row) => !row.nodeId && !row.date)),
+  getByNodeId: createLookup(rows, "nodeId", describeRow),
+  getByDate: createLookup(rows, "date", describeRow),
+});
+
+const loadSales = async ({ db }, query) =>
+  indexGroupedRows(await sumSales(db, query), ({ value = null, dayCount = 0 } = {}) => ({ value, dayCount }));
 
 /** As on the dashboard, labor on a day without sales has nothing to be compared with, and is `excludedCost`. */
 const loadLabor = async (context, query) => {
   const sales = await loadSales(context, query);
-  const salesDates = new Map((await listSalesDates(context.db, query)).map((row) => [row.nodeId, new Set(row.dates)]));
-  const laborDays = await listLaborDays(context, query);
-
-  const hasSales = (day) => salesDates.get(day.nodeId)?.has(day.date);
-  const sumDays = (days, key) => roundAmount(sumDecimals(days.map((day) => day[key])));
-  const describeDays = (days, { value: salesValue }) => {
-    const comparedDays = days.filter(hasSales);
-    const cost = sumDays(comparedDays, "cost");
-    return {
-      value: comparedDays.length > 0 ? calculatePercent(cost, salesValue ?? 0) : null,
-      cost,
-      hours: sumDays(comparedDays, "hours"),
-      sales: salesValue,
-      excludedCost: sumDays(
-        days.filter((day) => !hasSales(day)),
-        "cost",
-      ),
-    };
-  };
-  const daysByNodeId = groupBy(laborDays, (day) => day.nodeId);
-  const daysByBucket = groupByBucket(laborDays, query.buckets);
+  const rows = await sumLabor(context.db, await prepareLaborDaysSelect(context, query), query);
+  const labor = indexGroupedRows(rows, (row = {}) => row);
+  const describeLabor = ({ cost, hours, excludedCost }, { value: salesValue }) => ({
+    value: hours ? calculatePercent(cost, salesValue ?? 0) : null,
+    cost: roundAmount(cost ?? 0),
+    hours: roundAmount(hours ?? 0),
+    sales: salesValue,
+    excludedCost: roundAmount(excludedCost ?? 0),
+  });
   return {
-    total: describeDays(laborDays, sales.total),
-    getByNodeId: (nodeId) => describeDays(daysByNodeId.get(nodeId) ?? [], sales.getByNodeId(nodeId)),
-    getByDate: (date) => describeDays(daysByBucket.get(date) ?? [], sales.getByDate(date)),
+    total: describeLabor(labor.total, sales.total),
+    getByNodeId: (nodeId) => describeLabor(labor.getByNodeId(nodeId), sales.getByNodeId(nodeId)),
+    getByDate: (date) => describeLabor(labor.getByDate(date), sales.getByDate(date)),
   };
 };
 
