@@ -2,11 +2,12 @@ import { getVisibleText, selectOption } from "../support/browser.js";
 import { expect, test } from "./fixtures.js";
 
 const FILE = { name: "handbook.txt", mimeType: "text/plain", buffer: Buffer.from("Wash your hands.") };
+const CORRUPT_PHOTO = { name: "menu.jpg", mimeType: "image/jpeg", buffer: Buffer.from("ffd8ffe000104a464946", "hex") };
 
-const uploadFile = async (page) => {
+const uploadFile = async (page, file = FILE) => {
   const chooser = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: "Upload", exact: true }).click();
-  await (await chooser).setFiles(FILE);
+  await (await chooser).setFiles(file);
 };
 
 test("a file that is added offline uploads later and then opens", async ({ page, context, organization, openApp }) => {
@@ -48,4 +49,18 @@ test("a link is added, renamed, moved to a new folder and found by search", asyn
   await page.getByRole("button", { name: "Back" }).click();
   await page.getByRole("textbox", { name: "Search all folders" }).fill("handler");
   await expect(getVisibleText(page, "Training · example.com")).toBeVisible();
+});
+
+test("discarding a refused upload removes its item", async ({ page, organization, openApp }) => {
+  const listItems = async () => (await organization.owner.get("/shared-items")).data;
+  await openApp(await organization.addUser("manager"), "/files");
+  await uploadFile(page, CORRUPT_PHOTO);
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await expect.poll(listItems).toHaveLength(1);
+
+  await page.getByRole("button", { name: "Review" }).click();
+  await page.getByRole("button", { name: "Discard" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Discard" }).click();
+
+  await expect.poll(listItems).toEqual([]);
 });

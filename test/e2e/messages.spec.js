@@ -25,9 +25,9 @@ const sendText = async (page, text) => {
 };
 
 test("two browsers chat through two server processes", async ({ page, browser, openApp, team, secondServer }) => {
-  const crewPage = await browser.newPage();
-  await openApp(team.manager, `/messages/${team.direct.id}`);
-  await openAppAs(crewPage, secondServer, team.crew, `/messages/${team.direct.id}`);
+  const crewPage = await browser.newPage({ serviceWorkers: "block" });
+  const path = `/messages/${team.direct.id}`;
+  await Promise.all([openApp(team.manager, path), openAppAs(crewPage, secondServer, team.crew, path)]);
 
   await sendText(crewPage, "Can I start at five?");
   await expect(getMessage(page, "Can I start at five?")).toBeVisible();
@@ -81,6 +81,23 @@ test("scrolling up loads older messages", async ({ page, openApp, team }) => {
     await page.mouse.wheel(0, -3000);
     await expect(getMessage(page, "Message 1")).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
+});
+
+test("an arriving message does not move a reader who has scrolled back", async ({ page, openApp, team }) => {
+  for (let index = 1; index <= 15; index += 1) await postMessage(team.manager, team.direct, `Message ${index}\n\n\n.`);
+  await openApp(team.crew, `/messages/${team.direct.id}`);
+  const olderMessage = getMessage(page, "Message 3 .");
+  const jumpButton = page.getByRole("button", { name: "Go to the newest message" });
+  await olderMessage.scrollIntoViewIfNeeded();
+  await expect(jumpButton).toBeVisible();
+  const expectedBox = await olderMessage.boundingBox();
+
+  await postMessage(team.manager, team.direct, "Newest");
+  await expect(jumpButton).toContainText("1");
+  expect(await olderMessage.boundingBox()).toEqual(expectedBox);
+
+  await jumpButton.click();
+  await expect(getMessage(page, "Newest")).toBeInViewport();
 });
 
 test.describe("with the service worker", () => {

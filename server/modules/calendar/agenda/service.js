@@ -50,7 +50,7 @@ export const listAgenda = async (context, query) => {
       buildItem(context, "shift", {
         ...shift,
         title: shift.position || context.tree.nodesById.get(shift.nodeId).name,
-        link: `/schedule?date=${shift.date}`,
+        link: `/schedule/week?date=${shift.date}`,
       }),
     ),
     ...forms.map((form) => buildItem(context, "form", { ...form, start: form.due })),

@@ -5,7 +5,7 @@ import { joinConditions } from "#server/platform/rows.js";
 const NAME_ORDER = { orderBy: ["name", "id"] };
 
 const SELECT_USERS = sql`
-  SELECT users.id, users.display_name AS name, users.node_id, roles.name AS role_name
+  SELECT users.id, users.display_name AS name, users.node_id, roles.key AS role_key, roles.name AS role_name
   FROM users JOIN roles ON roles.id = users.role_id`;
 
 const CAN_CHAT = sql`users.status <> 'disabled' AND 'messages.use' = ANY(roles.permissions)`;
@@ -32,7 +32,7 @@ export const queryMemberPage = (db, { channelId, limit, after }) =>
 
 // Someone who joined after the message was sent counts only once they have read it.
 const buildRecipientSelect = ({ message, nodeIds }) => sql`
-  SELECT users.id, users.display_name AS name, users.node_id, roles.name AS role_name,
+  SELECT users.id, users.display_name AS name, users.node_id, roles.key AS role_key, roles.name AS role_name,
     member.read_seq >= ${message.seq} AS seen
   FROM channel_members member JOIN users ON users.id = member.user_id JOIN roles ON roles.id = users.role_id
   WHERE member.channel_id = ${message.channelId} AND ${CAN_CHAT} AND users.id <> ${message.from}

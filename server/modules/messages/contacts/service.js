@@ -6,8 +6,10 @@ import { countRecipients, queryContactPage, queryMemberPage, queryRecipientPage 
 /** A user in a sibling branch of the tree is shown by name only. */
 const presentContactPage = ({ scope, tree }, page) => {
   const visibleNodeIds = new Set(scope.listInheritedNodeIds());
-  const presentContact = ({ id, name, nodeId, roleName }) =>
-    visibleNodeIds.has(nodeId) ? { id, name, roleName, nodeName: tree.nodesById.get(nodeId).name } : { id, name };
+  const presentContact = ({ id, name, nodeId, roleKey, roleName }) =>
+    visibleNodeIds.has(nodeId)
+      ? { id, name, roleKey, roleName, nodeName: tree.nodesById.get(nodeId).name }
+      : { id, name };
   return { ...page, data: page.data.map(presentContact) };
 };
 

@@ -11,13 +11,15 @@ export const useScheduleFormat = (node) => {
   const format = useFormat(node);
   const { formatDate, formatTime, formatQuantity } = format;
   const listTimes = ({ start, end, timezone }) => [formatTime(start, timezone), formatTime(end, timezone)];
+  const formatRangeDate = (date) =>
+    formatDate(date, date.startsWith(String(new Date().getFullYear())) ? "weekday" : "medium");
 
   return {
     ...format,
     formatShiftTimes: (shift) => listTimes(shift).join(" – "),
     formatShortShiftTimes: (shift) => listTimes(shift).map(shortenTime).join("–"),
     formatShiftHours: ({ start, end }) => formatQuantity(convertToHours(Date.parse(end) - Date.parse(start))),
-    formatDateRange: ({ from, to }) => [...new Set([from, to])].map((date) => formatDate(date, "weekday")).join(" – "),
+    formatDateRange: ({ from, to }) => [...new Set([from, to])].map(formatRangeDate).join(" – "),
     describeHours: (hours) => t("schedule.hours", { hours: formatQuantity(hours) }),
     describeCoverage: ({ scheduledHours, neededHours, sales }) =>
       sales === null

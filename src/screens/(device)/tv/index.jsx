@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import DisplayBoard from "#src/components/molecules/display/DisplayBoard/DisplayBoard.jsx";
 import DisplayMenu from "#src/components/molecules/display/DisplayMenu/DisplayMenu.jsx";
 import PairCodeForm from "#src/components/molecules/display/PairCodeForm/PairCodeForm.jsx";
+import TelevisionScale from "#src/components/molecules/display/TelevisionScale/TelevisionScale.jsx";
 import { fullScreen } from "../../../services/device/fullScreen";
 import { useDevicePairing } from "../useDevicePairing.js";
 import { useDisplayFeed } from "./useDisplayFeed.js";
@@ -26,7 +27,11 @@ const DisplayModeScreen = () => {
   if (token === null) {
     // Browsers allow full screen only just after a user's action, such as submitting the code.
     const pairScreen = (code) => pairDevice(code).then(() => fullScreen?.enter());
-    return <PairCodeForm kind="display" onPair={pairScreen} onExit={exitDisplayMode} />;
+    return (
+      <TelevisionScale>
+        <PairCodeForm kind="display" onPair={pairScreen} onExit={exitDisplayMode} />
+      </TelevisionScale>
+    );
   }
   return (
     <>

@@ -1,3 +1,4 @@
+import { defineVoidRequest } from "#src/store/recordRequests.js";
 import { defineQuery, defineRequest } from "#src/store/requests.js";
 
 export const useDevices = defineQuery({
@@ -10,8 +11,4 @@ export const useCreateDevice = defineRequest((body) => ({ method: "POST", url: "
 
 export const useRenameDevice = defineRequest((id, body) => ({ method: "PATCH", url: `/display-devices/${id}`, body }));
 
-export const useRevokeDevice = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/display-devices/${id}/void`,
-  body: { reason },
-}));
+export const useRevokeDevice = defineVoidRequest("/display-devices");

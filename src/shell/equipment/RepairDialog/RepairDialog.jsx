@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { MAX_TICKET_PHOTOS, ticketSchema } from "#core/equipment/schemas.js";
+import { ticketSchema } from "#core/equipment/schemas.js";
 import FormDialog from "#molecules/FormDialog";
 import FormField from "#molecules/FormField";
 import InlineMessage from "#molecules/InlineMessage";
 import SelectField from "#molecules/SelectField";
-import PhotoField from "#shell/PhotoField";
 import TicketCard from "#src/components/molecules/equipment/TicketCard/TicketCard.jsx";
 import { useSchemaForm } from "#src/hooks/useSchemaForm.js";
+import RepairFields from "../RepairFields/RepairFields.jsx";
 
 const AssetField = ({ assets, value, onChange, ...props }) => {
   const { t } = useTranslation();
@@ -59,14 +59,7 @@ const RepairDialog = ({ defaults, assets = [], openTickets = [], onOpenTicket, o
       {openTickets.map((ticket) => (
         <TicketCard key={ticket.id} ticket={ticket} onOpen={!form.isDirty && leaveForTicket} />
       ))}
-      <FormField form={form} name="description" label={t("equipment.report.description")} multiline />
-      <FormField
-        form={form}
-        name="photoUrls"
-        as={PhotoField}
-        label={t("equipment.report.photos")}
-        maxCount={MAX_TICKET_PHOTOS}
-      />
+      <RepairFields form={form} />
     </FormDialog>
   );
 };

@@ -10,6 +10,7 @@ import MessageRow from "#src/components/molecules/messages/MessageRow/MessageRow
 import { useSession } from "#src/store/session.js";
 import { colors } from "#src/theme/palette.js";
 import { describeProblem } from "#src/utils/problems.js";
+import { selectAnchoredRows } from "./anchoredRows";
 import DraftComposer from "./DraftComposer.jsx";
 import MessageDialog from "./MessageDialog.jsx";
 import SeenReceipt from "./SeenReceipt.jsx";
@@ -17,9 +18,9 @@ import { styles } from "./styles.js";
 import UnsentMessageDialog from "./UnsentMessageDialog.jsx";
 import { useConversation } from "./useConversation.js";
 
-const SCROLLED_BACK_OFFSET = 400;
+const SCROLLED_BACK_OFFSET = 120;
 // The list is inverted: offset 0 is the newest message, and a reader who has scrolled back stays in place.
-const POSITION_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+const POSITION_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: SCROLLED_BACK_OFFSET };
 
 // A sent message keeps the key that it had as an outbox entry.
 const getRowKey = ({ message }) => message.clientId ?? message.id;
@@ -30,13 +31,18 @@ const Conversation = ({ channel }) => {
   const { user } = useSession();
   const { rows, messages, problem, isLoadingOlder, catchUp, loadOlderMessages } = useConversation(channel);
   const listRef = useRef(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  // The key of the newest row at the time the reader scrolled back, or null while they are at the end.
+  const [anchorKey, setAnchorKey] = useState(null);
+  const arrivedCount = anchorKey === null ? 0 : Math.max(rows.map(getRowKey).indexOf(anchorKey), 0);
+  const listedRows = selectAnchoredRows(rows, arrivedCount);
   const [selectedId, setSelectedId] = useState(null);
   const selectedMessage = rows.find(({ message }) => message.id === selectedId && !message.deleted)?.message;
-  const lastMessage = rows[0]?.message;
+  const lastMessage = listedRows[0]?.message;
   const showsReceipt = lastMessage?.from === user.id && !lastMessage.entry && !lastMessage.deleted;
 
   const scrollToNewest = () => listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  const updateAnchor = ({ nativeEvent: { contentOffset } }) =>
+    setAnchorKey(contentOffset.y > SCROLLED_BACK_OFFSET ? (anchorKey ?? getRowKey(rows[0])) : null);
   const closeDialog = () => setSelectedId(null);
   const renderRow = ({ item: row }) => (
     <MessageRow
@@ -67,7 +73,7 @@ const Conversation = ({ channel }) => {
           <FlatList
             ref={listRef}
             inverted
-            data={rows}
+            data={listedRows}
             keyExtractor={getRowKey}
             renderItem={renderRow}
             initialNumToRender={20}
@@ -75,7 +81,7 @@ const Conversation = ({ channel }) => {
             maintainVisibleContentPosition={POSITION_ANCHOR}
             tabIndex={0}
             scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) => setIsScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_OFFSET)}
+            onScroll={updateAnchor}
             onEndReached={loadOlderMessages}
             onEndReachedThreshold={1}
             contentContainerStyle={styles.list}
@@ -89,10 +95,11 @@ const Conversation = ({ channel }) => {
             }
           />
         )}
-        {isScrolledBack && (
+        {anchorKey !== null && (
           <IconButton
             icon="arrow-down"
             label={t("messages.jumpToNewest")}
+            badgeCount={arrivedCount}
             onPress={scrollToNewest}
             style={styles.jump}
           />

@@ -9,6 +9,9 @@ import Text from "#atoms/Text";
 import TimeField from "#atoms/TimeField";
 import { deriveEnd, parseWallClock } from "#core/calendar/entryForm.js";
 import FormField from "#molecules/FormField";
+import { useLayout } from "#src/theme/sizes.js";
+
+const TWO_COLUMN_MIN_WIDTH = 360;
 
 const measureDurationMs = ({ start, startTime, end, endTime }) =>
   parseWallClock(end, endTime) - parseWallClock(start, startTime);
@@ -18,6 +21,7 @@ const TimingFields = ({ form, timezone }) => {
   const { t } = useTranslation();
   const [allDay, type] = useWatch({ control: form.control, name: ["allDay", "type"] });
   const [durationMs, setDurationMs] = useState(() => measureDurationMs(form.getValues()));
+  const { width } = useLayout();
   const isTask = type === "task";
 
   const storeDuration = () => setDurationMs(measureDurationMs(form.getValues()));
@@ -29,7 +33,7 @@ const TimingFields = ({ form, timezone }) => {
   return (
     <Card>
       <FormField form={form} name="allDay" as={SwitchField} label={t("calendar.allDay")} />
-      <Grid columns={2}>
+      <Grid columns={width < TWO_COLUMN_MIN_WIDTH ? 1 : 2}>
         <FormField form={form} name="start" as={DateField} label={t("calendar.startDate")} onChange={moveEnd} />
         {!allDay && (
           <FormField form={form} name="startTime" as={TimeField} label={t("calendar.startTime")} onChange={moveEnd} />

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import Text from "#atoms/Text";
 import RecordCard from "#molecules/RecordCard";
 import { useFormat } from "#src/hooks/useFormat.js";
 import TagList from "#molecules/TagList";
@@ -25,22 +26,24 @@ const AssetCard = ({ asset, onPress }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const details = [
-    asset.nodeName,
     asset.ageMonths !== null && t("equipment.ageOf", { age: describeAge(t, asset) }),
     asset.remainingDays !== null && t("equipment.lifeLeft", { life: describeRemainingLife(t, asset) }),
-  ];
+  ].filter(Boolean);
+  const tags = listAssetTags(t, asset);
   const activeTone = asset.overdue || asset.nearEndOfLife ? "warning" : "action";
   return (
     <RecordCard
       title={asset.name}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={asset.nodeName}
       figure={hasNextService(asset) ? formatDate(asset.nextService, "short") : undefined}
       figureCaption={t("equipment.nextService")}
       figureColor={asset.overdue ? "danger" : "action"}
-      tags={listAssetTags(t, asset)}
       tone={asset.retiredOn ? "neutral" : activeTone}
       onPress={onPress}
-    />
+    >
+      {details.length > 0 && <Text variant="caption">{details.join("\n")}</Text>}
+      {tags.some(Boolean) && <TagList tags={tags} />}
+    </RecordCard>
   );
 };
 

@@ -14,10 +14,11 @@ const AssetTagDialog = ({ asset, restaurantName, onPrint, onClose }) => {
   const svgRef = useRef(null);
   const lines = [restaurantName, asset.serialNumber].filter(Boolean);
   const caption = t("equipment.tag.caption");
-  const printTag = async () =>
-    onPrint(
-      buildAssetTagHtml({ title: asset.name, lines, caption, qrCodeBase64: await renderSvgToPng(svgRef.current) }),
-    );
+  const printTag = async () => {
+    const qrCodeBase64 = await renderSvgToPng(svgRef.current);
+    // Not awaited, so that the dialog closes: an iPad shows the print popover beneath an open Modal.
+    onPrint(buildAssetTagHtml({ title: asset.name, lines, caption, qrCodeBase64 }));
+  };
 
   return (
     <ConfirmDialog

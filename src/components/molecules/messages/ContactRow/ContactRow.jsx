@@ -4,10 +4,11 @@ import Icon from "#atoms/Icon";
 import Tag from "#atoms/Tag";
 import Text from "#atoms/Text";
 import Touchable from "#atoms/Touchable";
+import { getRoleName } from "#src/utils/roles.js";
 import { styles } from "./styles.js";
 
 /** A person. With `isChecked` defined it is a checkbox. `asCard` gives it a surface of its own. */
-const ContactRow = ({ contact: { name, roleName, nodeName }, tag, isChecked, asCard = false, onPress }) => {
+const ContactRow = ({ contact: { name, roleKey, roleName, nodeName }, tag, isChecked, asCard = false, onPress }) => {
   const isCheckbox = isChecked !== undefined;
   return (
     <Touchable
@@ -21,7 +22,9 @@ const ContactRow = ({ contact: { name, roleName, nodeName }, tag, isChecked, asC
         <Text variant="title" numberOfLines={1}>
           {name}
         </Text>
-        {Boolean(roleName) && <Text variant="caption">{`${roleName} · ${nodeName}`}</Text>}
+        {Boolean(roleName) && (
+          <Text variant="caption">{`${getRoleName({ key: roleKey, name: roleName })} · ${nodeName}`}</Text>
+        )}
       </Column>
       {Boolean(tag) && <Tag label={tag} tone="action" />}
       {isCheckbox && (

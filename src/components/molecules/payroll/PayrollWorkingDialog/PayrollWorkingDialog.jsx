@@ -38,6 +38,14 @@ const PayrollWorkingDialog = ({ title, query, onOpenTimesheet, onClose, children
           {t("payroll.premium", { hours: formatHours(week.overtimeHours), rate: formatMoney(week.averageRate) })}
         </Text>
       )}
+      {week.adjustment && (
+        <Text variant="caption">
+          {t("payroll.adjustment", {
+            hours: formatHours(week.adjustment.overtimeHours),
+            amount: week.adjustment.gross ? formatMoney(week.adjustment.gross) : "—",
+          })}
+        </Text>
+      )}
     </Column>
   );
   const renderWorking = (working) => (

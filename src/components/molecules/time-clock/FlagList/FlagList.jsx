@@ -15,6 +15,7 @@ const FLAG_ICONS = {
   openOver16h: "alert-circle-outline",
   longSpan: "hourglass-outline",
   missingRate: "cash-outline",
+  closedWithoutRate: "lock-closed-outline",
   held: "hand-left-outline",
   clockDrift: "phone-portrait-outline",
 };

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
+import Row from "#atoms/Row";
 import { chooseDisplayNode } from "#core/calendar/agenda.js";
 import ListRow from "#molecules/ListRow";
 import OptionDialog from "#molecules/OptionDialog";
@@ -90,11 +91,13 @@ const EntryScreen = () => {
         />
       )}
       {canEdit && (
-        <Button
-          variant="danger"
-          label={entry.repeat ? t("calendar.removeSeries") : t("remove")}
-          onPress={() => setIsVoiding(true)}
-        />
+        <Row>
+          <Button
+            variant="danger"
+            label={entry.repeat ? t("calendar.removeSeries") : t("remove")}
+            onPress={() => setIsVoiding(true)}
+          />
+        </Row>
       )}
       {isChoosingExtent && (
         <OptionDialog

@@ -1,5 +1,6 @@
 import { useCorrectedClock } from "#src/store/device.js";
 import { useEnqueueEntry } from "#src/store/outbox/hooks.js";
+import { defineSaveRequest, defineVoidRequest } from "#src/store/recordRequests.js";
 import { defineQuery, defineRequest } from "#src/store/requests.js";
 
 export const useAgendaQuery = defineQuery({
@@ -12,9 +13,7 @@ export const useCalendarEntry = defineQuery({
   topics: ["calendarEntry"],
 });
 
-export const useSaveEntry = defineRequest((id, body) =>
-  id ? { method: "PATCH", url: `/calendar-entries/${id}`, body } : { method: "POST", url: "/calendar-entries", body },
-);
+export const useSaveEntry = defineSaveRequest("/calendar-entries");
 
 export const useSplitEntry = defineRequest((id, body) => ({
   method: "POST",
@@ -28,11 +27,7 @@ export const useSkipOccurrence = defineRequest((id, body) => ({
   body,
 }));
 
-export const useVoidEntry = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/calendar-entries/${id}/void`,
-  body: { reason },
-}));
+export const useVoidEntry = defineVoidRequest("/calendar-entries");
 
 /** Returns `enqueueMark({ entryId, date, nodeId, done }, title)`. Every mark goes through the outbox, online or not. */
 export const useEnqueueMark = () => {

@@ -1,4 +1,5 @@
 import { convertPostDates } from "#core/display/posts.js";
+import { defineVoidRequest } from "#src/store/recordRequests.js";
 import { definePagedQuery, defineQuery, defineRequest } from "#src/store/requests.js";
 
 const POST_PAGE_SIZE = 12;
@@ -27,17 +28,9 @@ export const usePosts = definePagedQuery({
 
 export const useAwardPoints = defineRequest((body) => ({ method: "POST", url: "/point-entries", body }));
 
-export const useVoidPointEntry = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/point-entries/${id}/void`,
-  body: { reason },
-}));
+export const useVoidPointEntry = defineVoidRequest("/point-entries");
 
-export const useVoidPost = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/display-posts/${id}/void`,
-  body: { reason },
-}));
+export const useVoidPost = defineVoidRequest("/display-posts");
 
 /** Saves postFormSchema `values` over `post`, which has no id when it is new. `initialValues` are the form's defaults. */
 export const useSavePost = defineRequest(({ post, values, initialValues, restaurant }) => {

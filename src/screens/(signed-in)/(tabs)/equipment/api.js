@@ -1,5 +1,6 @@
 import { useCorrectedClock } from "#src/store/device.js";
 import { useEnqueueEntry } from "#src/store/outbox/hooks.js";
+import { defineActionRequest, defineSaveRequest, defineVoidRequest } from "#src/store/recordRequests.js";
 import { definePagedQuery, defineQuery, defineRequest } from "#src/store/requests.js";
 import { createId } from "#src/utils/ids.js";
 
@@ -44,31 +45,17 @@ export const useEquipmentSettings = defineQuery({
   topics: ["equipmentSettings"],
 });
 
-export const useSaveAsset = defineRequest((id, body) =>
-  id ? { method: "PATCH", url: `/assets/${id}`, body } : { method: "POST", url: "/assets", body },
-);
+export const useSaveAsset = defineSaveRequest("/assets");
 
-export const useAssetAction = defineRequest((id, action, body) => ({
-  method: "POST",
-  url: `/assets/${id}/${action}`,
-  body,
-}));
+export const useAssetAction = defineActionRequest("/assets");
 
 export const useLogService = defineRequest((body) => ({ method: "POST", url: "/service-records", body }));
 
-export const useVoidService = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/service-records/${id}/void`,
-  body: { reason },
-}));
+export const useVoidService = defineVoidRequest("/service-records");
 
 export const useUpdateTicket = defineRequest((id, body) => ({ method: "PATCH", url: `/repair-tickets/${id}`, body }));
 
-export const useTicketAction = defineRequest((id, action, body) => ({
-  method: "POST",
-  url: `/repair-tickets/${id}/${action}`,
-  body,
-}));
+export const useTicketAction = defineActionRequest("/repair-tickets");
 
 export const useSaveEquipmentSettings = defineRequest((body) => ({
   method: "PATCH",

@@ -1,4 +1,6 @@
+import { useTranslation } from "react-i18next";
 import { useEnqueueEntry, useEnqueueUpload } from "#src/store/outbox/hooks.js";
+import { defineSaveRequest, defineVoidRequest } from "#src/store/recordRequests.js";
 import { definePagedQuery, defineQuery, defineRequest } from "#src/store/requests.js";
 import { createId } from "#src/utils/ids.js";
 
@@ -15,21 +17,28 @@ export const useSharedFolders = defineQuery({
   allPages: true,
 });
 
-export const useSaveSharedItem = defineRequest((id, body) =>
-  id ? { method: "PATCH", url: `/shared-items/${id}`, body } : { method: "POST", url: "/shared-items", body },
-);
+export const useSaveSharedItem = defineSaveRequest("/shared-items");
 
-export const useVoidSharedItem = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/shared-items/${id}/void`,
-  body: { reason },
-}));
+export const useVoidSharedItem = defineVoidRequest("/shared-items");
 
 export const useCreateFolder = defineRequest((body) => ({ method: "POST", url: "/shared-folders", body }));
 
 export const useMoveFolder = defineRequest((body) => ({ method: "POST", url: "/shared-folders/move", body }));
 
 export const useRemoveFolder = defineRequest((body) => ({ method: "POST", url: "/shared-folders/remove", body }));
+
+/** Voids an item whose upload was discarded. It is queued, because discarding works offline. */
+export const useEnqueueItemRemoval = () => {
+  const { t } = useTranslation();
+  const enqueueEntry = useEnqueueEntry();
+  return ({ id, name }) =>
+    enqueueEntry({
+      kind: "sharedItemRemoval",
+      meta: { itemId: id },
+      summary: { key: "files.removalSummary", params: { name } },
+      request: { method: "POST", url: `/shared-items/${id}/void`, body: { reason: t("files.uploadDiscarded") } },
+    });
+};
 
 /** The bytes and the record both go through the outbox, so an upload survives a lost connection and a restart. */
 export const useEnqueueSharedFile = () => {

@@ -6,6 +6,7 @@ import Text from "#atoms/Text";
 import { LIMITS } from "#core/common/limits.js";
 import { getFolderName, splitFolder } from "#core/files/folders.js";
 import ActionTiles from "#molecules/ActionTiles";
+import ConfirmDialog from "#molecules/ConfirmDialog";
 import RecordList from "#molecules/RecordList";
 import Screen from "#shell/Screen";
 import FolderCard from "#src/components/molecules/files/FolderCard/FolderCard.jsx";
@@ -15,6 +16,7 @@ import UploadDialog from "#src/components/molecules/files/UploadDialog/UploadDia
 import { useNodeOptions } from "#src/hooks/useNodeOptions.js";
 import SharedItemCard from "#src/shell/files/SharedItemCard/SharedItemCard.jsx";
 import { usePermission, useSelectedNode } from "#src/store/session.js";
+import { useDiscardSharedFile } from "./useDiscardSharedFile.js";
 import { useFileActions } from "./useFileActions.js";
 import { useFolderContents } from "./useFolderContents.js";
 
@@ -29,6 +31,8 @@ const FilesScreen = () => {
   const [isChoosingUpload, setIsChoosingUpload] = useState(false);
   const { query, records, folders, isSearching } = useFolderContents({ nodeId, folder, searchText });
   const actions = useFileActions(nodeId);
+  const { discardSharedFile } = useDiscardSharedFile();
+  const [discardedItem, setDiscardedItem] = useState(null);
   const closeEditor = () => setEditedRecord(null);
 
   const placement = { nodeId, folder };
@@ -63,6 +67,7 @@ const FilesScreen = () => {
         showsFolder={isSearching}
         onOpen={() => actions.openRecord(record)}
         onEdit={isEditable && (() => setEditedRecord(record))}
+        onDiscard={() => setDiscardedItem(record)}
       />
     );
   };
@@ -106,6 +111,16 @@ const FilesScreen = () => {
           onSave={actions.saveItem}
           onVoid={actions.voidItem}
           onClose={closeEditor}
+        />
+      )}
+      {discardedItem && (
+        <ConfirmDialog
+          title={discardedItem.name}
+          message={t("sync.discardQuestion")}
+          confirmLabel={t("discard")}
+          destructive
+          onConfirm={() => discardSharedFile(discardedItem)}
+          onClose={() => setDiscardedItem(null)}
         />
       )}
       {isChoosingUpload && (

@@ -15,6 +15,7 @@ export const useFolderContents = ({ nodeId, folder, searchText }) => {
     .filter(({ status }) => query.data || status === "waiting")
     .map(({ request }) => ({ ...request.body, isUploading: true, isQueued: true }))
     .filter((queued) => !syncedItems.some((synced) => synced.id === queued.id));
+  const removedIds = useQueuedEntries(["sharedItemRemoval"], query).map(({ meta }) => meta.itemId);
 
   const filterShown = (records, getFolder) =>
     search
@@ -25,11 +26,12 @@ export const useFolderContents = ({ nodeId, folder, searchText }) => {
     id: summary.folder,
     kind: "folder",
   }));
+  const items = [...filterShown(queuedItems, (item) => item.folder), ...syncedItems];
 
   return {
     query: folderQuery.data ? query : folderQuery,
     folders,
-    records: [...subfolders, ...filterShown(queuedItems, (item) => item.folder), ...syncedItems],
+    records: [...subfolders, ...items.filter(({ id }) => !removedIds.includes(id))],
     isSearching: Boolean(search),
   };
 };

@@ -1,6 +1,7 @@
 import { FORM_PERMISSIONS } from "#core/forms/schemas.js";
 import { useCorrectedClock } from "#src/store/device.js";
 import { useEnqueueEntry } from "#src/store/outbox/hooks.js";
+import { defineActionRequest, defineSaveRequest } from "#src/store/recordRequests.js";
 import { definePagedQuery, defineQuery, defineRequest } from "#src/store/requests.js";
 import { usePermission, useRestaurant } from "#src/store/session.js";
 import { useAssetNames } from "../equipment/api.js";
@@ -58,12 +59,6 @@ export const useFormsOfflineData = () => {
   useTemplates(id, options);
   useAssetNames(id, { skip: !usePermission("forms.fill") });
 };
-
-const defineSaveRequest = (url) =>
-  defineRequest((id, body) => (id ? { method: "PATCH", url: `${url}/${id}`, body } : { method: "POST", url, body }));
-
-const defineActionRequest = (url) =>
-  defineRequest((id, action, body) => ({ method: "POST", url: `${url}/${id}/${action}`, body }));
 
 export const useSaveTemplate = defineSaveRequest("/form-templates");
 

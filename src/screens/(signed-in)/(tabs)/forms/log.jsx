@@ -72,6 +72,7 @@ const LogScreen = () => {
   const footer = (
     <>
       <Button
+        grow
         variant="secondary"
         icon="download-outline"
         label={t("exportCsv")}
@@ -80,6 +81,7 @@ const LogScreen = () => {
         onPress={exportLog}
       />
       <Button
+        grow
         icon="print-outline"
         label={t("forms.log.print")}
         disabled={!hasResults}

@@ -1,17 +1,14 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import RecordCard from "#molecules/RecordCard";
 import RecordList from "#molecules/RecordList";
 import Screen from "#shell/Screen";
+import NoticeCard from "#src/components/molecules/inbox/NoticeCard/NoticeCard.jsx";
 import { useAction } from "#src/hooks/useAction.js";
-import { useFormat } from "#src/hooks/useFormat.js";
 import { useSelectNode, useSession } from "#src/store/session.js";
-import { describeNotice } from "#src/utils/notices.js";
 import { useMarkNoticesRead, useNotices } from "./api.js";
 
 const InboxScreen = () => {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useFormat();
   const { nodes } = useSession().scope;
   const selectNode = useSelectNode();
   const query = useNotices();
@@ -29,15 +26,7 @@ const InboxScreen = () => {
   };
   const renderNotice = (notice) => {
     const nodeName = nodes.length > 1 && nodes.find((node) => node.id === notice.nodeId)?.name;
-    return (
-      <RecordCard
-        title={describeNotice(notice)}
-        subtitle={[nodeName, formatRelativeTime(notice.createdAt)].filter(Boolean).join(" · ")}
-        tone={notice.readAt ? "neutral" : "warning"}
-        tags={[!notice.readAt && { label: t("inbox.new"), tone: "warning" }]}
-        onPress={() => openNotice(notice)}
-      />
-    );
+    return <NoticeCard notice={notice} nodeName={nodeName} onPress={() => openNotice(notice)} />;
   };
 
   return (

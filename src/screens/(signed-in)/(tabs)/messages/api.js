@@ -1,4 +1,5 @@
 import { useChannels } from "#src/store/messages/channels.js";
+import { defineVoidRequest } from "#src/store/recordRequests.js";
 import { definePagedQuery, defineQuery, defineRequest } from "#src/store/requests.js";
 
 export { useChannels, useCreateChannel, useUnreadMessageCount } from "#src/store/messages/channels.js";
@@ -44,11 +45,7 @@ export const useUpdateGroup = defineRequest((id, body) => ({ method: "PATCH", ur
 
 export const useLeaveGroup = defineRequest((id) => ({ method: "POST", url: `/channels/${id}/leave` }));
 
-export const useCloseGroup = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/channels/${id}/void`,
-  body: { reason },
-}));
+export const useCloseGroup = defineVoidRequest("/channels");
 
 export const useSetMuted = defineRequest((id, muted) => ({
   method: "POST",

@@ -1,3 +1,4 @@
+import { defineVoidRequest } from "#src/store/recordRequests.js";
 import { defineQuery, defineRequest } from "#src/store/requests.js";
 import { HOURS_TOPICS } from "../time-clock/api.js";
 
@@ -22,8 +23,4 @@ export const useFetchPayrollCsv = defineRequest((name, params) => ({
 
 export const useClosePeriod = defineRequest((body) => ({ method: "POST", url: "/payroll-periods", body }));
 
-export const useReopenPeriod = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/payroll-periods/${id}/void`,
-  body: { reason },
-}));
+export const useReopenPeriod = defineVoidRequest("/payroll-periods");

@@ -41,6 +41,7 @@ const PayrollProblems = ({ problems }) => {
   const [unratedProblem, setUnratedProblem] = useState(null);
 
   const getPressHandler = (problem) => {
+    if (problem.kind === "closedWithoutRate") return undefined;
     if (problem.kind === "missingRate") return canSetPay ? () => setUnratedProblem(problem) : undefined;
     return canEditTime ? () => openTimesheet(problem) : undefined;
   };

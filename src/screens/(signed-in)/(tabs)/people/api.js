@@ -1,3 +1,4 @@
+import { defineSaveRequest } from "#src/store/recordRequests.js";
 import { defineQuery, defineRequest } from "#src/store/requests.js";
 
 const buildEmployeeUrl = (id, path = "") => `/employees/${encodeURIComponent(id)}${path}`;
@@ -15,9 +16,7 @@ export const useEmployee = defineQuery({
 });
 
 /** Creates the employee when `id` is undefined. */
-export const useSaveEmployee = defineRequest((id, body) =>
-  id ? { method: "PATCH", url: buildEmployeeUrl(id), body } : { method: "POST", url: "/employees", body },
-);
+export const useSaveEmployee = defineSaveRequest("/employees");
 
 /** `action` is "pay-rates", "invite", "terminate", "rehire" or "void". */
 export const useEmployeeAction = defineRequest((id, action, body) => ({

@@ -7,6 +7,7 @@ import RecordList from "#molecules/RecordList";
 import Screen from "#shell/Screen";
 import OutboxCard from "#src/components/molecules/sync/OutboxCard/OutboxCard.jsx";
 import { useOutboxActions, useOutboxEntries } from "#src/store/outbox/hooks.js";
+import { useDiscardSharedFile } from "../files/useDiscardSharedFile.js";
 
 const SyncScreen = () => {
   const { t } = useTranslation();
@@ -14,7 +15,12 @@ const SyncScreen = () => {
   const { retryEntry, discardEntry, sendWaitingEntries } = useOutboxActions();
   const [discardedEntry, setDiscardedEntry] = useState(null);
   const isWaiting = entries.some((entry) => entry.status === "waiting");
+  const { findSharedFile, discardSharedFile } = useDiscardSharedFile();
 
+  const confirmDiscard = () => {
+    const sharedFile = findSharedFile(discardedEntry.id);
+    return sharedFile ? discardSharedFile(sharedFile) : discardEntry(discardedEntry.id);
+  };
   const renderEntry = (entry) => (
     <OutboxCard
       entry={entry}
@@ -45,7 +51,7 @@ const SyncScreen = () => {
           message={t("sync.discardQuestion")}
           confirmLabel={t("discard")}
           destructive
-          onConfirm={() => discardEntry(discardedEntry.id)}
+          onConfirm={confirmDiscard}
           onClose={() => setDiscardedEntry(null)}
         />
       )}

@@ -136,6 +136,7 @@ const AssetDetail = ({ asset, restaurant, canEdit }) => {
   const [openManual] = useAction(() =>
     isUploadedManual(manualUrl) ? openMedia(manualUrl) : openBrowserAsync(manualUrl),
   );
+  const [printTag] = useAction(printHtml);
   const [isTagOpen, setIsTagOpen] = useState(false);
   if (asset.voidedAt) return <InlineMessage tone="neutral" text={`${t("voided")}: ${asset.voidReason}`} />;
   return (
@@ -149,7 +150,7 @@ const AssetDetail = ({ asset, restaurant, canEdit }) => {
         <AssetTagDialog
           asset={asset}
           restaurantName={restaurant?.name}
-          onPrint={printHtml}
+          onPrint={printTag}
           onClose={() => setIsTagOpen(false)}
         />
       )}

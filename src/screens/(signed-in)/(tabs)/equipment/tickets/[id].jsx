@@ -17,6 +17,7 @@ import { TICKET_STATUS_STYLES } from "#src/components/molecules/equipment/ticket
 import TicketTimeline from "#src/components/molecules/equipment/TicketTimeline/TicketTimeline.jsx";
 import { useAction } from "#src/hooks/useAction.js";
 import { useFormat } from "#src/hooks/useFormat.js";
+import EditReportDialog from "#src/shell/equipment/EditReportDialog/EditReportDialog.jsx";
 import TicketFacts from "#src/shell/equipment/TicketFacts/TicketFacts.jsx";
 import { useDraft, useSaveDraft } from "#src/store/device.js";
 import { useNode, usePermission } from "#src/store/session.js";
@@ -67,7 +68,7 @@ const StatusPanel = ({ ticket }) => {
             <Button
               grow
               variant={isOpen && !needsApproval ? "light" : "glass"}
-              label={t(isOpen && !needsApproval ? "equipment.ticket.assign" : "edit")}
+              label={t(isOpen && !needsApproval ? "equipment.ticket.assign" : "equipment.ticket.changeAssignment")}
               onPress={() => setDialog("assign")}
             />
           )}
@@ -148,6 +149,14 @@ const TicketScreen = () => {
   const restaurant = useNode(query.data?.nodeId);
   const canEdit = usePermission("equipment.edit");
   const canOpenForm = usePermission("forms.assign");
+  const updateTicket = useUpdateTicket();
+  const [isEditing, setIsEditing] = useState(false);
+  const isEditable = canEdit && Boolean(query.data) && !query.data.closedAt && !query.data.voidedAt;
+  const editAction = isEditable && {
+    icon: "create-outline",
+    label: t("equipment.report.edit"),
+    onPress: () => setIsEditing(true),
+  };
   const renderTicket = (ticket) => (
     <>
       {ticket.voidedAt ? (
@@ -163,6 +172,13 @@ const TicketScreen = () => {
       <TicketTimeline ticket={ticket} restaurant={restaurant} />
       {!ticket.voidedAt && <CommentForm ticketId={ticket.id} />}
       {!ticket.voidedAt && canEdit && <CloseAction ticket={ticket} />}
+      {isEditing && (
+        <EditReportDialog
+          ticket={ticket}
+          onSave={(values) => updateTicket(ticket.id, values)}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </>
   );
   return (
@@ -170,6 +186,7 @@ const TicketScreen = () => {
       title={t("equipment.ticket.title")}
       subtitle={[query.data?.assetName, restaurant?.name].filter(Boolean).join(" · ")}
       width="form"
+      actions={[editAction]}
     >
       <QueryState query={query}>{renderTicket}</QueryState>
     </Screen>
