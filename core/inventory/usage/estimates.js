@@ -1,7 +1,7 @@
 // Estimates never post to the ledger. Rates are floating point; an estimate becomes a decimal before it meets stock.
 import Big from "big.js";
-import { roundAmount, roundQuantity, sumDecimals } from "../../common/decimal.js";
-import { calculateValue } from "../ledger/state.js";
+import { roundQuantity } from "../../common/decimal.js";
+import { calculateLineValue } from "../lines.js";
 
 export const USAGE_HISTORY_DAY_COUNT = 56;
 
@@ -39,35 +39,17 @@ export const estimateUse = (span, earlierIntervals, dailyUse) => {
   return { method, qty: roundQuantity(qty) };
 };
 
-const explainCount = ({ level, sales }, { method, qty }) => {
-  const [variance, expectedUse, unitCost] = [level.qty, qty, level.unitCost].map((decimal) => new Big(decimal));
-  const unexplained = variance.plus(expectedUse);
-  const [value, unexplainedValue] = [variance, unexplained].map((quantity) => calculateValue(quantity, unitCost));
-  return { method, sales, variance, expectedUse, unexplained, value, unexplainedValue };
-};
-
 /**
- * Compares the variance of an item's counts dated `from` or later with their expected use.
- * Counts whose use is unknown are left out, so `unexplained = variance + expectedUse`.
+ * Compares the variance of each of an item's counts dated `from` or later with its expected use.
+ * Counts whose use is unknown are left out. `unexplainedValue` is the value of `variance + expectedUse`.
  */
-export const explainVariance = (intervals, { from, dailyUse }) => {
-  const counts = [];
-  for (const [index, interval] of intervals.entries()) {
-    if (interval.level.date < from) continue;
-    const estimate = estimateUse(interval, intervals.slice(0, index), dailyUse);
-    if (estimate.method !== "unknown") counts.push(explainCount(interval, estimate));
-  }
-  if (counts.length === 0) return null;
-
-  const sumField = (key) => sumDecimals(counts.map((count) => count[key]));
-  const hasSales = counts.every((count) => count.sales !== null);
-  return {
-    methods: [...new Set(counts.map((count) => count.method))],
-    variance: roundQuantity(sumField("variance")),
-    value: roundAmount(sumField("value")),
-    expectedUse: roundQuantity(sumField("expectedUse")),
-    unexplained: roundQuantity(sumField("unexplained")),
-    unexplainedValue: roundAmount(sumField("unexplainedValue")),
-    sales: hasSales ? roundAmount(sumField("sales")) : null,
-  };
-};
+export const explainCounts = (intervals, { from, dailyUse }) =>
+  intervals.flatMap((interval, countIndex) => {
+    const { date, qty: variance, unitCost } = interval.level;
+    if (date < from) return [];
+    const { method, qty: expectedUse } = estimateUse(interval, intervals.slice(0, countIndex), dailyUse);
+    if (method === "unknown") return [];
+    const value = calculateLineValue(variance, unitCost);
+    const unexplainedValue = calculateLineValue(new Big(variance).plus(expectedUse), unitCost);
+    return { date, countIndex, method, sales: interval.sales, variance, value, expectedUse, unexplainedValue };
+  });

@@ -56,6 +56,14 @@ describe("unexplained loss", () => {
     await assertNothingFound((await createCountedPatties(200)).owner, "unexplainedLoss");
   });
 
+  test("shows the new name of an item that was renamed at another restaurant", async () => {
+    const { owner, second } = await createCountedPatties(190);
+    const sisterItem = await second.addItem(-3, 1000);
+    await listInsights(owner, "unexplainedLoss");
+    await owner.patch(`/items/${sisterItem.id}`, { name: "Angus patty" });
+    assert.equal((await listInsights(owner, "unexplainedLoss"))[0].params.name, "Angus patty");
+  });
+
   const CORRECTIONS = {
     "the items sold are corrected": ({ first }) => sellBurgers(first, 810),
     "the recipe is corrected": ({ owner, recipe, line }) =>

@@ -19,7 +19,7 @@ export const listMovementsSince = (db, ranges) =>
     ) movement
     ORDER BY movement.id`);
 
-/** Appends `movements`, adds them to both rollups and stores each item's state, in one round trip. */
+/** Appends `movements`, updates both rollups, outdates cached usage and stores each item's state, in one round trip. */
 export const writePosting = (db, { movements, statesByItemId }) =>
   db.execute(sql`
     WITH posted AS (
@@ -28,7 +28,7 @@ export const writePosting = (db, { movements, statesByItemId }) =>
       SELECT * FROM json_to_recordset(${JSON.stringify(movements)}) AS movement("nodeId" uuid, "itemId" uuid,
         at timestamptz, date date, sequence integer, "entrySequence" integer, kind text, role text, account text,
         "sourceId" uuid, level numeric, qty numeric, "unitCost" numeric, value numeric, residue numeric)
-      RETURNING node_id, item_id, date, account, qty, value, residue
+      RETURNING node_id, item_id, date, account, level, qty, value, residue
     ), days AS (
       INSERT INTO stock_days AS day (node_id, date, opening, received, transfer_in, transfer_out, waste, variance,
         net_change)
@@ -52,6 +52,9 @@ export const writePosting = (db, { movements, statesByItemId }) =>
       FROM posted WHERE account = 'variance' GROUP BY node_id, month, item_id
       ON CONFLICT (node_id, month, item_id)
       DO UPDATE SET qty = total.qty + excluded.qty, value = total.value + excluded.value
+    ), changes AS (
+      INSERT INTO usage_changes (node_id, date)
+      SELECT node_id, min(date) FROM posted WHERE level IS NOT NULL GROUP BY node_id
     )
     -- A look-up by key instead of a join, whose plan is quadratic while the table has no statistics.
     UPDATE items SET (on_hand, opening_cost, unit_cost, purchase_cost, last_sequence, baseline_sequence, last_moved_at,

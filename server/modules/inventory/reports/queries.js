@@ -1,15 +1,7 @@
 import sql from "sql-template-tag";
-import { getMonthEnd, getMonthStart } from "#core/common/months.js";
-import { addDays } from "#core/common/time.js";
 import { queryPage } from "#server/platform/paging.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
-
-/** Returns the whole months of the period as `[start, end)`. Without any, both are the day after `to`. */
-const findWholeMonths = ({ from, to }) => {
-  const start = addDays(getMonthEnd(addDays(from, -1)), 1);
-  const end = getMonthStart(addDays(to, 1));
-  return start < end ? { start, end } : { start: addDays(to, 1), end: addDays(to, 1) };
-};
+import { findWholeMonths } from "../queries.js";
 
 /** Pages each item's net variance, largest loss first. Whole months come from the rollup, the rest from the ledger. */
 export const queryVariancePage = (db, { nodeIds, from, to, limit, after }) => {

@@ -5,6 +5,7 @@ import { bucketQuerySchema, foodCostQuerySchema, pagedPeriodQuerySchema } from "
 import { replyWithCsv } from "#server/platform/routes.js";
 import { listFoodCostBuckets, readFoodCost } from "../food-cost/service.js";
 import {
+  prepareUnexplainedLoss,
   readGainLoss,
   readOpportunities,
   readPriceRises,
@@ -27,6 +28,7 @@ const REPORTS = [
   { name: "opportunities", readReport: readOpportunities, query: periodQuerySchema, columns: VARIANCE_COLUMNS },
   {
     name: "unexplained-loss",
+    prepare: prepareUnexplainedLoss,
     readReport: readUnexplainedLoss,
     query: limitedPeriodQuerySchema,
     columns: {
@@ -95,13 +97,14 @@ const REPORTS = [
   },
 ];
 
-const createReportRoutes = ({ name, readReport, query: querySchema, columns, rowsKey = "data" }) => [
+const createReportRoutes = ({ name, prepare, readReport, query: querySchema, columns, rowsKey = "data" }) => [
   {
     method: "GET",
     url: `/reports/${name}`,
     summary: `Read the ${name} report`,
     permission: REPORT_PERMISSIONS,
     query: querySchema,
+    prepare,
     handler: (context, { query }) => readReport(context, query),
   },
   {
@@ -110,6 +113,7 @@ const createReportRoutes = ({ name, readReport, query: querySchema, columns, row
     summary: `Download the ${name} report`,
     permission: REPORT_PERMISSIONS,
     query: periodQuerySchema,
+    prepare,
     handler: async (context, { query, reply }) => {
       const report = await readReport(context, { ...query, limit: CSV_ROW_LIMIT });
       const rows = report[rowsKey].map((row) => Object.keys(columns).map((key) => String(row[key] ?? "")));

@@ -4,7 +4,7 @@ import { LIMITS } from "#core/common/limits.js";
 import { calculatePriceRise, sumAmounts } from "#core/inventory/lines.js";
 import { WASTE_REASONS } from "#core/inventory/schemas.js";
 import { listItemNames } from "../items/queries.js";
-import { listItemUsage } from "../usage/service.js";
+import { listUsageMonths, readCachedUsage, refreshUsageCache } from "../usage-cache/service.js";
 import {
   listRisenPrices,
   queryTransferLossPage,
@@ -52,17 +52,16 @@ export const readOpportunities = async (context, query) => {
   return { total: sumAmounts(losses), data: losses };
 };
 
-/** The rows of listItemUsage. `total` nets all of them, also those beyond `limit`; `lossTotal` omits the gains. */
-export const readUnexplainedLoss = async (context, { limit = LIMITS.defaultPageSize, ...query }) => {
-  const rows = await listItemUsage(context, query);
-  const data = rows.slice(0, limit).map((row) => ({ ...row, nodeName: getNodeName(context, row.nodeId) }));
-  const losses = rows.filter((row) => Number(row.unexplainedValue) < 0);
-  return {
-    total: sumAmounts(rows, "unexplainedValue"),
-    lossTotal: sumAmounts(losses, "unexplainedValue"),
-    rowCount: rows.length,
-    data,
-  };
+/** The `prepare` step of the routes that call readUnexplainedLoss. */
+export const prepareUnexplainedLoss = ({ runAsCaller, query }) =>
+  refreshUsageCache(runAsCaller, (context) =>
+    listUsageMonths(context, context.scope.listRestaurants(query.nodeId), query),
+  );
+
+/** `total` nets all `rowCount` items, also those beyond `limit`. `lossTotal` omits the gains. */
+export const readUnexplainedLoss = async (context, query) => {
+  const { data, ...totals } = await readCachedUsage(context, resolveQuery(context, query));
+  return { ...totals, data: data.map((row) => ({ ...row, nodeName: getNodeName(context, row.nodeId) })) };
 };
 
 const summarizeWaste = (rows) => ({

@@ -1,11 +1,11 @@
 import sql from "sql-template-tag";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 
-export const listUsageItems = (db, nodeIds) =>
+export const listUsageItems = (db, nodeId) =>
   db.queryRows(sql`
-    SELECT id, node_id, catalog_entry_id, name, unit, par_level, on_hand, purchase_cost, supplier_id, pack_name,
+    SELECT id, catalog_entry_id, name, unit, par_level, on_hand, purchase_cost, supplier_id, pack_name,
       pack_size, daily_use, last_moved_at IS NOT NULL AS has_moved
-    FROM items WHERE node_id = ANY(${nodeIds}) AND voided_at IS NULL ORDER BY node_id, name, id`);
+    FROM items WHERE node_id = ${nodeId} AND voided_at IS NULL ORDER BY name, id`);
 
 const parseLevelMovement = (text) => {
   const [entrySequence, seconds, date, qty, unitCost, kind, role, account] = text.split(" ");
@@ -25,13 +25,13 @@ const parseLevelMovement = (text) => {
  * Returns a Map from item id to the movements of its counts and opening quantity in the period, in posting order.
  * They travel as one text per item, because the driver's cost is per row and per column.
  */
-export const loadLevelMovements = async (db, { nodeIds, from, to }) => {
+export const loadLevelMovements = async (db, { nodeId, from, to }) => {
   const rows = await db.queryRows(sql`
     SELECT item_id,
       string_agg(concat_ws(' ', entry_sequence, date_part('epoch', at), date, qty, unit_cost, kind, role, account), ','
         ORDER BY id) AS movements
     FROM stock_movements
-    WHERE node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to} AND account IN ('variance', 'opening')
+    WHERE node_id = ${nodeId} AND date BETWEEN ${from} AND ${to} AND account IN ('variance', 'opening')
       AND level IS NOT NULL
     GROUP BY item_id`);
   return new Map(rows.map(({ itemId, movements }) => [itemId, movements.split(",").map(parseLevelMovement)]));
@@ -51,7 +51,7 @@ export const listStartingPoints = (db, itemIds, before) =>
       LIMIT 1
     ) start`);
 
-export const listDailySales = (db, { nodeIds, from, to }) =>
+export const listDailySales = (db, { nodeId, from, to }) =>
   db.queryRows(sql`
-    SELECT node_id, date, sales FROM sales_days
-    WHERE node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to} AND voided_at IS NULL AND sales > 0`);
+    SELECT date, sales FROM sales_days
+    WHERE node_id = ${nodeId} AND date BETWEEN ${from} AND ${to} AND voided_at IS NULL AND sales > 0`);

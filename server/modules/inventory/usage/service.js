@@ -1,7 +1,7 @@
 import { groupBy, indexBy } from "#core/common/collections.js";
 import { addDays, getBusinessDate, getRecentPeriod } from "#core/common/time.js";
 import { createPositionResolver, formatDayNumber, getDayNumber } from "#core/inventory/usage/dayPosition.js";
-import { estimateUse, explainVariance, USAGE_HISTORY_DAY_COUNT } from "#core/inventory/usage/estimates.js";
+import { estimateUse, explainCounts, USAGE_HISTORY_DAY_COUNT } from "#core/inventory/usage/estimates.js";
 import { buildIntervals, buildLevels } from "#core/inventory/usage/intervals.js";
 import { createSalesForecast, sumSales } from "#core/inventory/usage/salesSeries.js";
 import { calculateRecipeUse } from "#server/modules/recipes/usage/service.js";
@@ -10,14 +10,12 @@ import { listDailySales, listStartingPoints, listUsageItems, loadLevelMovements 
 const RECIPE_RATE_DAY_COUNT = 14;
 // Reading one more week finds the earlier count of every item that is counted weekly, without a look-up per item.
 const EARLIER_COUNT_DAY_COUNT = 7;
-// Bounds the memory of a report over a chain, and the time for which it holds the event loop.
-const RESTAURANTS_PER_BATCH = 4;
 
 /** Returns the active items, each with `levels`: its counts in the period, after an earlier count or its first movement. */
-const loadItemLevels = async (db, { nodeIds, from, to }) => {
+const loadItemLevels = async (db, { nodeId, from, to }) => {
   const firstDate = addDays(from, -EARLIER_COUNT_DAY_COUNT);
-  const items = await listUsageItems(db, nodeIds);
-  const movementsByItemId = await loadLevelMovements(db, { nodeIds, from: firstDate, to });
+  const items = await listUsageItems(db, nodeId);
+  const movementsByItemId = await loadLevelMovements(db, { nodeId, from: firstDate, to });
   for (const item of items) item.levels = buildLevels(movementsByItemId.get(item.id) ?? []);
 
   const incompleteItems = indexBy(
@@ -36,27 +34,22 @@ const groupByWindow = (intervals) => [
   ...groupBy(intervals, ({ firstDay, lastDay }) => `${firstDay}/${lastDay}`).values(),
 ];
 
-/** Returns, per restaurant, `{ node, getPosition, salesByDay, items }`. Each item has its `intervals` with sales. */
-const loadUsageHistory = async ({ db }, nodes, { from, to }) => {
-  const nodeIds = nodes.map((node) => node.id);
+/** Returns `{ getPosition, salesByDay, items }` for `restaurant`. Each item has its `intervals` with sales. */
+const loadUsageHistory = async ({ db }, restaurant, { from, to }) => {
+  const nodeId = restaurant.id;
   const historyStart = addDays(from, -USAGE_HISTORY_DAY_COUNT - 1);
-  const allItems = await loadItemLevels(db, { nodeIds, from: historyStart, to });
-  const [firstDate] = [...new Set(allItems.map((item) => item.levels[0]?.date)), historyStart].sort();
-  const salesByNodeId = groupBy(await listDailySales(db, { nodeIds, from: firstDate, to }), (day) => day.nodeId);
-  const itemsByNodeId = groupBy(allItems, (item) => item.nodeId);
+  const items = await loadItemLevels(db, { nodeId, from: historyStart, to });
+  const [firstDate] = [...new Set(items.map((item) => item.levels[0]?.date)), historyStart].sort();
+  const salesDays = await listDailySales(db, { nodeId, from: firstDate, to });
+  const salesByDay = new Map(salesDays.map(({ date, sales }) => [getDayNumber(date), Number(sales)]));
 
-  return nodes.map((node) => {
-    const getPosition = createPositionResolver(node);
-    const salesDays = salesByNodeId.get(node.id) ?? [];
-    const salesByDay = new Map(salesDays.map(({ date, sales }) => [getDayNumber(date), Number(sales)]));
-    const items = itemsByNodeId.get(node.id) ?? [];
-    for (const item of items) item.intervals = buildIntervals(item.levels, getPosition);
-    for (const group of groupByWindow(items.flatMap((item) => item.intervals))) {
-      const sales = sumSales(salesByDay, group[0].firstDay, group[0].lastDay);
-      for (const interval of group) interval.sales = sales;
-    }
-    return { node, getPosition, salesByDay, items };
-  });
+  const getPosition = createPositionResolver(restaurant);
+  for (const item of items) item.intervals = buildIntervals(item.levels, getPosition);
+  for (const group of groupByWindow(items.flatMap((item) => item.intervals))) {
+    const sales = sumSales(salesByDay, group[0].firstDay, group[0].lastDay);
+    for (const interval of group) interval.sales = sales;
+  }
+  return { getPosition, salesByDay, items };
 };
 
 /** Returns the item's use in a calculateRecipeUse result, or null unless every day with sales lists its items sold. */
@@ -66,21 +59,19 @@ const findRecipeUse = (result, { catalogEntryId }) => {
   return result.useByCatalogEntryId.get(catalogEntryId) ?? "0";
 };
 
-const addRecipeUse = async (context, restaurants, from) => {
+const addRecipeUse = async (context, items, { nodeId, from }) => {
   const listIntervals = (item) => item.intervals.filter((interval) => interval.level.date >= from);
-  const windows = restaurants.flatMap(({ node, items }) =>
-    groupByWindow(items.flatMap(listIntervals)).map((intervals) => ({
-      nodeId: node.id,
-      from: formatDayNumber(intervals[0].firstDay),
-      to: formatDayNumber(intervals[0].lastDay),
-      intervals,
-    })),
-  );
+  const windows = groupByWindow(items.flatMap(listIntervals)).map((intervals) => ({
+    nodeId,
+    from: formatDayNumber(intervals[0].firstDay),
+    to: formatDayNumber(intervals[0].lastDay),
+    intervals,
+  }));
   const results = await calculateRecipeUse(context, windows);
   for (const [index, { intervals }] of windows.entries()) {
     for (const interval of intervals) interval.recipeResult = results[index];
   }
-  for (const item of restaurants.flatMap((restaurant) => restaurant.items)) {
+  for (const item of items) {
     for (const interval of listIntervals(item)) {
       const { recipeResult, firstDay, lastDay } = interval;
       // Nothing is sold between two counts that have no sales day between them.
@@ -90,24 +81,13 @@ const addRecipeUse = async (context, restaurants, from) => {
   }
 };
 
-/**
- * Lists every active item that was counted in the period and whose use can be estimated, largest unexplained loss
- * first: `{ itemId, nodeId, catalogEntryId, name, unit, methods, variance, value, expectedUse, unexplained,
- * unexplainedValue, sales }`. `restaurants`, which the caller has checked against its scope, replaces `nodeId`.
- */
-export const listItemUsage = async (context, { nodeId, from, to, restaurants }) => {
-  const nodes = restaurants ?? context.scope.listRestaurants(nodeId);
-  const rows = [];
-  for (let index = 0; index < nodes.length; index += RESTAURANTS_PER_BATCH) {
-    const histories = await loadUsageHistory(context, nodes.slice(index, index + RESTAURANTS_PER_BATCH), { from, to });
-    await addRecipeUse(context, histories, from);
-    for (const item of histories.flatMap((history) => history.items)) {
-      const { id, catalogEntryId, name, unit, intervals, dailyUse } = item;
-      const figures = explainVariance(intervals, { from, dailyUse });
-      if (figures) rows.push({ itemId: id, nodeId: item.nodeId, catalogEntryId, name, unit, ...figures });
-    }
-  }
-  return rows.sort((left, right) => left.unexplainedValue - right.unexplainedValue);
+/** Returns the explainCounts lines of the active items of `restaurant` in the period, each with its `itemId`. */
+export const calculateUsageLines = async (context, restaurant, { from, to }) => {
+  const { items } = await loadUsageHistory(context, restaurant, { from, to });
+  await addRecipeUse(context, items, { nodeId: restaurant.id, from });
+  return items.flatMap(({ id, intervals, dailyUse }) =>
+    explainCounts(intervals, { from, dailyUse }).map((line) => ({ itemId: id, ...line })),
+  );
 };
 
 /**
@@ -117,10 +97,7 @@ export const listItemUsage = async (context, { nodeId, from, to, restaurants }) 
 export const forecastItemUse = async (context, restaurant, getEndDate) => {
   const today = getBusinessDate(context.now, restaurant);
   const lastDay = getDayNumber(today);
-  const [{ getPosition, salesByDay, items }] = await loadUsageHistory(context, [restaurant], {
-    from: today,
-    to: today,
-  });
+  const { getPosition, salesByDay, items } = await loadUsageHistory(context, restaurant, { from: today, to: today });
   const recipeWindow = { nodeId: restaurant.id, ...getRecentPeriod(today, RECIPE_RATE_DAY_COUNT) };
   const [recipeResult] = await calculateRecipeUse(context, [recipeWindow]);
   const recipeSales = Number(recipeResult.totalSales);

@@ -1,6 +1,7 @@
 import { groupBy } from "#core/common/collections.js";
 import { roundAmount } from "#core/common/decimal.js";
 import { createRecipeFlattener, resolveMenu } from "#core/recipes/menu.js";
+import { listRecipeVersions } from "../graph/queries.js";
 import { loadCatalogEntries, loadRecipeGraph } from "../graph/service.js";
 import { sumRecipeUse } from "./queries.js";
 
@@ -28,6 +29,14 @@ export const loadMenus = async ({ db, tree }, nodeIds) => {
       return group.map((path) => [path.at(-1), menu]);
     }),
   );
+};
+
+/** Returns a Map from each of `nodeIds` to a text that changes whenever its menu can have changed. */
+export const loadMenuVersions = async ({ db, tree }, nodeIds) => {
+  const paths = nodeIds.map((nodeId) => tree.nodesById.get(nodeId).path);
+  const rows = await listRecipeVersions(db, [...new Set(paths.flat())]);
+  const versionsByNodeId = new Map(rows.map(({ nodeId, version }) => [nodeId, version]));
+  return new Map(paths.map((path) => [path.at(-1), path.map((nodeId) => versionsByNodeId.get(nodeId)).join()]));
 };
 
 const serializeMenu = (menu) =>

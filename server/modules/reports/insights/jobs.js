@@ -1,6 +1,16 @@
-import { listOpenRestaurants, loadUsageSummaries } from "./usageSummaries.js";
+import { refreshUsageCache } from "#server/modules/inventory/usage-cache/service.js";
+import { runInContext } from "#server/platform/context.js";
+import { listRecentUsageMonths, loadUsageSummaries } from "./usageSummaries.js";
 
-/** Recalculates expired usage summaries, so that a request rarely has to. */
-const refreshUsageSummaries = (context) => loadUsageSummaries(context, listOpenRestaurants(context));
+// The longest period that the unexplained-loss screen offers without typing dates.
+const PRECALCULATED_DAY_COUNT = 90;
 
-export const recurringTasks = [refreshUsageSummaries];
+/** Recalculates outdated usage and its summaries in short transactions, so that a request rarely has to. */
+const refreshUsage = ({ services, organization, runAfterCommit }) =>
+  runAfterCommit(async () => {
+    const runInTransaction = (action) => runInContext(services, { orgId: organization.id }, action);
+    await refreshUsageCache(runInTransaction, (context) => listRecentUsageMonths(context, PRECALCULATED_DAY_COUNT));
+    await runInTransaction(loadUsageSummaries);
+  });
+
+export const recurringTasks = [refreshUsage];

@@ -3,34 +3,16 @@ import { HOUR_MS } from "#core/common/time.js";
 import { SCHEDULE_LIMITS } from "#core/schedule/limits.js";
 
 /**
- * Returns, for each of `periods` (`{ nodeId, from, to, settings }`), the `fingerprint` of what its item usage is
- * calculated from, and the cached `summary` if it has that fingerprint. Sales after the last count do not affect usage.
- * Sums of row versions (xmin) and counts change whatever the order in which transactions commit, which a maximum does not.
+ * Returns, for each of `inputs` (`{ nodeId, version }`), its `fingerprint` and the cached `summary` if that has the same.
+ * Summaries hold item names, so the fingerprint includes the sum of the catalog's row versions (xmin).
  */
-export const selectUsageSummaries = (db, periods, auditedSince) =>
+export const selectUsageSummaries = (db, inputs) =>
   db.queryRows(sql`
-    WITH edits AS MATERIALIZED (
-      SELECT node_id, count(*) AS edit_count FROM audit_entries
-      WHERE kind IN ('item', 'count') AND at >= ${auditedSince} GROUP BY node_id
-    ), inputs AS MATERIALIZED (
-      SELECT period."nodeId" AS node_id, md5(ROW(
-        period."to", period.settings, edits.edit_count, stock.variances,
-        (SELECT sum(xmin::text::bigint) FROM recipes),
-        (SELECT sum(xmin::text::bigint) FROM sales_days
-          WHERE node_id = period."nodeId" AND date BETWEEN period."from" AND counted.last_date AND voided_at IS NULL)
-      )::text) AS fingerprint
-      FROM json_to_recordset(${JSON.stringify(periods)}) AS period("nodeId" uuid, "from" date, "to" date, settings text)
-      LEFT JOIN edits ON edits.node_id = period."nodeId",
-      LATERAL (
-        SELECT array_agg(ROW(date, opening, variance) ORDER BY date) AS variances FROM stock_days
-        WHERE node_id = period."nodeId" AND date >= period."from" AND (opening <> 0 OR variance <> 0)
-      ) AS stock,
-      LATERAL (
-        SELECT (max(submitted_at) AT TIME ZONE 'UTC')::date + 1 AS last_date FROM counts
-        WHERE node_id = period."nodeId" AND status = 'submitted' AND voided_at IS NULL
-      ) AS counted
-    )
-    SELECT node_id, fingerprint, summary FROM inputs LEFT JOIN usage_summary_cache USING (node_id, fingerprint)`);
+    SELECT node_id, fingerprint, summary FROM (
+      SELECT "nodeId" AS node_id,
+        md5(ROW(version, (SELECT sum(xmin::text::bigint) FROM catalog_entries))::text) AS fingerprint
+      FROM json_to_recordset(${JSON.stringify(inputs)}) AS input("nodeId" uuid, version text)
+    ) input LEFT JOIN usage_summary_cache USING (node_id, fingerprint)`);
 
 /** Writes nothing while another transaction is filling the organization's cache, so that readers never wait. */
 export const upsertUsageSummaries = (db, entries) =>

@@ -1,5 +1,7 @@
 import { nodeQuerySchema } from "#core/common/fields.js";
+import { refreshUsageCache } from "#server/modules/inventory/usage-cache/service.js";
 import { listInsights } from "./service.js";
+import { listRecentUsageMonths } from "./usageSummaries.js";
 
 export const routes = [
   {
@@ -8,6 +10,7 @@ export const routes = [
     summary: "List what to fix first, ranked by money at stake",
     permission: "reports.view",
     query: nodeQuerySchema,
+    prepare: ({ runAsCaller }) => refreshUsageCache(runAsCaller, listRecentUsageMonths),
     handler: (context, { query }) => listInsights(context, query),
   },
 ];

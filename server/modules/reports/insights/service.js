@@ -19,7 +19,7 @@ const MAX_PRICE_RISE_ROW_COUNT = 10000;
 
 /** Sister restaurants are those in the caller's scope, so a manager learns nothing of restaurants beside theirs. */
 const checkUsage = async (context, { isSelected, period }) => {
-  const allSummaries = await loadUsageSummaries(context, listOpenRestaurants(context));
+  const allSummaries = await loadUsageSummaries(context);
   const summaries = allSummaries.filter(isSelected);
   return {
     unexplainedLoss: { ...findUnexplainedLosses(summaries), period },

@@ -1,47 +1,42 @@
-// Item usage reads every item's count history, which is too slow to repeat for a whole chain on each request.
+// The usage insights compare every item of every restaurant, so each restaurant's rows are reduced once and cached.
 import { groupBy } from "#core/common/collections.js";
 import { addDays, getBusinessDate, getRecentPeriod } from "#core/common/time.js";
 import { INSIGHT_DAY_COUNT } from "#core/reports/insights/settings.js";
 import { summarizeUsage } from "#core/reports/insights/usage.js";
-import { listItemUsage } from "#server/modules/inventory/usage/service.js";
+import { listUsageMonths, readCachedUsage } from "#server/modules/inventory/usage-cache/service.js";
 import { selectUsageSummaries, upsertUsageSummaries } from "./queries.js";
-
-// The insight's period, the 8 weeks of history that its estimates use, and a month back to the count before those.
-const FINGERPRINT_DAY_COUNT = 120;
-// Bounds the memory of a recalculation, and the time for which it holds the event loop.
-const RESTAURANTS_PER_BATCH = 5;
 
 export const listOpenRestaurants = ({ scope }, nodeId) =>
   scope.listRestaurants(nodeId).filter((node) => !node.voidedAt);
 
-/** Calculates, sets and stores the `summary` of each of `entries`. */
-const fillSummaries = async (context, entries, today) => {
-  const restaurants = entries.map(({ nodeId }) => context.scope.requireNode(nodeId));
-  const rows = await listItemUsage(context, { restaurants, ...getRecentPeriod(today, INSIGHT_DAY_COUNT) });
-  const rowsByNodeId = groupBy(rows, (row) => row.nodeId);
-  for (const entry of entries) entry.summary = summarizeUsage(rowsByNodeId.get(entry.nodeId) ?? []);
-  await upsertUsageSummaries(context.db, entries);
+/** Lists the usage months that hold the last `dayCount` business days of every open restaurant in scope. */
+export const listRecentUsageMonths = (context, dayCount = INSIGHT_DAY_COUNT) => {
+  const restaurants = listOpenRestaurants(context);
+  const dates = [context.organization, ...restaurants].map((node) => getBusinessDate(context.now, node)).sort();
+  return listUsageMonths(context, restaurants, { from: addDays(dates[0], 1 - dayCount), to: dates.at(-1) });
 };
 
-/** Returns `{ nodeId, ...summarizeUsage() }` per restaurant, recalculating those whose inputs have changed. */
-export const loadUsageSummaries = async (context, restaurants) => {
+/** Returns `{ nodeId, ...summarizeUsage() }` per open restaurant in scope. Refresh listRecentUsageMonths first. */
+export const loadUsageSummaries = async (context) => {
   const { db, now, tree } = context;
   const getToday = (nodeId) => getBusinessDate(now, tree.nodesById.get(nodeId));
-  // Only recent edits are counted. The fingerprint includes this date, so every entry expires when it advances.
-  const auditStartDate = addDays(getBusinessDate(now, context.organization), -1);
-  const periods = restaurants.map(({ id, path, timezone, dayStart }) => ({
-    nodeId: id,
-    ...getRecentPeriod(getToday(id), FINGERPRINT_DAY_COUNT),
-    settings: [...path, timezone, dayStart, auditStartDate].join(),
+  // Versions are read before usage, so a concurrent change can make an entry expire early but never stay stale.
+  const monthsByNodeId = groupBy(await listRecentUsageMonths(context), (month) => month.nodeId);
+  const inputs = [...monthsByNodeId].map(([nodeId, months]) => ({
+    nodeId,
+    version: [getToday(nodeId), ...months.map((month) => month.version)].join(),
   }));
-  // Fingerprints are read before usage, so a concurrent change can make an entry expire early but never stay stale.
-  const entries = await selectUsageSummaries(db, periods, new Date(auditStartDate));
+  const entries = await selectUsageSummaries(db, inputs);
 
   const expiredEntries = entries.filter(({ summary }) => !summary);
-  for (const [today, group] of groupBy(expiredEntries, (entry) => getToday(entry.nodeId))) {
-    for (let offset = 0; offset < group.length; offset += RESTAURANTS_PER_BATCH) {
-      await fillSummaries(context, group.slice(offset, offset + RESTAURANTS_PER_BATCH), today);
-    }
+  for (const entry of expiredEntries) {
+    const period = getRecentPeriod(getToday(entry.nodeId), INSIGHT_DAY_COUNT);
+    entry.summary = summarizeUsage((await readCachedUsage(context, { nodeIds: [entry.nodeId], ...period })).data);
   }
+  // A month that was outdated after the refresh has no version that could identify its summary.
+  const currentEntries = expiredEntries.filter(({ nodeId }) =>
+    monthsByNodeId.get(nodeId).every((month) => month.version),
+  );
+  if (currentEntries.length > 0) await upsertUsageSummaries(db, currentEntries);
   return entries.map(({ nodeId, summary }) => ({ nodeId, ...summary }));
 };
