@@ -32,6 +32,7 @@ export const MODULES = [
   { name: "imports", permission: ["sales.edit", "inventory.edit", "people.edit", "equipment.edit", "recipes.edit"] },
   { name: "inbox" },
   { name: "sync" },
+  { name: "tag", permission: ["equipment.view", "forms.fill"] },
 ];
 
 /** The bottom tabs are the first five of these that the role may see. */

@@ -1,26 +1,17 @@
 import { addDays, getBusinessDate } from "#core/common/time.js";
-import { getVisibleText } from "../support/browser.js";
+import { getVisibleText, signInWithCode } from "../support/browser.js";
 import { capturePrintout } from "../support/printing.js";
 import { expect, test } from "./fixtures.js";
 
-test("an asset serviced 100 days ago on a 90-day interval is overdue until a service is logged", async ({
+test("the dashboard leads to an overdue asset, which a logged service brings up to date", async ({
   page,
-  organization,
+  organization: { owner, restaurant },
   openApp,
 }) => {
-  const lastServiced = addDays(getBusinessDate(new Date(), { timezone: "America/New_York" }), -100);
-  await openApp(organization.owner, "/equipment");
-  await page.getByRole("button", { name: "Add equipment" }).first().click();
-  await page.getByRole("textbox", { name: "Name" }).fill("Exhaust hood");
-  await page.getByLabel("Service every (days)").fill("90");
-  await page.getByLabel("Last serviced").fill(lastServiced);
-  await page.getByRole("button", { name: "Save" }).click();
-  await expect(getVisibleText(page, "Service overdue")).toBeVisible();
-
-  await page.getByRole("tab", { name: "Home" }).click();
-  const tile = page.getByRole("button", { name: "Overdue maintenance" });
-  await expect(tile.getByText("1", { exact: true })).toBeVisible();
-  await tile.click();
+  const lastServiced = addDays(getBusinessDate(new Date(), restaurant), -100);
+  await owner.post("/assets", { nodeId: restaurant.id, name: "Exhaust hood", maintenanceEveryDays: 90, lastServiced });
+  await openApp(owner, "/");
+  await page.getByRole("button", { name: "Overdue maintenance" }).first().click();
   await expect(page.getByRole("radio", { name: "Overdue" })).toBeChecked();
 
   await page.getByRole("button", { name: "Exhaust hood" }).click();
@@ -36,7 +27,7 @@ test("an asset's tag address opens its page, which prints the tag", async ({
 }) => {
   const { id } = await owner.post("/assets", { nodeId: restaurant.id, name: "Oven <i>2</i>" });
   const { tagUrl } = await owner.get(`/assets/${id}`);
-  await openApp(owner, new URL(tagUrl).pathname.replace(/^\/app/, ""));
+  await openApp(owner, tagUrl.slice(tagUrl.indexOf("/tag?")));
 
   await page.getByRole("button", { name: "QR tag" }).click();
   const printout = await capturePrintout(page, "Print tag");
@@ -63,4 +54,32 @@ test("an estimate above the limit waits for approval and keeps the vendor", asyn
   await page.getByRole("dialog").getByRole("button", { name: "Assign" }).click();
   await expect(page.getByRole("button", { name: "Start work" })).toBeVisible();
   expect(await owner.get(`/repair-tickets/${id}`)).toMatchObject({ status: "assigned", vendorName: "City Plumbing" });
+});
+
+test("crew who open a tag sign in and report a repair on its asset", async ({ page, server, organization }) => {
+  const { owner, restaurant, addUser } = organization;
+  const { id } = await owner.post("/assets", { nodeId: restaurant.id, name: "Fryer" });
+  await page.goto((await owner.get(`/assets/${id}`)).tagUrl.replace(/^https?:\/\/[^/]+/, server.url));
+  await signInWithCode(page, server, (await addUser("crew")).user.email);
+
+  await page.getByRole("button", { name: "Report repair" }).click();
+  await page.getByLabel("What is wrong?").fill("Does not heat");
+  await page.getByRole("button", { name: "Send report" }).click();
+
+  await expect(getVisibleText(page, "already has an open repair")).toBeVisible();
+  await expect
+    .poll(async () => (await owner.get("/repair-tickets")).data)
+    .toMatchObject([{ assetId: id, description: "Does not heat" }]);
+});
+
+test("a ticket's description is corrected", async ({ page, organization: { owner, restaurant }, openApp }) => {
+  const { id } = await owner.post("/repair-tickets", { nodeId: restaurant.id, description: "Blocked drain" });
+  await openApp(owner, `/equipment/tickets/${id}`);
+  await page.getByRole("button", { name: "Edit the report" }).click();
+  await page.getByLabel("What is wrong?").fill("Blocked bar drain");
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect
+    .poll(() => owner.get(`/repair-tickets/${id}`))
+    .toMatchObject({ description: "Blocked bar drain", status: "open" });
 });

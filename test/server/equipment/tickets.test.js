@@ -145,8 +145,24 @@ test("crew follow their ticket's status on the form's result, without its costs"
   await assert.rejects(crew.get(`/repair-tickets/${ticket.id}`), { status: 403 });
 });
 
-test("crew cannot report a repair without a form", async () => {
-  await assert.rejects(reportRepair({}, crew), { status: 403 });
+test("a repair that crew report on an asset reaches the manager", async () => {
+  const ticket = await reportRepair({}, crew);
+  assert.equal((await listTicketNotices(manager, "ticketReported", ticket)).length, 1);
+});
+
+test("crew who reported from a tag hear of the next status, with a link that they may open", async () => {
+  const ticket = await assignVendor(await reportRepair({}, crew));
+  const [notice] = await listTicketNotices(crew, "ticketUpdated", ticket);
+  assert.equal(notice.link, `/tag?assetId=${ticket.assetId}`);
+});
+
+test("crew cannot report a repair without an asset or a form", async () => {
+  await assert.rejects(crew.post("/repair-tickets", { nodeId: restaurant.id, description: "Warm" }), { status: 403 });
+});
+
+test("crew cannot report from another restaurant's tag", async () => {
+  const asset = await createAsset((await organization.addNode()).id);
+  await assert.rejects(reportRepair({ assetId: asset.id }, crew), { status: 403 });
 });
 
 test("crew cannot report another restaurant's asset", async () => {

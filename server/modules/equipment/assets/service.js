@@ -59,7 +59,7 @@ const listAssets = async (context, query) => {
 const readAsset = async (context, id) => ({
   ...(await requireAsset(context, id)),
   ...(await sumAssetHistory(context.db, id)),
-  tagUrl: `${context.services.config.publicUrl}/app/equipment/assets/${id}`,
+  tagUrl: `${context.services.config.publicUrl}/app/tag?assetId=${id}`,
 });
 
 const createAsset = async (context, values) => {

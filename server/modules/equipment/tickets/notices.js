@@ -16,6 +16,11 @@ export const sendTicketNotice = (context, ticket, { variant, ...options }) =>
     ...options,
   });
 
+const getReporterLink = ({ formAssignmentId, assetId }) => {
+  if (formAssignmentId) return `/forms/results/${formAssignmentId}`;
+  return assetId ? `/tag?assetId=${assetId}` : null;
+};
+
 /** Tells the ticket's followers of the timeline event `type`. */
 export const notifyFollowers = async (context, ticket, type) => {
   const notice = { kind: "ticketUpdated", variant: type };
@@ -23,10 +28,10 @@ export const notifyFollowers = async (context, ticket, type) => {
   const viewerIds = followers.filter((user) => user.permissions.includes("equipment.view")).map((user) => user.id);
   await sendTicketNotice(context, ticket, { ...notice, userIds: viewerIds });
 
-  // A reporter who cannot open tickets sees the status, and only the status, on the form's result.
+  // A reporter who cannot open tickets hears of status changes only, with a link to where they reported it.
   const reporter = followers.find(({ id }) => id === ticket.reportedBy && !viewerIds.includes(id));
-  if (reporter && ticket.formAssignmentId && type === ticket.status) {
-    const link = `/forms/results/${ticket.formAssignmentId}`;
+  const link = getReporterLink(ticket);
+  if (reporter && link && type === ticket.status) {
     await sendTicketNotice(context, ticket, { ...notice, link, userIds: [reporter.id] });
   }
 };

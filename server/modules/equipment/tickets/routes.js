@@ -15,7 +15,7 @@ export const routes = [
   {
     method: "POST",
     url: "/repair-tickets",
-    summary: "Report a repair. With only forms.fill, formAssignmentId and fieldKey are required",
+    summary: "Report a repair. With only forms.fill, assetId or formAssignmentId is required",
     permission: ["equipment.view", "equipment.edit", "forms.fill"],
     body: ticketSchema,
     status: 201,

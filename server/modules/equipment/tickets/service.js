@@ -76,10 +76,10 @@ const resolveTicketTarget = async (context, values) => {
   return { restaurant, assetId: asset && !asset.voidedAt ? asset.id : null };
 };
 
-/** Without an equipment permission, the caller may report only from a form. */
+/** Without an equipment permission, the caller may report only on an asset or from a form. */
 export const createTicket = async (context, { at, ...values }) => {
   const { db, caller, now } = context;
-  if (!values.formAssignmentId) context.requirePermission(["equipment.view", "equipment.edit"]);
+  if (!values.assetId && !values.formAssignmentId) context.requirePermission(["equipment.view", "equipment.edit"]);
   const { restaurant, assetId } = await resolveTicketTarget(context, values);
   const reportedAt = at && new Date(at) < now ? new Date(at) : now;
   const report = { reportedBy: caller.userId, reportedAt, date: getBusinessDate(reportedAt, restaurant) };
