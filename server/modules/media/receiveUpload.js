@@ -3,6 +3,7 @@ import { createReadStream, createWriteStream } from "node:fs";
 import { rm, stat, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+import { unescape } from "node:querystring";
 import { pipeline } from "node:stream/promises";
 import { fileTypeFromFile } from "file-type";
 import sharp from "sharp";
@@ -54,7 +55,8 @@ export const receiveUpload = async (request, storeUpload) => {
     const thumbnail = PHOTO_TYPE_PATTERN.test(contentType) ? await processPhoto(filePath) : null;
     const { size } = await stat(filePath);
     if (size === 0) throw createFieldProblem("file", "required");
-    const name = (part.filename || "file")
+    // React Native percent-encodes the file name.
+    const name = unescape(part.filename || "file")
       .replace(/\p{Cc}/gu, "")
       .slice(-LIMITS.nameLength)
       .toWellFormed();

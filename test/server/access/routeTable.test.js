@@ -154,7 +154,7 @@ test("the sample ids are real: the Owner can read every record with them", async
   )) {
     const request = buildSampleRequest(route, () => protectedIds);
     const { status } = await owner.sendRequest("GET", request.path, request);
-    if ([401, 403, 404].includes(status) && request.idNames.size > 0) failures.push(getLabel(route));
+    if ([401, 403, 404].includes(status) && route.url.includes(":")) failures.push(getLabel(route));
   }
   assert.deepEqual(failures, []);
 });

@@ -86,6 +86,10 @@ test("a multipart body that is cut short is refused", async () => {
   assert.equal((await server.app.inject({ method: "POST", url: "/media", headers, payload })).statusCode, 400);
 });
 
+test("a file name that a phone percent-encoded is decoded", async () => {
+  assert.equal((await uploadFile("Men%C3%BA%202027.txt", "text")).name, "Menú 2027.txt");
+});
+
 test("repeating an upload under its id returns the first result", async () => {
   const query = `?id=${randomUUID()}`;
 

@@ -2,14 +2,15 @@ import { createReadStream } from "node:fs";
 import { appendFile, mkdtemp, rm, stat, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { PassThrough, pipeline, Readable } from "node:stream";
+import { PassThrough } from "node:stream";
+import { pipeline } from "node:stream/promises";
 import { createGzip } from "node:zlib";
+import tar from "tar-stream";
 import { formatCsv } from "#core/common/csv.js";
 import { createMediaStream } from "#server/modules/media/service.js";
 import { runInContext } from "#server/platform/context.js";
 import { logFailure } from "#server/platform/errorHandler.js";
 import { beginSnapshot, listExportedTables, listMediaAfter, readTableBatches } from "./queries.js";
-import { encodeTarFile, TAR_TRAILER } from "./tar.js";
 
 // A longer table continues in `<name>.2.csv`. Spreadsheets can open each part, and the download never stalls for long.
 const MAX_PART_ROW_COUNT = 200000;
@@ -51,7 +52,7 @@ const writeTables = (services, { orgId, ...options }, pathQueue) =>
   });
 
 /** Tables pass through temporary files, so that a slow download does not keep the snapshot's connection. */
-async function* encodeTables(services, owner) {
+const packTables = async (archive, services, owner) => {
   const directory = await mkdtemp(path.join(tmpdir(), "trivet-export-"));
   const pathQueue = new PassThrough({ objectMode: true });
   const writing = writeTables(services, { ...owner, directory }, pathQueue).then(
@@ -60,39 +61,43 @@ async function* encodeTables(services, owner) {
   );
   try {
     for await (const filePath of pathQueue) {
-      const { size, mtime: modifiedAt } = await stat(filePath);
-      yield* encodeTarFile({ path: `tables/${path.basename(filePath)}`, size, modifiedAt }, () =>
-        createReadStream(filePath),
-      );
+      const { size } = await stat(filePath);
+      // This throws once the download has been abandoned, so it comes before the file is opened.
+      const entry = archive.entry({ name: `tables/${path.basename(filePath)}`, size });
+      await pipeline(createReadStream(filePath), entry);
       await rm(filePath);
     }
   } finally {
     await writing;
     await rm(directory, { recursive: true });
   }
-}
+};
 
 /** The id makes the path unique. The end of the name, reduced to portable characters, keeps its extension. */
 const buildMediaPath = ({ id, name }) => `files/${id}-${name.replace(/[^\w.-]+/g, "_").slice(-50)}`;
 
-async function* encodeMedia(services, { orgId, userId }) {
+const packMedia = async (archive, services, { orgId, userId }) => {
   const listPage = (afterId) => runInContext(services, { orgId }, ({ db }) => listMediaAfter(db, { userId, afterId }));
   for (let page = await listPage(); page.length > 0; page = await listPage(page.at(-1).id)) {
     for (const media of page) {
-      const file = { path: buildMediaPath(media), size: media.size, modifiedAt: media.createdAt };
-      yield* encodeTarFile(file, () => createMediaStream(services, media));
+      const header = { name: buildMediaPath(media), size: media.size, mtime: media.createdAt };
+      await pipeline(createMediaStream(services, media), archive.entry(header));
     }
   }
-}
-
-async function* encodeArchive(services, owner) {
-  yield* encodeTables(services, owner);
-  yield* encodeMedia(services, owner);
-  yield TAR_TRAILER;
-}
+};
 
 /** Returns the organization's data as a .tar.gz stream. `owner` is `{ orgId, userId }`. */
-export const createArchiveStream = (services, owner) =>
-  pipeline(Readable.from(encodeArchive(services, owner), { objectMode: false }), createGzip({ level: 3 }), (error) => {
-    if (error && error.code !== "ERR_STREAM_PREMATURE_CLOSE") logFailure(services.log, error, "organization export");
+export const createArchiveStream = (services, owner) => {
+  const archive = tar.pack();
+  const compressed = createGzip({ level: 3 });
+  pipeline(archive, compressed).catch((error) => {
+    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") logFailure(services.log, error, "organization export");
   });
+  packTables(archive, services, owner)
+    .then(() => packMedia(archive, services, owner))
+    .then(
+      () => archive.finalize(),
+      (error) => archive.destroy(error),
+    );
+  return compressed;
+};
