@@ -16,7 +16,8 @@ const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/test/app/*.test.jsx"],
-  setupFilesAfterEnv: ["<rootDir>/test/app/support/nativeModules.js"],
+  setupFilesAfterEnv: ["<rootDir>/test/app/support/timers.js", "<rootDir>/test/app/support/nativeModules.js"],
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [
     `node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
     "react-native-(reanimated|worklets)/plugin/",

@@ -13,7 +13,7 @@
  * @property {(options: { token, onFrame, onOpen, onClose }) => ChatConnection} connect
  * @typedef {object} ChatConnection
  * @property {(frame: { clientId: string }) => Promise<Result>} sendFrame Resolves on the frame with that clientId.
- * @property {() => void} reconnect Skips the remaining backoff, if disconnected.
+ * @property {() => void} reconnect Skips the remaining backoff if disconnected, and otherwise checks the connection.
  * @property {() => void} close
  *
  * @typedef {object} MediaStorage

@@ -3,6 +3,7 @@ import { buildSocketOptions } from "./device/socketOptions";
 import { NETWORK_PROBLEM } from "./interfaces.js";
 
 const PING_INTERVAL_MS = 20000;
+const PING_TIMEOUT_MS = 10000;
 
 /** @returns {import("./interfaces.js").Chat} */
 export const createSocketChat = (baseUrl) => ({
@@ -20,25 +21,24 @@ export const createSocketChat = (baseUrl) => ({
     const isOpen = () => socket.readyState === socket.OPEN;
 
     // A phone that loses signal gets no close event, so an unanswered ping forces a reconnection.
-    let hasResponded = true;
-    const pingTimer = setInterval(() => {
+    let replyTimer;
+    const sendPing = () => {
       if (!isOpen()) return;
-      if (hasResponded) socket.send(JSON.stringify({ type: "ping" }));
-      else socket.reconnect();
-      hasResponded = false;
-    }, PING_INTERVAL_MS);
+      socket.send(JSON.stringify({ type: "ping" }));
+      clearTimeout(replyTimer);
+      replyTimer = setTimeout(() => socket.reconnect(), PING_TIMEOUT_MS);
+    };
+    const pingTimer = setInterval(sendPing, PING_INTERVAL_MS);
 
-    socket.addEventListener("open", () => {
-      hasResponded = true;
-      onOpen();
-    });
+    socket.addEventListener("open", () => onOpen());
     socket.addEventListener("close", ({ code }) => {
+      clearTimeout(replyTimer);
       resolversByClientId.forEach((resolve) => resolve({ problem: NETWORK_PROBLEM }));
       resolversByClientId.clear();
       onClose(code);
     });
     socket.addEventListener("message", ({ data }) => {
-      hasResponded = true;
+      clearTimeout(replyTimer);
       const frame = JSON.parse(data);
       onFrame(frame);
       resolversByClientId.get(frame.clientId)?.(frame.type === "error" ? { problem: frame } : { data: frame });
@@ -51,9 +51,11 @@ export const createSocketChat = (baseUrl) => ({
         socket.send(JSON.stringify(frame));
         return new Promise((resolve) => resolversByClientId.set(frame.clientId, resolve));
       },
-      reconnect: () => socket.readyState === socket.CLOSED && socket.reconnect(),
+      // After a suspension or a change of network, a dead socket still reports itself open.
+      reconnect: () => (socket.readyState === socket.CLOSED ? socket.reconnect() : sendPing()),
       close: () => {
         clearInterval(pingTimer);
+        clearTimeout(replyTimer);
         socket.close();
       },
     };

@@ -21,7 +21,7 @@ const session = {
   organization: { name: "Test Group", currency: "USD", workweekStartDay: 1 },
 };
 
-const createStore = () =>
+const createStore = (responses) =>
   createMemoryDataAccess({
     nodeIds: [nodeId],
     records: {
@@ -49,6 +49,7 @@ const createStore = () =>
       "/time-clock": { punches: [] },
       "/insights": { data: [], checks: [] },
       "/dashboard": { laborPct: "0.00", labor: {}, foodCostPct: "0.00", foodCost: {} },
+      ...responses,
     },
   });
 
@@ -57,7 +58,11 @@ const pressButton = async (name) => fireEvent.press(await screen.findByRole("but
 const typeText = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test("a new email creates an organization and sees zeros on the dashboard", async () => {
-  await renderApp({ dataAccess: createStore() });
+  let serverSession = { user: null };
+  const createOrganization = () => (serverSession = session);
+  await renderApp({
+    dataAccess: createStore({ "/auth/session": () => serverSession, "/organizations": createOrganization }),
+  });
   await typeText("Email", "owner@example.com");
   await pressButton("Send code");
   await typeText("Code", "123456");
@@ -107,8 +112,8 @@ test("Punch Out is disabled until the user has punched in", async () => {
 test("a screen that fails to render offers a way back", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
   const store = createStore();
-  store.listRecords("sales-days").push({ id: randomUUID(), nodeId, date: null, sales: "not a number" });
-  await renderApp({ dataAccess: store, session, location: "/sales" });
+  store.listRecords("suppliers").push({ id: randomUUID(), nodeId, name: { isRenderable: false } });
+  await renderApp({ dataAccess: store, session, location: "/inventory/suppliers" });
 
   await pressButton("Go to the dashboard");
 

@@ -1,52 +1,79 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { format } from "node:util";
+import { groupBy } from "#core/common/collections.js";
 import { createTokenStorage } from "#src/services/tokenStorage.js";
 import { createApiClient } from "../../dev/apiClient.js";
 import { renderApp } from "./support/renderApp.jsx";
 
 const { url: serverUrl, session, deviceTokens, paths } = JSON.parse(process.env.DEMO_SERVER);
+const pathsByModule = groupBy(paths, (path) => path.split(/[/?]/)[1] || "dashboard");
 
 // The presets replace XMLHttpRequest, so requests go through Node's HTTP client.
-const dataAccess = {
-  onStatusChange: () => {},
-  sendRequest: async ({ method = "GET", url, params, body, token }) => {
-    const response = await createApiClient(serverUrl, token).sendRequest(method, url, { query: params, body });
-    return response.status < 400 ? { data: response.body } : { problem: response.body };
-  },
+const createDemoDataAccess = () => {
+  const dataAccess = {
+    pendingCount: 0,
+    onStatusChange: () => {},
+    sendRequest: async ({ method = "GET", url, params, body, token }) => {
+      dataAccess.pendingCount += 1;
+      const response = await createApiClient(serverUrl, token).sendRequest(method, url, { query: params, body });
+      dataAccess.pendingCount -= 1;
+      if (response.status < 400) return { data: response.body };
+      console.error(`${method} ${url} answered ${response.status}`);
+      return { problem: response.body };
+    },
+  };
+  return dataAccess;
 };
 
 let messages;
 beforeEach(() => {
   messages = [];
-  // React Navigation's drawer triggers this deprecation warning when it is imported.
-  const recordMessage = (...parts) =>
-    String(parts[0]).startsWith("InteractionManager") || messages.push(parts.join(" "));
-  for (const level of ["error", "warn"]) jest.spyOn(console, level).mockImplementation(recordMessage);
+  for (const level of ["error", "warn"]) {
+    jest.spyOn(console, level).mockImplementation((...parts) => messages.push(format(...parts)));
+  }
 });
 
+/** Lists the native views under `node`, itself included. */
+const listViews = (node) => (node?.type ? [node, ...(node.children ?? []).flatMap(listViews)] : []);
+
+const listRenderedViews = () => [screen.toJSON()].flat().flatMap(listViews);
+
 /** On a phone, a string outside a Text component is a crash. Browsers tolerate it. */
-const listBareStrings = (node, parentType) => {
-  if (typeof node === "string") return /Text|TSpan/.test(parentType) ? [] : [node];
-  return (node.children ?? []).flatMap((child) => listBareStrings(child, node.type));
-};
+const listBareStrings = () =>
+  listRenderedViews()
+    .filter((view) => !/Text|TSpan/.test(view.type))
+    .flatMap((view) => view.children ?? [])
+    .filter((child) => typeof child === "string");
 
-const expectCleanRender = () => {
-  expect(messages).toEqual([]);
-  expect([screen.toJSON()].flat().flatMap((node) => listBareStrings(node))).toEqual([]);
-};
+const waitUntilLoaded = (dataAccess) =>
+  waitFor(() => {
+    if (dataAccess.pendingCount > 0) throw new Error(`${dataAccess.pendingCount} requests are pending`);
+    if (listRenderedViews().some((view) => view.type === "ActivityIndicator")) throw new Error("A spinner is shown");
+  });
 
-test.each(paths.map((path) => [path.replace(/[0-9a-f-]{36}/, ":id"), path]))("%s renders", async (_name, location) => {
-  await renderApp({ dataAccess, session, location });
-  await screen.findAllByRole("heading");
-  await waitFor(() => expect(screen.queryAllByLabelText("Loading").length).toBe(0));
+const expectCleanRender = (location) =>
+  expect({ location, messages, bareStrings: listBareStrings() }).toEqual({ location, messages: [], bareStrings: [] });
 
-  expectCleanRender();
+test.each([...pathsByModule])("every screen of %s renders the demo's data", async (_module, locations) => {
+  const dataAccess = createDemoDataAccess();
+  await renderApp({ dataAccess, session, location: locations[0] });
+
+  for (const [index, location] of locations.entries()) {
+    if (index > 0) await act(async () => router.replace(location));
+    await waitUntilLoaded(dataAccess);
+
+    expectCleanRender(location);
+    expect(listRenderedViews().some((view) => view.props.role === "main")).toBe(true);
+  }
 });
 
 test.each(Object.keys(deviceTokens))("a paired %s starts in its own mode", async (kind) => {
+  const dataAccess = createDemoDataAccess();
   await createTokenStorage(kind).writeToken(deviceTokens[kind]);
   await renderApp({ dataAccess });
   await screen.findAllByText(/Canal Street/);
   await createTokenStorage(kind).removeToken();
 
-  expectCleanRender();
+  expectCleanRender(kind);
 });

@@ -5,6 +5,11 @@ import * as Sharing from "expo-sharing";
 // The OS may purge the cache directory. The path is rebuilt on each use because iOS moves it on app updates.
 const getQueuedFile = (id) => new File(Paths.document, "uploads", id);
 
+// iOS rejects when the user closes the print sheet without printing.
+const ignorePrintCancellation = (error) => {
+  if (error.code !== "ERR_PRINT_INCOMPLETE") throw error;
+};
+
 export const fileSystem = {
   storeQueuedFile: async (id, { uri }) => {
     new Directory(Paths.document, "uploads").create({ idempotent: true });
@@ -23,5 +28,5 @@ export const fileSystem = {
     file.write(text);
     await Sharing.shareAsync(file.uri, { mimeType });
   },
-  printHtml: (html) => Print.printAsync({ html }),
+  printHtml: (html) => Print.printAsync({ html }).catch(ignorePrintCancellation),
 };

@@ -1,12 +1,15 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import FormScrollView from "#atoms/FormScrollView";
+import KeyboardAvoider from "#atoms/KeyboardAvoider";
 import Row from "#atoms/Row";
 import EmptyState from "#molecules/EmptyState";
 import ScreenHeader from "#shell/ScreenHeader";
 import SyncFooter from "#shell/SyncFooter";
 import { usePermission, useRestaurant } from "#src/store/session.js";
+import { useLayout } from "#src/theme/sizes.js";
 import { styles } from "./styles.js";
 
 /**
@@ -19,6 +22,7 @@ import { styles } from "./styles.js";
 const Screen = ({ nodePicker, scroll = true, width = "content", footer, children, ...headerProps }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { isDesktop } = useLayout();
   const canAddRestaurant = usePermission("hierarchy.edit");
   const lacksRestaurant = useRestaurant().type !== "restaurant" && nodePicker === "restaurant";
   const addAction = canAddRestaurant && {
@@ -32,17 +36,13 @@ const Screen = ({ nodePicker, scroll = true, width = "content", footer, children
   );
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoider style={styles.screen}>
       <ScreenHeader nodePicker={nodePicker} {...headerProps} />
       <View role="main" style={[styles.fill, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            contentContainerStyle={[styles[width], styles.padded]}
-          >
+          <FormScrollView tabIndex={0} contentContainerStyle={[styles[width], styles.padded]}>
             {content}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[styles.fill, styles[width]]}>{content}</View>
         )}
@@ -55,7 +55,9 @@ const Screen = ({ nodePicker, scroll = true, width = "content", footer, children
         </View>
       )}
       <SyncFooter />
-    </KeyboardAvoidingView>
+      {/* A wide tablet has no tab bar to keep the content above the home indicator. */}
+      {isDesktop && <View style={[styles.bottomInset, { height: insets.bottom }]} />}
+    </KeyboardAvoider>
   );
 };
 

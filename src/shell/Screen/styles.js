@@ -10,5 +10,6 @@ export const styles = StyleSheet.create({
   full: {},
   padded: { padding: spacing.listPadding, paddingBottom: 28, gap: spacing.formGap },
   footer: { borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.card },
+  bottomInset: { backgroundColor: colors.card },
   footerContent: { paddingHorizontal: spacing.listPadding, paddingVertical: 10 },
 });

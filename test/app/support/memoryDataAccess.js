@@ -5,7 +5,7 @@ const createProblemResult = (status, code, details) => ({ problem: { status, cod
 
 /**
  * A DataAccess over generic in-memory collections. It honours the scope `nodeIds` and the submitted-record lock, and
- * computes nothing. `responses` maps a URL to a fixed body, for the reads and actions that are not collections.
+ * computes nothing. `responses` maps a URL to a body or a function that returns one, for what is not a collection.
  */
 export const createMemoryDataAccess = ({ nodeIds, records = {}, responses = {} }) => {
   const listRecords = (collection) => (records[collection] ??= []);
@@ -23,7 +23,7 @@ export const createMemoryDataAccess = ({ nodeIds, records = {}, responses = {} }
     onStatusChange: () => {},
     sendRequest: async ({ method = "GET", url, body = {} }) => {
       if (!store.isOnline) return { problem: NETWORK_PROBLEM };
-      if (url in responses) return { data: responses[url] };
+      if (url in responses) return { data: typeof responses[url] === "function" ? responses[url]() : responses[url] };
 
       const [, collection, id, action] = url.split("/");
       const existing = listRecords(collection).find((record) => [id, body.id].includes(record.id));

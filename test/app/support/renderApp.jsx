@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { render } from "@testing-library/react-native";
+import { renderAsync } from "@testing-library/react-native";
 import { readdirSync } from "node:fs";
 import path from "node:path";
 import { Dimensions } from "react-native";
@@ -30,5 +30,5 @@ export const renderApp = async ({ dataAccess, session, location = "/" }) => {
   }
   const services = { dataAccess, chat: createInProcessChat(), mediaStorage: { resolveUrl: (url) => url } };
   const App = createApp({ routes, services, location });
-  return render(<App />);
+  return renderAsync(<App />);
 };

@@ -5,8 +5,8 @@ import Touchable from "#atoms/Touchable";
 import { styles } from "./styles.js";
 
 /** `role` is "radio" for one choice of several, or "checkbox" for an independent one. */
-const Chip = ({ label, icon, selected = false, role = "radio", onPress }) => (
-  <Touchable role={role} label={label} aria-checked={selected} onPress={onPress} style={styles.target}>
+const Chip = ({ ref, label, icon, selected = false, role = "radio", onPress }) => (
+  <Touchable ref={ref} role={role} label={label} aria-checked={selected} onPress={onPress} style={styles.target}>
     <View style={[styles.pill, selected && styles.selected]}>
       {icon && <Icon name={icon} size={16} color={selected ? "inverse" : "title"} />}
       <Text variant="label" color={selected ? "inverse" : "title"}>

@@ -1,11 +1,11 @@
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform } from "react-native";
+import { Keyboard, Platform, View } from "react-native";
 import moment from "moment";
-import Column from "#atoms/Column";
 import IconButton from "#atoms/IconButton";
 import TextField from "#atoms/TextField";
+import PickerSheet from "./PickerSheet.jsx";
 import { formatTypedValue, parseTypedValue, VALUE_PATTERNS } from "./typedValues.js";
 
 /** A date or time that can be typed, or chosen with the platform's picker. */
@@ -14,25 +14,29 @@ const NativePicker = ({ mode, value, onChange, style, ...props }) => {
   const [typedText, setTypedText] = useState(null);
   const [isOpen, setIsOpen] = useState(false);
   const current = moment(value, VALUE_PATTERNS[mode], true);
+  const initialDate = (current.isValid() ? current : moment()).toDate();
+  const selectDate = (date) => onChange(moment(date).format(VALUE_PATTERNS[mode]));
 
-  const pickerProps = {
-    mode,
-    value: (current.isValid() ? current : moment()).toDate(),
-    onChange: (event, date) => event.type === "set" && onChange(moment(date).format(VALUE_PATTERNS[mode])),
-  };
-  const togglePicker = () => {
+  const openPicker = () => {
     Keyboard.dismiss();
     setTypedText(null);
-    if (Platform.OS === "android") DateTimePickerAndroid.open(pickerProps);
-    else setIsOpen(!isOpen);
+    if (Platform.OS === "ios") setIsOpen(true);
+    else {
+      DateTimePickerAndroid.open({
+        mode,
+        value: initialDate,
+        onChange: (event, date) => event.type === "set" && selectDate(date),
+      });
+    }
   };
 
   return (
-    <Column gap={4} style={style}>
+    <View style={style}>
       <TextField
         value={typedText ?? formatTypedValue(value, mode, i18n.language)}
         placeholder={t(`typedFormat.${mode}`)}
         keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
         onChange={(text) => {
           setTypedText(text);
           onChange(parseTypedValue(text, mode, i18n.language));
@@ -42,14 +46,22 @@ const NativePicker = ({ mode, value, onChange, style, ...props }) => {
             icon={mode === "date" ? "calendar-outline" : "time-outline"}
             label={t("openPicker", { label: props.label })}
             disabled={props.disabled}
-            onPress={togglePicker}
+            onPress={openPicker}
           />
         }
         {...props}
         onBlur={() => setTypedText(null)}
       />
-      {isOpen && <DateTimePicker display="compact" themeVariant="light" locale={i18n.language} {...pickerProps} />}
-    </Column>
+      {isOpen && (
+        <PickerSheet
+          label={props.label}
+          mode={mode}
+          initialDate={initialDate}
+          onSelect={selectDate}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </View>
   );
 };
 

@@ -40,7 +40,7 @@ const ConfirmDialog = ({
     </>
   );
   return (
-    <Dialog title={title} footer={footer} onClose={onClose}>
+    <Dialog title={title} canCloseParent footer={footer} onClose={onClose}>
       {Boolean(message) && <Text>{message}</Text>}
       {children}
       {problem && <InlineMessage tone="danger" text={describeFailure(problem)} />}

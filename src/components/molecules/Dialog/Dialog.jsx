@@ -1,28 +1,25 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import FormScrollView from "#atoms/FormScrollView";
 import Gradient from "#atoms/Gradient";
 import IconButton from "#atoms/IconButton";
+import KeyboardAvoider from "#atoms/KeyboardAvoider";
+import ModalLayer from "#atoms/ModalLayer";
 import Row from "#atoms/Row";
 import Text from "#atoms/Text";
 import { styles } from "./styles.js";
 
-const ORIENTATIONS = ["portrait", "landscape"];
-
-/** A centred modal. Mount it to open it. `footer` holds its buttons; `scroll={false}` suits a child list. */
-const Dialog = ({ title, onClose, footer, scroll = true, children }) => {
+/**
+ * A centred modal. Mount it to open it. `footer` holds its buttons; `scroll={false}` suits a child list.
+ * `canCloseParent` is described in ModalLayer.
+ */
+const Dialog = ({ title, onClose, footer, scroll = true, canCloseParent, children }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={ORIENTATIONS}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <ModalLayer label={title} canCloseParent={canCloseParent} onClose={onClose}>
+      <KeyboardAvoider style={styles.scrim}>
         <View style={[styles.dialog, { marginTop: insets.top + 16, marginBottom: insets.bottom + 16 }]}>
           <Gradient style={styles.heading}>
             <Text variant="heading" color="inverse" role="heading" aria-level={2} numberOfLines={2} grow>
@@ -31,9 +28,9 @@ const Dialog = ({ title, onClose, footer, scroll = true, children }) => {
             <IconButton icon="close" color="inverse" label={t("close")} onPress={onClose} />
           </Gradient>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerStyle={styles.content}>
+            <FormScrollView tabIndex={0} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             children
           )}
@@ -43,8 +40,8 @@ const Dialog = ({ title, onClose, footer, scroll = true, children }) => {
             </Row>
           )}
         </View>
-      </KeyboardAvoidingView>
-    </Modal>
+      </KeyboardAvoider>
+    </ModalLayer>
   );
 };
 

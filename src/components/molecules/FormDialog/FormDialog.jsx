@@ -7,7 +7,7 @@ import InlineMessage from "#molecules/InlineMessage";
 import { styles } from "./styles.js";
 
 /** A Dialog around a useSchemaForm `form`. It asks before discarding typed input. The caller closes it on success. */
-const FormDialog = ({ title, form, submitLabel, destructive = false, onClose, children }) => {
+const FormDialog = ({ title, form, submitLabel, destructive = false, canCloseParent, onClose, children }) => {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const requestClose = () => (form.isDirty ? setIsConfirming(true) : onClose());
@@ -39,7 +39,7 @@ const FormDialog = ({ title, form, submitLabel, destructive = false, onClose, ch
     </>
   );
   return (
-    <Dialog title={title} footer={footer} onClose={requestClose}>
+    <Dialog title={title} canCloseParent={canCloseParent} footer={footer} onClose={requestClose}>
       {children}
     </Dialog>
   );

@@ -45,7 +45,7 @@ const OptionDialog = ({ title, options, value, onSelect, onClose, footer }) => {
   );
 
   return (
-    <Dialog title={title} scroll={false} footer={footer} onClose={onClose}>
+    <Dialog title={title} canCloseParent scroll={false} footer={footer} onClose={onClose}>
       {options.length > SHORT_LIST_LENGTH && (
         <SearchField value={searchText} onChange={setSearchText} style={styles.padded} />
       )}

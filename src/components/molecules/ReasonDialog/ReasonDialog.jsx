@@ -17,7 +17,14 @@ const ReasonDialog = ({ title, message, confirmLabel, onConfirm, onClose }) => {
     },
   });
   return (
-    <FormDialog title={title} form={form} submitLabel={confirmLabel ?? t("void")} destructive onClose={onClose}>
+    <FormDialog
+      title={title}
+      form={form}
+      submitLabel={confirmLabel ?? t("void")}
+      destructive
+      canCloseParent
+      onClose={onClose}
+    >
       <Text>{message ?? t("voidExplanation")}</Text>
       <FormField form={form} name="reason" label={t("reason")} autoFocus onSubmitEditing={form.submit} />
     </FormDialog>

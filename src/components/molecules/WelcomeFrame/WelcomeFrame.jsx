@@ -1,8 +1,10 @@
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Column from "#atoms/Column";
+import FormScrollView from "#atoms/FormScrollView";
 import Gradient from "#atoms/Gradient";
+import KeyboardAvoider from "#atoms/KeyboardAvoider";
 import Logo from "#atoms/Logo";
 import Text from "#atoms/Text";
 import { styles } from "./styles.js";
@@ -13,9 +15,8 @@ const WelcomeFrame = ({ title, description, children }) => {
   const insets = useSafeAreaInsets();
   return (
     <Gradient name="decorative" style={styles.fill}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+      <KeyboardAvoider style={styles.fill}>
+        <FormScrollView
           contentContainerStyle={[styles.content, { paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }]}
         >
           <View role="main" style={styles.card}>
@@ -38,8 +39,8 @@ const WelcomeFrame = ({ title, description, children }) => {
               {children}
             </Column>
           </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+        </FormScrollView>
+      </KeyboardAvoider>
     </Gradient>
   );
 };

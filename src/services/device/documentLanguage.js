@@ -1,0 +1,2 @@
+/** A phone app has no document. */
+export const setDocumentLanguage = () => {};
