@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
-import { HOUR_MS } from "#core/common/time.js";
-import { listLaborDays } from "#server/modules/payroll/labor/service.js";
+import { HOUR_MS, MINUTE_MS } from "#core/common/time.js";
+import { RESTAURANTS_PER_READ } from "#server/modules/payroll/labor/cache.js";
+import { listLaborDays, refreshLiveDays } from "#server/modules/payroll/labor/service.js";
 import { runInContext } from "#server/platform/context.js";
 import { startTestServer } from "../../support/server.js";
 import { buildDailySpans, buildSpan, createWorkplace, parseLocalTime } from "../../support/timekeeping.js";
@@ -133,4 +134,47 @@ test("today's cached cost follows an open punch that is added to yesterday", asy
 
   await addPunch("in", "2027-01-07 22:00");
   assert.equal(await readCost(owner, restaurant.id), "30.00");
+});
+
+/** Creates one restaurant more than a read recalculates, and caches today's labor at all of them. */
+const createCachedChain = async () => {
+  const workplace = await createWorkplace(server);
+  for (let index = 0; index < RESTAURANTS_PER_READ; index += 1)
+    await workplace.addNode({ name: `Restaurant ${index}` });
+  const readRows = async () => (await workplace.owner.get("/labor")).data;
+  const countLaggingRows = async () =>
+    (await readRows()).filter((row) => new Date(row.until) < server.clock.now()).length;
+  return { ...workplace, readRows, countLaggingRows, lastNodeId: (await readRows()).at(-1).nodeId };
+};
+
+test("a chain's recent entries are recalculated over consecutive reads", async () => {
+  const { countLaggingRows } = await createCachedChain();
+
+  server.clock.advanceTime(MINUTE_MS);
+  assert.deepEqual([await countLaggingRows(), await countLaggingRows()], [1, 0]);
+});
+
+test("a chain's entries never lag by more than 10 minutes", async () => {
+  const { countLaggingRows } = await createCachedChain();
+
+  server.clock.advanceTime(11 * MINUTE_MS);
+  assert.equal(await countLaggingRows(), 0);
+});
+
+test("a restaurant with changed punches is recalculated before the rest of the chain", async () => {
+  const { addSpans, readRows, lastNodeId } = await createCachedChain();
+
+  server.clock.advanceTime(MINUTE_MS);
+  await addSpans([buildSpan(`${TODAY} 08:00`, `${TODAY} 10:00`)], { nodeId: lastNodeId });
+  assert.equal((await readRows()).at(-1).cost, "30.00");
+});
+
+test("the recurring task recalculates a whole chain's live days", async () => {
+  const { id, countLaggingRows } = await createCachedChain();
+  server.clock.advanceTime(9 * MINUTE_MS);
+  await runInContext(server, { orgId: id }, refreshLiveDays);
+
+  // An entry that the task had skipped would now be too old to use, and no row would lag.
+  server.clock.advanceTime(2 * MINUTE_MS);
+  assert.equal(await countLaggingRows(), 1);
 });

@@ -39,7 +39,7 @@ export const selectExpiredDays = (db, { nodeIds, from, to }, settingsHash) => {
   return db.queryRows(statement, { prepare: false });
 };
 
-/** Selects the days with hours among `calculatedDays` and the rest of the range's cache entries. */
+/** Selects the days with hours or an adjustment among `calculatedDays` and the rest of the range's cache entries. */
 export const buildLaborDaysSelect = ({ nodeIds, from, to }, calculatedDays) => sql`
   SELECT node_id, date, coalesce(calculated.hours, cache.hours) AS hours, coalesce(calculated.cost, cache.cost) AS cost
   FROM (SELECT * FROM labor_day_cache WHERE node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to}) AS cache
@@ -47,4 +47,4 @@ export const buildLaborDaysSelect = ({ nodeIds, from, to }, calculatedDays) => s
     SELECT "nodeId" AS node_id, date, hours, cost
     FROM json_to_recordset(${JSON.stringify(calculatedDays)}) AS day("nodeId" uuid, date date, hours numeric, cost numeric)
   ) AS calculated USING (node_id, date)
-  WHERE coalesce(calculated.hours, cache.hours) > 0`;
+  WHERE coalesce(calculated.hours, cache.hours) > 0 OR coalesce(calculated.cost, cache.cost) <> 0`;

@@ -2,7 +2,7 @@ import { indexBy } from "#core/common/collections.js";
 import { calculatePercent, roundAmount, sumDecimals } from "#core/common/decimal.js";
 import { addDays, getBusinessDate, listDates } from "#core/common/time.js";
 import { findSalesCutoff } from "#core/payroll/salesCutoff.js";
-import { listExpiredDays, loadLaborDays } from "./cache.js";
+import { listExpiredDays, loadLaborDays, RESTAURANTS_PER_READ } from "./cache.js";
 import { buildLaborDaysSelect, selectSalesDays } from "./queries.js";
 
 const listTodays = ({ now }, restaurants) =>
@@ -33,7 +33,27 @@ export const listLaborDays = async (context, { nodeId, from, to }) => {
   const salesByNodeId = await loadSalesByNodeId(context, listTodays(context, restaurants));
   const dates = listDates(from, to);
   const days = restaurants.flatMap((node) => buildDays(context, node, dates, salesByNodeId.get(node.id)));
-  return (await loadLaborDays(context, days)).filter((day) => Number(day.hours) > 0);
+  return (await loadLaborDays(context, days)).filter((day) => Number(day.hours) > 0).map(({ until, ...day }) => day);
+};
+
+/** Recalculates today and yesterday for an organization with more restaurants than one read recalculates. */
+export const refreshLiveDays = async (context) => {
+  const restaurants = context.scope.listRestaurants();
+  if (restaurants.length <= RESTAURANTS_PER_READ) return;
+  const todays = listTodays(context, restaurants);
+  const salesByNodeId = await loadSalesByNodeId(context, todays);
+  const days = todays.flatMap(({ nodeId, date }, index) =>
+    buildDays(context, restaurants[index], [addDays(date, -1), date], salesByNodeId.get(nodeId)),
+  );
+  await loadLaborDays(context, days, { allowLag: false });
+};
+
+/** Recalculates the expired days of the range's settled part. Returns that `settledRange` and the `recalculatedDays`. */
+export const refreshSettledDays = async (context, { nodeId, from, to }) => {
+  const restaurants = context.scope.listRestaurants(nodeId);
+  const [lastSettledDate] = [to, ...listTodays(context, restaurants).map(({ date }) => addDays(date, -2))].sort();
+  const settledRange = { nodeIds: restaurants.map(({ id }) => id), from, to: lastSettledDate };
+  return { settledRange, recalculatedDays: await loadLaborDays(context, await listExpiredDays(context, settledRange)) };
 };
 
 /**
@@ -41,13 +61,9 @@ export const listLaborDays = async (context, { nodeId, from, to }) => {
  * A report sums a chain's year with it inside the database, instead of transferring every day.
  */
 export const prepareLaborDaysSelect = async (context, { nodeId, from, to }) => {
-  const restaurants = context.scope.listRestaurants(nodeId);
-  const todays = listTodays(context, restaurants);
-  const [lastSettledDate] = [to, ...todays.map(({ date }) => addDays(date, -2))].sort();
-  const settledRange = { nodeIds: restaurants.map(({ id }) => id), from, to: lastSettledDate };
-  const recalculatedDays = await loadLaborDays(context, await listExpiredDays(context, settledRange));
-  const recentRange = { nodeId, from: [from, addDays(lastSettledDate, 1)].sort().at(-1), to };
-  const recentDays = lastSettledDate < to ? await listLaborDays(context, recentRange) : [];
+  const { settledRange, recalculatedDays } = await refreshSettledDays(context, { nodeId, from, to });
+  const recentRange = { nodeId, from: [from, addDays(settledRange.to, 1)].sort().at(-1), to };
+  const recentDays = settledRange.to < to ? await listLaborDays(context, recentRange) : [];
   return buildLaborDaysSelect(settledRange, [...recalculatedDays, ...recentDays]);
 };
 
@@ -63,11 +79,11 @@ export const readLabor = async (context, { nodeId, date }) => {
     buildDays(context, restaurant, [requestedDays[index].date], salesByNodeId.get(restaurant.id)),
   );
 
-  const data = (await loadLaborDays(context, days)).flatMap((labor, index) => {
+  const data = (await loadLaborDays(context, days)).flatMap((labor) => {
     const { name, timezone, laborTargetPct, voidedAt } = context.tree.nodesById.get(labor.nodeId);
     const sales = salesByNodeId.get(labor.nodeId)?.sales ?? null;
     if (voidedAt && sales === null) return [];
-    const until = days[index].until ? new Date(days[index].until) : null;
+    const until = labor.until ? new Date(labor.until) : null;
     const laborPct = calculatePercent(labor.cost, sales ?? 0);
     return [{ ...labor, nodeName: name, timezone, sales, until, laborPct, targetPct: laborTargetPct }];
   });
