@@ -68,7 +68,7 @@ test("a lone new Owner passes the twelve acceptance checks", async ({ page, cont
     await submitCount(page);
     await expect(page.getByRole("img", { name: "Synced" })).toBeVisible();
     await expect(getButton(page, /^Tomatoes/)).toContainText("−$4.00");
-    await getButton(page, "Back").click();
+    await getButton(page, "Done").click();
     await expect(getButton(page, /^Tomatoes.* 8 lb/)).toContainText("$16.00");
   });
 

@@ -59,7 +59,7 @@ test("a mistyped count is voided, copied and corrected without losing a later de
   await owner.post(`/counts/${id}/submit`);
   await owner.post("/deliveries", { nodeId: item.nodeId, lines: [{ itemId: item.id, qty: 12 }] });
   await openApp(owner, `/inventory/counts/${id}`);
-  await getButton(page, "Void and copy to a draft").click();
+  await getButton(page, "Correct this count").click();
   await getField(page, "Reason").fill("Typed 80 for 8");
   await getButton(page, "Void").click();
   await expect(getField(page, "Tomatoes")).toHaveValue("80");

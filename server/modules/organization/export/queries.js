@@ -27,6 +27,7 @@ export const findOwnerByCredential = (db, credentialId) =>
 /**
  * Lists `{ name, columns }` for every table that has an org_id, so a table added later is exported too.
  * Columns named `*_hash` hold secrets and are left out, as are binary data and search vectors.
+ * Unlogged tables are caches of derived figures, and are left out too.
  */
 export const listExportedTables = (db) =>
   db.queryRows(sql`
@@ -36,6 +37,7 @@ export const listExportedTables = (db) =>
     FROM information_schema.columns
     JOIN information_schema.tables USING (table_schema, table_name)
     WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND table_name <> ALL(${EXCLUDED_TABLES})
+      AND table_name NOT IN (SELECT relname FROM pg_class WHERE relpersistence = 'u')
     GROUP BY table_name HAVING bool_or(column_name = 'org_id') ORDER BY table_name`);
 
 /** Leaves out the conversations that `userId` is not a member of, with their photos. */

@@ -3,9 +3,9 @@ import Button from "#atoms/Button";
 import Row from "#atoms/Row";
 import StatePanel from "#molecules/StatePanel";
 
-const ImportResult = ({ result, moduleName, onOpenModule, onRestart }) => {
+const ImportResult = ({ result, repeatedRowCount, moduleName, onOpenModule, onRestart }) => {
   const { t } = useTranslation();
-  const counts = Object.entries(result)
+  const counts = Object.entries({ ...result, repeatedRowCount })
     .filter(([, count]) => count > 0)
     .map(([key, count]) => t(`imports.result.${key}`, { count }));
   return (

@@ -7,6 +7,7 @@ import Stepper from "#atoms/Stepper";
 import Text from "#atoms/Text";
 import Touchable from "#atoms/Touchable";
 import { isQuantity } from "#core/inventory/quantities.js";
+import ControlRow from "#src/components/molecules/inventory/ControlRow/ControlRow.jsx";
 import { useStockFormat } from "#src/components/molecules/inventory/useStockFormat.js";
 import { styles } from "./styles.js";
 
@@ -16,6 +17,15 @@ const CountRow = ({ item, heading, counted, onChange, onOpen }) => {
   const isValid = isQuantity(counted);
   const hasError = counted !== null && !isValid;
   const packText = isValid && formatPacks(counted, item);
+const stepper = (
+        <Stepper
+          label={item.name}
+          placeholder=""
+          value={counted}
+          hasError={hasError}
+          onChange={(value) => onChange(item.id, value)}
+        />
+);
   return (
     <Column gap={6}>
       {Boolean(heading) && (
@@ -25,7 +35,8 @@ const CountRow = ({ item, heading, counted, onChange, onOpen }) => {
       )}
       <Row gap={10} style={styles.row}>
         <Gradient name={isValid ? "good" : "neutral"} vertical style={styles.strip} />
-        <Touchable onPress={() => onOpen(item.id)} style={styles.item}>
+<ControlRow grow gap={4} control={stepper} style={styles.body}>
+<Touchable onPress={() => onOpen(item.id)} style={styles.item}>
           <Text variant="title" numberOfLines={2}>
             {item.name}
           </Text>
@@ -41,13 +52,7 @@ const CountRow = ({ item, heading, counted, onChange, onOpen }) => {
             </Text>
           )}
         </Touchable>
-        <Stepper
-          label={item.name}
-          placeholder=""
-          value={counted}
-          hasError={hasError}
-          onChange={(value) => onChange(item.id, value)}
-        />
+</ControlRow>
       </Row>
     </Column>
   );

@@ -1,22 +1,16 @@
 import { useTranslation } from "react-i18next";
-import Column from "#atoms/Column";
 import Field from "#atoms/Field";
 import IconButton from "#atoms/IconButton";
 import Row from "#atoms/Row";
 import Stepper from "#atoms/Stepper";
 import Text from "#atoms/Text";
+import ControlRow from "#src/components/molecules/inventory/ControlRow/ControlRow.jsx";
 import { styles } from "./styles.js";
 
-/** A SectionCard row with a quantity stepper, usable as a FormField. */
+/** A card with a quantity stepper, usable as a FormField. */
 const StepperLine = ({ label, hint, value, error, onChange, onRemove }) => {
   const { t } = useTranslation();
-  return (
-    <Field hideLabel error={error} style={styles.line}>
-      <Row gap={4}>
-        <Column gap={2} grow>
-          <Text variant="title">{label}</Text>
-          <Text variant="caption">{hint}</Text>
-        </Column>
+const control = (<Row gap={4}>
         <Stepper label={label} placeholder="" value={value} hasError={Boolean(error)} onChange={onChange} />
         {onRemove && (
           <IconButton
@@ -27,7 +21,13 @@ const StepperLine = ({ label, hint, value, error, onChange, onRemove }) => {
             style={styles.remove}
           />
         )}
-      </Row>
+</Row>);
+  return (
+    <Field hideLabel error={error} style={styles.line}>
+      <ControlRow control={control}>
+          <Text variant="title">{label}</Text>
+          <Text variant="caption">{hint}</Text>
+</ControlRow>
     </Field>
   );
 };

@@ -1,6 +1,5 @@
 import Button from "#atoms/Button";
 import Card from "#atoms/Card";
-import Column from "#atoms/Column";
 import Icon from "#atoms/Icon";
 import Row from "#atoms/Row";
 import Stepper from "#atoms/Stepper";
@@ -8,6 +7,7 @@ import Tag from "#atoms/Tag";
 import Text from "#atoms/Text";
 import Touchable from "#atoms/Touchable";
 import { roundAmount } from "#core/common/decimal.js";
+import ControlRow from "#src/components/molecules/inventory/ControlRow/ControlRow.jsx";
 import { joinParts, useStockFormat } from "#src/components/molecules/inventory/useStockFormat.js";
 import { styles } from "./styles.js";
 
@@ -28,8 +28,7 @@ const SuggestionCard = ({
   };
   return (
     <Card style={styles.card}>
-      <Row>
-        <Column gap={2} grow>
+      <ControlRow control={<Stepper label={name} value={amount} hasError={qty === null} onChange={onChange} />}>
           <Text variant="title">{name}</Text>
           <Text variant="caption">
             {joinParts([
@@ -37,9 +36,7 @@ const SuggestionCard = ({
               Number(qty) > 0 && formatMoney(value),
             ])}
           </Text>
-        </Column>
-        <Stepper label={name} value={amount} hasError={qty === null} onChange={onChange} />
-      </Row>
+</ControlRow>
       {qty === null && (
         <Text variant="caption" color="danger" role="alert">
           {t("inventory.invalidQuantity")}
@@ -52,7 +49,7 @@ const SuggestionCard = ({
         </Text>
       </Touchable>
       {Number(onOrder) > 0 && (
-        <Row justify="space-between" style={styles.onOrder}>
+        <Row wrap justify="space-between" style={styles.onOrder}>
           <Tag
             tone="warning"
             icon="time-outline"

@@ -19,23 +19,22 @@ const InsightCard = ({ insight, onPress }) => {
       <Row gap={10}>
         <IconTile icon={INSIGHT_ICONS[kind]} tone={kind === "failedChecks" ? "danger" : "warning"} />
         <Column gap={0} grow>
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title">
             {t(`reports.insights.${kind}.title`)}
           </Text>
           <Text variant="caption" numberOfLines={1}>
             {nodeName}
           </Text>
         </Column>
+<Icon name="chevron-forward" size={16} color="placeholder" />
+      </Row>
+<Column gap={2}>
         {amount !== null && (
           <Text variant="heading" color="warning">
             {format.formatMoney(amount)}
           </Text>
         )}
-      </Row>
-      <Row>
-        <Text grow>{describeInsight(insight, format).sentence}</Text>
-        <Icon name="chevron-forward" size={16} color="placeholder" />
-      </Row>
+<Text>{describeInsight(insight, format).sentence}</Text></Column>
     </Card>
   );
 };

@@ -2,16 +2,16 @@ import { useMemo, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import IconButton from "#atoms/IconButton";
+import Card from "#atoms/Card";
 import Row from "#atoms/Row";
 import Text from "#atoms/Text";
 import { groupBy, indexBy } from "#core/common/collections.js";
 import { sortByShelf } from "#core/inventory/countReview.js";
 import { shelfOrderSchema } from "#core/inventory/schemas.js";
 import ChipBar from "#molecules/ChipBar";
-import ListRow from "#molecules/ListRow";
 import RecordList from "#molecules/RecordList";
-import SectionCard from "#molecules/SectionCard";
 import FormScreen from "#shell/FormScreen";
+import ControlRow from "#src/components/molecules/inventory/ControlRow/ControlRow.jsx";
 import { useGoBack } from "#src/hooks/useGoBack.js";
 import { useSchemaForm } from "#src/hooks/useSchemaForm.js";
 import QueryScreen from "#src/shell/inventory/QueryScreen/QueryScreen.jsx";
@@ -59,9 +59,7 @@ const ShelfOrderForm = ({ restaurant, items }) => {
       </Row>
     );
     return (
-      <SectionCard>
-        <ListRow leading={<Text variant="label">{index + 1}</Text>} title={item.name} trailing={buttons} />
-      </SectionCard>
+<Card><ControlRow control={buttons}><Text variant="title">{`${index + 1}. ${item.name}`}</Text></ControlRow></Card>
     );
   };
   const header = items.length > 0 && (

@@ -78,16 +78,22 @@ const CountDetails = ({ count }) => {
       )}
     </>
   );
-  const footerAction = isDraft
-    ? canCount && { label: t("inventory.count.continue"), onPress: () => continueDraft(count) }
-    : canCount &&
-      canVoid && { variant: "secondary", label: t("inventory.count.voidAndCopy"), onPress: () => setDialog("copy") };
+  const footer = isDraft ? (
+    canCount && <Button grow label={t("inventory.count.continue")} onPress={() => continueDraft(count)} />
+  ) : (
+    <>
+      {canCount && canVoid && (
+        <Button grow variant="secondary" label={t("inventory.count.voidAndCopy")} onPress={() => setDialog("copy")} />
+      )}
+      <Button grow label={t("done")} onPress={goBack} />
+    </>
+  );
   return (
     <Screen
       title={t("inventory.count.title")}
       subtitle={node?.name}
       scroll={false}
-      footer={footerAction && <Button grow {...footerAction} />}
+      footer={footer}
       actions={[
         canDelete && { icon: "trash-outline", label: t("inventory.deleteDraft"), onPress: () => setDialog("delete") },
         canVoid && { icon: "ban-outline", label: t("inventory.count.void"), onPress: () => setDialog("void") },
