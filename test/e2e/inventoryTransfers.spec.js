@@ -23,3 +23,20 @@ test("one manager sends 5, and the other validates 4 with a loss of 1", async ({
     await expect(getVisibleText(endPage, "Loss 1 lb · $2.00")).toBeVisible();
   }
 });
+
+test("a supervisor finds a pending transfer on the dashboard of all their restaurants", async ({
+  page,
+  organization: { owner, rootId, addNode, addUser },
+  createItem,
+  openApp,
+}) => {
+  const item = await createItem();
+  const lines = [{ itemId: item.id, sentQty: 5 }];
+  await owner.post("/transfers", { fromNodeId: item.nodeId, toNodeId: (await addNode()).id, lines });
+  await openApp(await addUser("supervisor", rootId), "/");
+  await getButton(page, /switch restaurant$/).click();
+  await page.getByRole("option", { name: "Test Group" }).click();
+  await getButton(page, "Transfer to validate Main Street → Second Street").click();
+
+  await expect(getButton(page, "Switch to Second Street and validate")).toBeVisible();
+});

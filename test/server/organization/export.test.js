@@ -49,13 +49,14 @@ const sendPhotoMessage = async (sender, recipient, text) => {
 };
 
 describe("the archive", () => {
-  test("has a file for every table with an org_id, except stored responses and file chunks", async () => {
+  test("has a file for every table with an org_id, except caches, stored responses and file chunks", async () => {
     const { paths } = await downloadArchive((await server.createOrganization()).owner);
-    const { rows } = await server.pool.query(
-      "SELECT tablename FROM pg_policies WHERE policyname = 'same_organization'",
-    );
+    const { rows } = await server.pool.query(`
+      SELECT tablename, relpersistence = 'u' AS unlogged
+      FROM pg_policies JOIN pg_class ON relname = tablename WHERE policyname = 'same_organization'`);
+    const cacheTables = rows.filter((row) => row.unlogged).map((row) => row.tablename);
     const missingTables = rows.map((row) => row.tablename).filter((name) => !paths.includes(`tables/${name}.csv`));
-    assert.deepEqual(missingTables.sort(), ["idempotency_keys", "media_chunks"]);
+    assert.deepEqual(missingTables.sort(), [...cacheTables, "idempotency_keys", "media_chunks"].sort());
   });
 
   test("holds the organization's rows exactly, and none of another organization", async () => {

@@ -11,6 +11,7 @@ import Screen from "#shell/Screen";
 import DueFormsCard from "#src/components/molecules/dashboard/DueFormsCard/DueFormsCard.jsx";
 import FirstStepsCard from "#src/components/molecules/dashboard/FirstStepsCard/FirstStepsCard.jsx";
 import NextShiftsCard from "#src/components/molecules/dashboard/NextShiftsCard/NextShiftsCard.jsx";
+import ReminderCard from "#src/components/molecules/inventory/ReminderCard/ReminderCard.jsx";
 import TopInsights from "#src/components/molecules/reports/TopInsights/TopInsights.jsx";
 import ClockPanel from "#src/components/molecules/time-clock/ClockPanel/ClockPanel.jsx";
 import { useFormat } from "#src/hooks/useFormat.js";
@@ -19,7 +20,7 @@ import { useDashboard } from "./api.js";
 import { buildTiles } from "./dashboardTiles.js";
 import { openFillScreen } from "./forms/navigation.js";
 import { useFormList } from "./forms/useFormList.js";
-import { useStockTasks } from "./inventory/useHomeActions.js";
+import { useStockTasks, useTransferReminders } from "./inventory/useHomeActions.js";
 import { useUnreadMessageCount } from "./messages/api.js";
 import { useInsights } from "./reports/api.js";
 import { useInsightDialog } from "./reports/useInsightDialog.js";
@@ -64,6 +65,7 @@ const DashboardScreen = () => {
   const query = useDashboard(node.id, { pollingInterval: POLLING_INTERVAL_MS });
   const firstSteps = useFirstSteps();
   const stockTasks = useStockTasks();
+  const transferReminders = useTransferReminders(node);
   const seesReports = usePermission("reports.view");
   // With an area selected, it would be unclear at which restaurant these act.
   const isAtRestaurant = node.type === "restaurant";
@@ -73,7 +75,12 @@ const DashboardScreen = () => {
 
   const clock = canPunch && <OwnClock restaurant={restaurant} />;
   const forms = canFillForms && <OwnForms restaurant={restaurant} />;
-  const tasks = isAtRestaurant && stockTasks.length > 0 && <ActionTiles actions={stockTasks} />;
+  const tasks = (
+    <>
+      {isAtRestaurant && stockTasks.length > 0 && <ActionTiles actions={stockTasks} />}
+      <ReminderCard reminders={transferReminders} />
+    </>
+  );
   const shifts = nextShifts.length > 0 && (
     <NextShiftsCard
       shifts={nextShifts}

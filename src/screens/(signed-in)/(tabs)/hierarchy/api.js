@@ -1,10 +1,5 @@
+import { defineSaveRequest, defineVoidRequest } from "#src/store/recordRequests.js";
 import { defineQuery, defineRequest } from "#src/store/requests.js";
-
-const defineSaveRequest = (url) =>
-  defineRequest((id, body) => (id ? { method: "PATCH", url: `${url}/${id}`, body } : { method: "POST", url, body }));
-
-const defineVoidRequest = (url) =>
-  defineRequest((id, reason) => ({ method: "POST", url: `${url}/${id}/void`, body: { reason } }));
 
 export const useUserCounts = defineQuery({ request: () => ({ url: "/nodes/user-counts" }), topics: ["user"] });
 

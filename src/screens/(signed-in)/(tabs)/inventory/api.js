@@ -1,3 +1,4 @@
+import { defineSaveRequest, defineVoidRequest } from "#src/store/recordRequests.js";
 import { definePagedQuery, defineQuery, defineRequest } from "#src/store/requests.js";
 import { usePermission, useRestaurant } from "#src/store/session.js";
 
@@ -16,11 +17,6 @@ const definePost = (url) => defineRequest((body) => ({ method: "POST", url, body
 const defineAction = (url, action) =>
   defineRequest((id, body = {}) => ({ method: "POST", url: `${url}/${id}/${action}`, body }));
 
-const defineSave = (url) =>
-  defineRequest(({ id, ...body }) =>
-    id ? { method: "PATCH", url: `${url}/${id}`, body } : { method: "POST", url, body },
-  );
-
 const defineDelete = (url) => defineRequest((id) => ({ method: "DELETE", url: `${url}/${id}` }));
 
 export const useItems = defineRestaurantQuery("/items", ["item", "stock"], { offline: true });
@@ -30,15 +26,15 @@ export const useItemMovements = definePagedQuery({
   request: (id) => ({ url: `/items/${id}/movements` }),
   topics: ["stock"],
 });
-export const useSaveItem = defineSave("/items");
-export const useVoidItem = defineAction("/items", "void");
+export const useSaveItem = defineSaveRequest("/items");
+export const useVoidItem = defineVoidRequest("/items");
 export const useCorrectOpeningCost = defineAction("/items", "correct-opening-cost");
 export const useSaveShelfOrder = definePost("/items/shelf-order");
 export const useCopyItemSetup = definePost("/items/copy");
 
 export const useSuppliers = defineRestaurantQuery("/suppliers", ["supplier"]);
-export const useSaveSupplier = defineSave("/suppliers");
-export const useVoidSupplier = defineAction("/suppliers", "void");
+export const useSaveSupplier = defineSaveRequest("/suppliers");
+export const useVoidSupplier = defineVoidRequest("/suppliers");
 
 export const useCount = defineRecordQuery("/counts", ["count"]);
 export const useSharedCountDraft = defineQuery({
@@ -56,7 +52,7 @@ export const useWasteHistory = defineHistoryQuery("/waste-entries", ["wasteEntry
 export const useFrequentWaste = defineRestaurantQuery("/waste-entries/frequent-items", ["wasteEntry"], {
   offline: true,
 });
-export const useVoidWaste = defineAction("/waste-entries", "void");
+export const useVoidWaste = defineVoidRequest("/waste-entries");
 
 export const useOrderSuggestions = defineQuery({
   request: (nodeId) => ({ url: "/order-suggestions", params: { nodeId } }),
@@ -65,11 +61,11 @@ export const useOrderSuggestions = defineQuery({
 export const useOrder = defineRecordQuery("/orders", ["order", "supplier"]);
 export const useExpectedOrders = defineRestaurantQuery("/orders", ["order"], { status: "submitted" });
 export const useOrderHistory = defineHistoryQuery("/orders", ["order"]);
-export const useSaveOrder = defineSave("/orders");
+export const useSaveOrder = defineSaveRequest("/orders");
 export const useSubmitOrder = defineAction("/orders", "submit");
 export const useReceiveOrder = defineAction("/orders", "receive");
 export const useMailOrder = defineAction("/orders", "mail");
-export const useVoidOrder = defineAction("/orders", "void");
+export const useVoidOrder = defineVoidRequest("/orders");
 export const useDeleteOrder = defineDelete("/orders");
 export const useReceiveDelivery = definePost("/deliveries");
 export const useFetchOrderCsv = defineRequest((id, params) => ({ url: `/orders/${id}/sheet.csv`, params }));
@@ -85,7 +81,7 @@ export const useTransferDestinations = defineQuery({
 export const useSendTransfer = definePost("/transfers");
 export const useValidateTransfer = defineAction("/transfers", "validate");
 export const useRejectTransfer = defineAction("/transfers", "reject");
-export const useVoidTransfer = defineAction("/transfers", "void");
+export const useVoidTransfer = defineVoidRequest("/transfers");
 
 export const useStockReport = defineQuery({
   request: ({ name, ...params }) => ({ url: `/reports/${name}`, params }),

@@ -8,12 +8,11 @@ import { filterBySearch } from "#core/common/collections.js";
 import { isBelowPar } from "#core/inventory/quantities.js";
 import ActionTiles from "#molecules/ActionTiles";
 import ChipBar from "#molecules/ChipBar";
-import ListRow from "#molecules/ListRow";
 import OptionDialog from "#molecules/OptionDialog";
-import SectionCard from "#molecules/SectionCard";
 import Screen from "#shell/Screen";
 import CopySetupDialog from "#src/components/molecules/inventory/CopySetupDialog/CopySetupDialog.jsx";
 import ItemList from "#src/components/molecules/inventory/ItemList/ItemList.jsx";
+import ReminderCard from "#src/components/molecules/inventory/ReminderCard/ReminderCard.jsx";
 import StockBanner from "#src/components/molecules/inventory/StockBanner/StockBanner.jsx";
 import { useNodeOptions } from "#src/hooks/useNodeOptions.js";
 import { useToast } from "#src/store/device.js";
@@ -24,7 +23,6 @@ import { useHomeActions } from "./useHomeActions.js";
 import { useItemEmptyState } from "./useItemEmptyState.js";
 
 const NO_ITEMS = [];
-const MAX_REMINDER_COUNT = 4;
 
 const listFilters = (t, items) => [
   { value: "all", label: t("all"), matchesItem: () => true },
@@ -91,13 +89,7 @@ const InventoryScreen = () => {
           onPress={() => router.push("/inventory/reports")}
         />
       </Row>
-      {reminders.length > 0 && (
-        <SectionCard>
-          {reminders.slice(0, MAX_REMINDER_COUNT).map(({ id, ...reminder }) => (
-            <ListRow key={id} tone="warning" {...reminder} />
-          ))}
-        </SectionCard>
-      )}
+      <ReminderCard reminders={reminders} />
       {items.length > 0 && (
         <>
           <SearchField value={searchText} onChange={setSearchText} />

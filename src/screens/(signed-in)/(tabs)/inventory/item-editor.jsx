@@ -40,7 +40,7 @@ const ItemForm = ({ item, nodeId, title }) => {
     onSubmit: async (values) => {
       // An untouched unit cost is not sent: a delivery may have moved it since, and it would be revalued.
       const changes = Object.entries(values).filter(([key, value]) => value !== defaultValues[key]);
-      await saveItem(item ? { id: item.id, ...Object.fromEntries(changes) } : values);
+      await saveItem(item?.id, item ? Object.fromEntries(changes) : values);
       showToast(t("saved"));
       goBack();
     },

@@ -48,7 +48,7 @@ const SuppliersScreen = () => {
       {dialog?.name === "edit" && (
         <SupplierDialog
           supplier={dialog.supplier}
-          onSave={saveSupplier}
+          onSave={(values) => saveSupplier(dialog.supplier.id, values)}
           onVoid={() => setDialog({ ...dialog, name: "void" })}
           onClose={closeDialog}
         />
@@ -57,7 +57,7 @@ const SuppliersScreen = () => {
         <ReasonDialog
           title={t("inventory.suppliers.void")}
           message={t("inventory.suppliers.voidExplanation")}
-          onConfirm={(reason) => voidSupplier(dialog.supplier.id, { reason })}
+          onConfirm={(reason) => voidSupplier(dialog.supplier.id, reason)}
           onClose={closeDialog}
         />
       )}

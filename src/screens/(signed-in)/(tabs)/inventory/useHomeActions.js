@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { joinParts, useStockFormat } from "#src/components/molecules/inventory/useStockFormat.js";
-import { usePermission } from "#src/store/session.js";
+import { usePermission, useRestaurants } from "#src/store/session.js";
 import { useExpectedOrders, usePendingTransfers } from "./api.js";
 import { describeOrderDate } from "./cards.js";
 
@@ -19,27 +19,36 @@ export const useStockTasks = () => {
   ].filter(Boolean);
 };
 
+/** One reminder for each pending transfer to a restaurant at or beneath `node`. */
+export const useTransferReminders = (node) => {
+  const { t } = useTranslation();
+  const restaurants = useRestaurants().filter(({ path }) => path.includes(node.id));
+  const transfers = usePendingTransfers(node.id, { skip: !usePermission("inventory.transfer") }).data ?? [];
+  return transfers
+    .filter(({ toNodeId }) => restaurants.some(({ id }) => id === toNodeId))
+    .map(({ id, fromNodeName, toNodeId, toNodeName }) => ({
+      id,
+      icon: "swap-horizontal-outline",
+      title: t("inventory.home.validateTransfer"),
+      subtitle:
+        toNodeId === node.id
+          ? t("inventory.home.transferFrom", { restaurant: fromNodeName })
+          : `${fromNodeName} → ${toNodeName}`,
+      onPress: openScreen(`transfers/${id}`),
+    }));
+};
+
 /** The inventory home's four `tasks`, and the `reminders` of what is waiting at `restaurant`. */
 export const useHomeActions = (restaurant) => {
   const format = useStockFormat(restaurant);
   const { t } = format;
   const canOrder = usePermission("inventory.order");
-  const canTransfer = usePermission("inventory.transfer");
   const orders = useExpectedOrders(restaurant.id, { skip: !canOrder }).data ?? [];
-  const transfers = usePendingTransfers(restaurant.id, { skip: !canTransfer }).data ?? [];
 
   return {
     tasks: useStockTasks(),
     reminders: [
-      ...transfers
-        .filter((transfer) => transfer.toNodeId === restaurant.id)
-        .map(({ id, fromNodeName }) => ({
-          id,
-          icon: "swap-horizontal-outline",
-          title: t("inventory.home.validateTransfer"),
-          subtitle: t("inventory.home.transferFrom", { restaurant: fromNodeName }),
-          onPress: openScreen(`transfers/${id}`),
-        })),
+      ...useTransferReminders(restaurant),
       ...orders.map((order) => ({
         id: order.id,
         icon: "cart-outline",

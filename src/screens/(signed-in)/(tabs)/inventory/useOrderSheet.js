@@ -31,13 +31,7 @@ export const useOrderSheet = ({ nodeId, supplier, suggestions, draftOrder }) => 
   const orderedLines = lines.filter((line) => Number(line.qty) > 0).map(({ itemId, qty }) => ({ itemId, qty }));
 
   const [saveSheet, isSaving] = useAction(async ({ submit }) => {
-    const { id } = await saveOrder({
-      id: draftOrder?.id,
-      nodeId,
-      supplierId: supplier.id,
-      lines: orderedLines,
-      submit,
-    });
+    const { id } = await saveOrder(draftOrder?.id, { nodeId, supplierId: supplier.id, lines: orderedLines, submit });
     if (draftOrder && submit) await submitOrder(id);
     await saveDraft(undefined);
     router.replace(`/inventory/orders/${id}`);

@@ -1,5 +1,6 @@
 import { LIMITS } from "#core/common/limits.js";
-import { definePagedQuery, defineQuery, defineRequest } from "#src/store/requests.js";
+import { defineSaveRequest, defineVoidRequest } from "#src/store/recordRequests.js";
+import { definePagedQuery, defineQuery } from "#src/store/requests.js";
 
 const COST_TOPICS = ["recipe", "item", "stock"];
 const USAGE_TOPICS = [...COST_TOPICS, "salesDay"];
@@ -36,12 +37,6 @@ export const useUnmatchedItems = definePagedQuery({
   topics: ["recipe", "salesDay"],
 });
 
-export const useSaveRecipe = defineRequest((id, body) =>
-  id ? { method: "PATCH", url: `/recipes/${id}`, body } : { method: "POST", url: "/recipes", body },
-);
+export const useSaveRecipe = defineSaveRequest("/recipes");
 
-export const useVoidRecipe = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/recipes/${id}/void`,
-  body: { reason },
-}));
+export const useVoidRecipe = defineVoidRequest("/recipes");

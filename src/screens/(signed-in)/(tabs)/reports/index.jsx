@@ -63,9 +63,8 @@ const ReportsScreen = () => {
 
   return (
     <Screen title={t("navigation.reports")} nodePicker="any" width="full" actions={[exportAction]}>
-      <TopInsights query={insightsQuery} {...insightDialog} onOpenAll={() => router.push("/reports/insights")} />
-      <Row>
-        <Text variant="heading" role="heading" aria-level={2} grow>
+      <Row wrap gap={0} justify="space-between">
+        <Text variant="heading" role="heading" aria-level={2}>
           {t("reports.performance")}
         </Text>
         {hasSeveralRestaurants && node.id !== scope.nodeId && (
@@ -98,6 +97,7 @@ const ReportsScreen = () => {
           </>
         )}
       </QueryState>
+      <TopInsights query={insightsQuery} {...insightDialog} onOpenAll={() => router.push("/reports/insights")} />
     </Screen>
   );
 };

@@ -1,3 +1,4 @@
+import { defineVoidRequest } from "#src/store/recordRequests.js";
 import { defineQuery, defineRequest } from "#src/store/requests.js";
 
 export const useSalesDays = defineQuery({
@@ -16,11 +17,7 @@ export const useSaveItemsSold = defineRequest((id, items) => ({
   body: { items },
 }));
 
-export const useVoidSalesDay = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/sales-days/${id}/void`,
-  body: { reason },
-}));
+export const useVoidSalesDay = defineVoidRequest("/sales-days");
 
 export const useApiKeys = defineQuery({
   request: () => ({ url: "/api-keys" }),
@@ -31,8 +28,4 @@ export const useApiKeys = defineQuery({
 
 export const useCreateApiKey = defineRequest((body) => ({ method: "POST", url: "/api-keys", body }));
 
-export const useRevokeApiKey = defineRequest((id, reason) => ({
-  method: "POST",
-  url: `/api-keys/${id}/void`,
-  body: { reason },
-}));
+export const useRevokeApiKey = defineVoidRequest("/api-keys");

@@ -73,7 +73,7 @@ const ItemDetails = ({ item }) => {
   const header = (
     <ItemSummary item={item} prices={prices}>
       {(canCount || canWaste) && (
-        <Row>
+        <Row wrap>
           {canCount && (
             <Button
               grow
@@ -136,7 +136,7 @@ const ItemDetails = ({ item }) => {
         <ReasonDialog
           title={t("inventory.item.void")}
           message={t("inventory.item.voidExplanation")}
-          onConfirm={(reason) => voidItem(item.id, { reason }).then(goBack)}
+          onConfirm={(reason) => voidItem(item.id, reason).then(goBack)}
           onClose={closeDialog}
         />
       )}

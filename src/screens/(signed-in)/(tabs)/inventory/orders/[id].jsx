@@ -52,7 +52,7 @@ const SupplierActions = ({ order, format }) => {
           ? t("inventory.order.mailedOn", { time: format.formatDateTime(order.mailedAt) })
           : t(unsentKey, { email: order.supplierEmail })}
       </Text>
-      <Row>
+      <Row wrap>
         {Boolean(order.supplierEmail) && (
           <Button
             grow
@@ -172,7 +172,7 @@ const OrderDetails = ({ order }) => {
           message={t(
             status === "received" ? "inventory.order.voidReceiptExplanation" : "inventory.order.voidExplanation",
           )}
-          onConfirm={(reason) => voidOrder(id, { reason })}
+          onConfirm={(reason) => voidOrder(id, reason)}
           onClose={closeDialog}
         />
       )}

@@ -186,7 +186,7 @@ const TransferDetails = ({ transfer, canSettle }) => {
       {isVoiding && (
         <ReasonDialog
           title={t("inventory.transfer.void")}
-          onConfirm={(reason) => voidTransfer(transfer.id, { reason })}
+          onConfirm={(reason) => voidTransfer(transfer.id, reason)}
           onClose={() => setIsVoiding(false)}
         />
       )}

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import Button from "#atoms/Button";
 import InlineMessage from "#molecules/InlineMessage";
 import ListRow from "#molecules/ListRow";
 import ReasonDialog from "#molecules/ReasonDialog";
@@ -28,9 +27,9 @@ const WasteDetails = ({ entry }) => {
       title={t("inventory.waste.title")}
       subtitle={node?.name}
       width="form"
-      footer={
-        canVoid && <Button variant="danger" label={t("inventory.waste.void")} onPress={() => setIsVoiding(true)} />
-      }
+      actions={[
+        canVoid && { icon: "ban-outline", label: t("inventory.waste.void"), onPress: () => setIsVoiding(true) },
+      ]}
     >
       <VoidNotice record={entry} node={node} />
       <SummaryBanner
@@ -63,7 +62,7 @@ const WasteDetails = ({ entry }) => {
       {isVoiding && (
         <ReasonDialog
           title={t("inventory.waste.void")}
-          onConfirm={(reason) => voidWaste(entry.id, { reason })}
+          onConfirm={(reason) => voidWaste(entry.id, reason)}
           onClose={() => setIsVoiding(false)}
         />
       )}
