@@ -18,8 +18,8 @@ export const cardSurface = {
 
 export const centeredContent = { width: "100%", maxWidth: CONTENT_WIDTH, alignSelf: "center" };
 
-/** Follows the window: `isTablet` from 600 wide (desktops included) and `isDesktop` from 1024. */
+/** Follows the window: `isNarrow` below 360 wide, `isTablet` from 600 (desktops included) and `isDesktop` from 1024. */
 export const useLayout = () => {
   const { width, height } = useWindowDimensions();
-  return { width, height, isTablet: width >= 600, isDesktop: width >= 1024 };
+  return { width, height, isNarrow: width < 360, isTablet: width >= 600, isDesktop: width >= 1024 };
 };

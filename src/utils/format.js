@@ -36,7 +36,7 @@ export const createFormatters = ({ language, locale, currency, timezone }) => {
     return (value) => numberFormat.format(Number(value)).replace("-", "−");
   };
   const addSign = (format) => (value) => `${Number(value) > 0 ? "+" : ""}${format(value)}`;
-  const money = { style: "currency", currency };
+  const money = { style: "currency", currency, currencyDisplay: "narrowSymbol" };
   const formatMoney = createNumberFormatter({ ...money, minimumFractionDigits: 2, maximumFractionDigits: 2 });
   const formatQuantity = createNumberFormatter({ maximumFractionDigits: 4 });
   const formatHours = createNumberFormatter({ minimumFractionDigits: 2, maximumFractionDigits: 2 });

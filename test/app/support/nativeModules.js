@@ -3,6 +3,9 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 60000 });
 
+// React's development build captures a stack for each element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
+
 // The whole app runs, with real timers and replies that arrive between act() scopes. Tests wait with findBy.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;

@@ -8,11 +8,16 @@ import { styles } from "./styles.js";
 
 /** A line of up to four shortcuts, each `{ icon, label, badgeCount, onPress }`. Falsy entries are skipped. */
 const ActionTiles = ({ actions }) => {
-  const { isTablet } = useLayout();
+  const { isNarrow, isTablet } = useLayout();
   return (
-    <Row align="stretch">
+    <Row align="stretch" wrap={isNarrow}>
       {actions.filter(Boolean).map(({ icon, label, badgeCount, onPress }) => (
-        <Card key={label} label={label} onPress={onPress} style={[styles.tile, isTablet && styles.wideTile]}>
+        <Card
+          key={label}
+          label={label}
+          onPress={onPress}
+          style={[styles.tile, isNarrow && styles.narrowTile, isTablet && styles.wideTile]}
+        >
           <IconTile icon={icon} />
           <Text variant={isTablet ? "title" : "label"} color="title" align="center">
             {label}

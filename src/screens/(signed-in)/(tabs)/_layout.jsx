@@ -24,7 +24,7 @@ const buildListeners = ({ navigation, route }) => ({
 /** Every module is a tab route, so the bar stays in reach everywhere. Only the daily ones have a button. */
 const TabsLayout = () => {
   const { t } = useTranslation();
-  const { isDesktop } = useLayout();
+  const { isDesktop, isNarrow } = useLayout();
   const insets = useSafeAreaInsets();
   const badgeCounts = useBadgeCounts();
   const visibleNames = useVisibleModules().map((module) => module.name);
@@ -34,7 +34,7 @@ const TabsLayout = () => {
     headerShown: false,
     tabBarInactiveTintColor: colors.muted,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
-    tabBarLabelStyle: { fontFamily: "System", fontSize: 12, lineHeight: 16, fontWeight: "600" },
+    tabBarLabelStyle: { fontFamily: "System", fontSize: isNarrow ? 10 : 12, lineHeight: 16, fontWeight: "600" },
     tabBarBadgeStyle: { backgroundColor: colors.danger },
   };
   const buildTabOptions = ({ name, icon }) => ({
