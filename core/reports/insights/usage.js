@@ -1,6 +1,7 @@
 // Rates of use are estimates in floating point. Amounts that the inventory reports also show stay decimal strings.
 import Big from "big.js";
 import { roundAmount, roundQuantity } from "../../common/decimal.js";
+import { selectLargest } from "./ranking.js";
 import { MIN_AMOUNT } from "./settings.js";
 
 const MAX_LOSSES_PER_RESTAURANT = 3;
@@ -38,7 +39,9 @@ export const summarizeUsage = (rows) => {
   return {
     itemCount: rows.length,
     losses: rows.filter(isSignificantLoss).slice(0, MAX_LOSSES_PER_RESTAURANT),
-    ratesByEntryId: Object.fromEntries(usedRows.map((row) => [row.catalogEntryId, calculateUseRate(row)])),
+    // Two parallel arrays, which parse faster than an object with hundreds of keys.
+    entryIds: usedRows.map((row) => row.catalogEntryId),
+    rates: usedRows.map(calculateUseRate),
     comparedItems,
   };
 };
@@ -71,16 +74,39 @@ const getMedianOfOthers = (sortedValues, ownValue) => {
   return (getOther(Math.floor(middle)) + getOther(Math.ceil(middle))) / 2;
 };
 
-const listSortedRates = (summaries, catalogEntryId) =>
-  summaries
-    .map((summary) => summary.ratesByEntryId[catalogEntryId])
-    .filter(Boolean)
-    .sort((left, right) => left - right);
+/** Returns a Map from each of `entryIds` to its rates in `summaries`, in ascending order. */
+const collectSortedRates = (summaries, entryIds) => {
+  const ratesByEntryId = new Map(entryIds.map((id) => [id, []]));
+  for (const summary of summaries) {
+    summary.entryIds.forEach((id, index) => ratesByEntryId.get(id)?.push(summary.rates[index]));
+  }
+  for (const rates of ratesByEntryId.values()) rates.sort((left, right) => left - right);
+  return ratesByEntryId;
+};
+
+const describeFasterUse = ({ nodeId, item: { itemId, name, unit, value, rate }, sisterRate, sisterCount, amount }) => ({
+  nodeId,
+  subjectId: itemId,
+  amount,
+  params: {
+    itemId,
+    name,
+    unit,
+    sisterCount,
+    usedValue: roundAmount(new Big(value).neg()),
+    rate: roundQuantity(rate),
+    sisterRate: roundQuantity(sisterRate),
+    salesBasis: roundAmount(RATE_SALES_BASIS),
+    excessPct: roundAmount((rate / sisterRate - 1) * 100),
+  },
+});
+
+const calculateExcessValue = ({ item, sisterRate }) => roundAmount(-item.value * (1 - sisterRate / item.rate));
 
 /** Compares the items of `summaries` with the median of the other members of `allSummaries`, which includes them. */
 export const findFasterUse = (summaries, allSummaries) => {
-  const entryIds = new Set(summaries.flatMap((summary) => summary.comparedItems).map((item) => item.catalogEntryId));
-  const ratesByEntryId = new Map([...entryIds].map((id) => [id, listSortedRates(allSummaries, id)]));
+  const entryIds = summaries.flatMap((summary) => summary.comparedItems).map((item) => item.catalogEntryId);
+  const ratesByEntryId = collectSortedRates(allSummaries, entryIds);
   const comparisons = summaries.flatMap(({ nodeId, comparedItems }) =>
     comparedItems.flatMap((item) => {
       const rates = ratesByEntryId.get(item.catalogEntryId);
@@ -88,23 +114,11 @@ export const findFasterUse = (summaries, allSummaries) => {
       return sisterCount > 0 ? { nodeId, item, sisterCount, sisterRate: getMedianOfOthers(rates, item.rate) } : [];
     }),
   );
-  const insights = comparisons
+  const findings = comparisons
     .filter(({ item, sisterRate }) => item.rate >= sisterRate * MIN_SISTER_RATIO)
-    .map(({ nodeId, item: { itemId, name, unit, value, rate }, sisterRate, sisterCount }) => ({
-      nodeId,
-      subjectId: itemId,
-      amount: roundAmount(-value * (1 - sisterRate / rate)),
-      params: {
-        itemId,
-        name,
-        unit,
-        sisterCount,
-        usedValue: roundAmount(new Big(value).neg()),
-        rate: roundQuantity(rate),
-        sisterRate: roundQuantity(sisterRate),
-        salesBasis: roundAmount(RATE_SALES_BASIS),
-        excessPct: roundAmount((rate / sisterRate - 1) * 100),
-      },
-    }));
-  return { hasData: comparisons.length > 0, insights: insights.filter(({ amount }) => Number(amount) >= MIN_AMOUNT) };
+    .map((comparison) => ({ amount: calculateExcessValue(comparison), ...comparison }))
+    .filter(({ amount }) => Number(amount) >= MIN_AMOUNT);
+  // A chain can have thousands, so only those that will be shown are described.
+  const insights = selectLargest(findings).map(describeFasterUse);
+  return { hasData: comparisons.length > 0, insights, count: findings.length };
 };
