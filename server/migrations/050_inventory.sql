@@ -116,17 +116,20 @@ CREATE TABLE stock_days (
 ) WITH (fillfactor = 90);
 CALL protect_table('stock_days');
 
--- Rollup of the 'variance' account of stock_movements.
-CREATE TABLE stock_variance_months (
+CREATE TYPE item_variance AS (item_id uuid, qty numeric, value numeric);
+
+-- Running totals of the 'variance' account of stock_movements, up to and including each date that has any.
+-- A period of any length is the difference of two rows.
+CREATE TABLE stock_variance_totals (
   org_id uuid NOT NULL DEFAULT current_org_id(),
   node_id uuid NOT NULL,
-  month date NOT NULL,
-  item_id uuid NOT NULL,
-  qty numeric(18, 4) NOT NULL,
-  value numeric(22, 2) NOT NULL,
-  PRIMARY KEY (node_id, month, item_id)
+  date date NOT NULL,
+  items item_variance[] NOT NULL,
+  PRIMARY KEY (node_id, date)
 );
-CALL protect_table('stock_variance_months');
+-- Compressing item ids costs more time than it saves.
+ALTER TABLE stock_variance_totals ALTER items SET STORAGE EXTERNAL;
+CALL protect_table('stock_variance_totals');
 
 -- The lines of a count, order or transfer are read and written whole, under the lock of their row.
 CREATE TABLE counts (

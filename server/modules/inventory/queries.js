@@ -1,6 +1,4 @@
 import sql, { raw } from "sql-template-tag";
-import { getMonthEnd, getMonthStart } from "#core/common/months.js";
-import { addDays } from "#core/common/time.js";
 import { quoteName } from "#server/platform/rows.js";
 
 /** Matches `column` with `nodeIds`. An index returns rows in order for `=` but not for `= ANY`. */
@@ -14,10 +12,3 @@ export const matchStatus = (status) => (status ? sql`status = ${status} AND void
 export const selectUserName = (column) => sql`(SELECT display_name FROM users WHERE users.id = ${raw(column)})`;
 
 export const deleteRow = (db, table, id) => db.execute(sql`DELETE FROM ${quoteName(table)} WHERE id = ${id}`);
-
-/** Returns the whole months of the period as `[start, end)`. Without any, both are the day after `to`. */
-export const findWholeMonths = ({ from, to }) => {
-  const start = addDays(getMonthEnd(addDays(from, -1)), 1);
-  const end = getMonthStart(addDays(to, 1));
-  return start < end ? { start, end } : { start: addDays(to, 1), end: addDays(to, 1) };
-};

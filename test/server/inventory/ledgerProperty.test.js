@@ -10,7 +10,6 @@ const { createRestaurant } = await startStockServer();
 const RUN_COUNT = Number(process.env.LEDGER_RUN_COUNT ?? 12);
 const COLLECTIONS = { count: "counts", waste: "waste-entries", receipt: "orders" };
 
-// The days of a history straddle the start of a month, and so both rollups.
 const getTime = (day) => new Date(Date.parse(getInstant("09:00", "2026-12-29")) + day * DAY_MS).toISOString();
 
 const postHistory = async (stock, item, steps) => {
@@ -48,9 +47,29 @@ test("a history posted through the API in random order, with voids, agrees with 
     assert.equal(Number(onHand), expected.onHand);
     assert.equal(Number(gainLoss.data[0]?.variance ?? 0), expected.variance);
     assert.equal(gainLoss.data[0]?.value ?? "0.00", gainLoss.total);
+    // Rows come from the running totals and `total` from stock_days. Both ends of this period fall inside the history.
+    const partialGainLoss = await stock.readReport("gain-loss", { from: "2026-12-31", to: "2027-01-02" });
+    assert.equal(partialGainLoss.data[0]?.value ?? "0.00", partialGainLoss.total);
     assert.equal(foodCost.waste, (await stock.readReport("waste")).total);
     // The period starts with no stock, so this holds only if the ledger's changes add up to the item's value.
     assert.deepEqual([foodCost.openingValue, foodCost.closingValue], [foodCost.adjustments, value]);
   };
   await fc.assert(fc.asyncProperty(historyArbitrary, checkHistory), { seed: 5, numRuns: RUN_COUNT });
+});
+
+test("simultaneous counts of different items on different dates all reach gain/loss", async () => {
+  const stock = await createRestaurant();
+  const days = [1, 2, 3, 4, 5];
+  const drafts = await Promise.all(
+    days.map(async (day) =>
+      stock.startCount(await stock.createItem({ name: `Item ${day}`, at: getTime(0) }), day, getTime(day)),
+    ),
+  );
+  await Promise.all(drafts.map(({ id }) => stock.post(`/counts/${id}/submit`)));
+
+  const { data } = await stock.readReport("gain-loss");
+  assert.deepEqual(
+    data.map((row) => Number(row.variance)),
+    [-9, -8, -7, -6, -5],
+  );
 });

@@ -19,7 +19,7 @@ export const listMovementsSince = (db, ranges) =>
     ) movement
     ORDER BY movement.id`);
 
-/** Appends `movements`, updates both rollups, outdates cached usage and stores each item's state, in one round trip. */
+/** Appends `movements`, adds them to stock_days, outdates cached usage and stores each item's state, in one round trip. */
 export const writePosting = (db, { movements, statesByItemId }) =>
   db.execute(sql`
     WITH posted AS (
@@ -28,7 +28,7 @@ export const writePosting = (db, { movements, statesByItemId }) =>
       SELECT * FROM json_to_recordset(${JSON.stringify(movements)}) AS movement("nodeId" uuid, "itemId" uuid,
         at timestamptz, date date, sequence integer, "entrySequence" integer, kind text, role text, account text,
         "sourceId" uuid, level numeric, qty numeric, "unitCost" numeric, value numeric, residue numeric)
-      RETURNING node_id, item_id, date, account, level, qty, value, residue
+      RETURNING node_id, date, account, level, value, residue
     ), days AS (
       INSERT INTO stock_days AS day (node_id, date, opening, received, transfer_in, transfer_out, waste, variance,
         net_change)
@@ -46,12 +46,6 @@ export const writePosting = (db, { movements, statesByItemId }) =>
         transfer_in = day.transfer_in + excluded.transfer_in, transfer_out = day.transfer_out + excluded.transfer_out,
         waste = day.waste + excluded.waste, variance = day.variance + excluded.variance,
         net_change = day.net_change + excluded.net_change
-    ), months AS (
-      INSERT INTO stock_variance_months AS total (node_id, month, item_id, qty, value)
-      SELECT node_id, date_trunc('month', date::timestamp)::date AS month, item_id, sum(qty), sum(value)
-      FROM posted WHERE account = 'variance' GROUP BY node_id, month, item_id
-      ON CONFLICT (node_id, month, item_id)
-      DO UPDATE SET qty = total.qty + excluded.qty, value = total.value + excluded.value
     ), changes AS (
       INSERT INTO usage_changes (node_id, date)
       SELECT node_id, min(date) FROM posted WHERE level IS NOT NULL GROUP BY node_id
@@ -63,6 +57,35 @@ export const writePosting = (db, { movements, statesByItemId }) =>
         "openingCost" numeric, "unitCost" numeric, "purchaseCost" numeric, "lastSequence" integer,
         "baselineSequence" integer, "lastMovedAt" timestamptz, "lastCountAt" timestamptz, "needsRecount" boolean))
     WHERE id = ANY(${Object.keys(statesByItemId)})`);
+
+/** Selects `item_id, qty, value`: the restaurant's variance up to and including `date`. */
+export const selectVarianceTotals = (nodeId, date) => sql`
+  SELECT * FROM unnest((
+    SELECT items FROM stock_variance_totals WHERE node_id = ${nodeId} AND date <= ${date} ORDER BY date DESC LIMIT 1))`;
+
+/** Adds one restaurant's `movements` to the running totals of their dates and of all later ones. */
+export const addVarianceTotals = async (db, nodeId, movements) => {
+  const lines = movements.map(({ itemId, date, qty, value }) => ({ itemId, date, qty, value }));
+  // A statement of its own, so that the next one sees the totals that the lock's previous holder wrote.
+  await db.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended('variance:' || ${nodeId}, 0))`);
+  await db.execute(sql`
+    WITH posted AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(lines)}) AS line("itemId" uuid, date date, qty numeric, value numeric)
+    )
+    INSERT INTO stock_variance_totals (node_id, date, items)
+    SELECT ${nodeId}, day.date, ARRAY(
+      SELECT (item_id, round(sum(qty), 4), round(sum(value), 2))::item_variance FROM (
+        ${selectVarianceTotals(nodeId, sql`day.date`)}
+        UNION ALL
+        SELECT "itemId", qty, value FROM posted WHERE date <= day.date
+      ) line GROUP BY item_id)
+    FROM (
+      SELECT date FROM posted
+      UNION
+      SELECT date FROM stock_variance_totals WHERE node_id = ${nodeId} AND date > (SELECT min(date) FROM posted)
+    ) day
+    ON CONFLICT (node_id, date) DO UPDATE SET items = excluded.items`);
+};
 
 /** The condition that the stock_movements row aliased `movement` is an original that has not been voided. */
 export const IS_UNVOIDED_ORIGINAL = sql`

@@ -5,7 +5,7 @@ import { applyCommand, needsFullHistory } from "#core/inventory/ledger/commands.
 import { createLedger } from "#core/inventory/ledger/state.js";
 import { createFieldProblem, requireFound } from "#server/platform/problems.js";
 import { createInventoryProblem } from "../problems.js";
-import { listMovementsSince, lockItemRows, refreshLastCountTimes, writePosting } from "./queries.js";
+import { addVarianceTotals, listMovementsSince, lockItemRows, refreshLastCountTimes, writePosting } from "./queries.js";
 import { repriceSourceRecords } from "./repricing.js";
 
 /** Returns `{ at, isAhead }` for a device time. `at` is never after now; `isAhead` is true beyond the tolerance. */
@@ -75,6 +75,15 @@ const buildPosting = (itemsById, ledgers) => {
   return posting;
 };
 
+/** Takes each restaurant's lock in id order, and must run before writePosting locks rows of stock_days. */
+const postVariances = async (db, movements) => {
+  const variances = movements.filter((movement) => movement.account === "variance");
+  const variancesByNodeId = groupBy(variances, (movement) => movement.nodeId);
+  for (const nodeId of [...variancesByNodeId.keys()].sort()) {
+    await addVarianceTotals(db, nodeId, variancesByNodeId.get(nodeId));
+  }
+};
+
 /**
  * The one function that changes stock. Each of `commands` is a ledger command (see applyCommand) with an `itemId`.
  * `itemsById` must come from lockItems, and is stale afterwards. Returns the entry of each "post" command, by index.
@@ -91,6 +100,7 @@ export const postStock = async (context, itemsById, commands) => {
     return applyCommand(ledgers.get(command.itemId), { ...command, date });
   });
   const posting = buildPosting(itemsById, ledgers);
+  await postVariances(db, posting.movements);
   await writePosting(db, posting);
   for (const nodeId of nodeIds) context.publishChange("stock", { nodeId });
 

@@ -1,23 +1,17 @@
 import sql from "sql-template-tag";
+import { addDays } from "#core/common/time.js";
 import { queryPage } from "#server/platform/paging.js";
-import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
-import { findWholeMonths } from "../queries.js";
+import { IS_UNVOIDED_ORIGINAL, selectVarianceTotals } from "../ledger/queries.js";
 
-/** Pages each item's net variance, largest loss first. Whole months come from the rollup, the rest from the ledger. */
+/** Pages each item's net variance, largest loss first. */
 export const queryVariancePage = (db, { nodeIds, from, to, limit, after }) => {
-  const months = findWholeMonths({ from, to });
   // Grouping one restaurant at a time keeps each hash table small enough to stay in memory.
   const select = sql`
     SELECT item.* FROM unnest(${nodeIds}::uuid[]) AS node(id), LATERAL (
       SELECT item_id, sum(qty) AS variance, sum(value) AS value FROM (
-        SELECT item_id, qty, value FROM stock_movements
-        WHERE node_id = node.id AND account = 'variance' AND date >= ${from} AND date < ${months.start}
+        ${selectVarianceTotals(sql`node.id`, to)}
         UNION ALL
-        SELECT item_id, qty, value FROM stock_variance_months
-        WHERE node_id = node.id AND month >= ${months.start} AND month < ${months.end}
-        UNION ALL
-        SELECT item_id, qty, value FROM stock_movements
-        WHERE node_id = node.id AND account = 'variance' AND date >= ${months.end} AND date <= ${to}
+        SELECT item_id, -qty, -value FROM (${selectVarianceTotals(sql`node.id`, addDays(from, -1))}) earlier
       ) variance GROUP BY item_id HAVING sum(qty) <> 0 OR sum(value) <> 0
     ) item`;
   return queryPage(db, select, { orderBy: ["value", "itemId"], limit, after });

@@ -1,6 +1,13 @@
 import sql from "sql-template-tag";
-import { getMonthEnd } from "#core/common/months.js";
-import { findWholeMonths } from "../queries.js";
+import { getMonthEnd, getMonthStart } from "#core/common/months.js";
+import { addDays } from "#core/common/time.js";
+
+/** Returns the whole months of the period as `[start, end)`. Without any, both are the day after `to`. */
+const findWholeMonths = ({ from, to }) => {
+  const start = addDays(getMonthEnd(addDays(from, -1)), 1);
+  const end = getMonthStart(addDays(to, 1));
+  return start < end ? { start, end } : { start: addDays(to, 1), end: addDays(to, 1) };
+};
 
 /** The month of the restaurant's first count that a queued change affects. Sales after its last count affect none. */
 const selectFirstChangedMonth = (nodeId) => sql`
