@@ -28,7 +28,7 @@ CREATE TABLE punches (
   seq bigint GENERATED ALWAYS AS IDENTITY
 );
 CREATE INDEX ON punches (employee_id, at, seq)
-  INCLUDE (type, node_id, date, day_start, timezone, held, voided_at, org_id);
+  INCLUDE (id, type, node_id, date, day_start, timezone, held, voided_at, org_id);
 CREATE INDEX ON punches (node_id, date);
 CREATE INDEX punches_in ON punches (node_id, date) INCLUDE (employee_id, day_start, timezone, org_id) WHERE type = 'in';
 CREATE INDEX punches_to_review ON punches (node_id, date)
@@ -36,11 +36,13 @@ CREATE INDEX punches_to_review ON punches (node_id, date)
 CALL protect_table('punches');
 
 -- Incremented whenever the hours or pay of a restaurant's day may have changed. Cached labor is checked against it.
+-- A day's revision is the sum over its slots. Concurrent transactions use different slots, so they never wait.
 CREATE TABLE timesheet_revisions (
   org_id uuid NOT NULL DEFAULT current_org_id(),
   node_id uuid NOT NULL,
   date date NOT NULL,
+  slot uuid NOT NULL,
   revision integer NOT NULL DEFAULT 1,
-  PRIMARY KEY (node_id, date)
+  PRIMARY KEY (node_id, date, slot)
 );
 CALL protect_table('timesheet_revisions');

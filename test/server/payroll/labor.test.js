@@ -3,6 +3,7 @@ import { after, beforeEach, test } from "node:test";
 import { HOUR_MS, MINUTE_MS } from "#core/common/time.js";
 import { RESTAURANTS_PER_READ } from "#server/modules/payroll/labor/cache.js";
 import { listLaborDays, refreshLiveDays } from "#server/modules/payroll/labor/service.js";
+import { incrementEmployeeRevisions } from "#server/modules/time-clock/revisions/queries.js";
 import { runInContext } from "#server/platform/context.js";
 import { startTestServer } from "../../support/server.js";
 import { buildDailySpans, buildSpan, createWorkplace, parseLocalTime } from "../../support/timekeeping.js";
@@ -134,6 +135,18 @@ test("today's cached cost follows an open punch that is added to yesterday", asy
 
   await addPunch("in", "2027-01-07 22:00");
   assert.equal(await readCost(owner, restaurant.id), "30.00");
+});
+
+test("a punch invalidates a cached day without waiting for another transaction on that day", async () => {
+  const { id, owner, restaurant, employee, addSpans } = await createWorkplace(server);
+  await addSpans(buildDailySpans(MONDAY, [1]));
+  assert.equal(await readCost(owner, restaurant.id, MONDAY), "15.00");
+
+  await runInContext(server, { orgId: id }, async ({ db }) => {
+    await incrementEmployeeRevisions(db, [employee.id]);
+    await addSpans([buildSpan(`${MONDAY} 20:00`, `${MONDAY} 22:00`)]);
+    assert.equal(await readCost(owner, restaurant.id, MONDAY), "45.00");
+  });
 });
 
 /** Creates one restaurant more than a read recalculates, and caches today's labor at all of them. */

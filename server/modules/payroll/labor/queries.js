@@ -1,11 +1,14 @@
 import sql from "sql-template-tag";
 
+const buildRevisionSelect = (filter) =>
+  sql`SELECT node_id, date, sum(revision) AS revision FROM timesheet_revisions WHERE ${filter} GROUP BY node_id, date`;
+
 /** Lists each day's current revision beside its cached figures. Either side can be missing. */
 export const selectCachedDays = (db, { nodeIds, from, to }) => {
   const filter = sql`node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to}`;
   return db.queryRows(sql`
     SELECT node_id, date, revision, fingerprint, hours, overtime_hours, cost
-    FROM (SELECT * FROM timesheet_revisions WHERE ${filter}) AS revisions
+    FROM (${buildRevisionSelect(filter)}) AS revisions
     FULL JOIN (SELECT * FROM labor_day_cache WHERE ${filter}) AS cache USING (node_id, date)`);
 };
 
@@ -26,14 +29,14 @@ export const selectSalesDays = (db, days) =>
     FROM unnest(${days.map((day) => day.nodeId)}::uuid[], ${days.map((day) => day.date)}::date[]) AS day(node_id, date)
     JOIN sales_days USING (node_id, date) WHERE voided_at IS NULL`);
 
-/** The comparison must match buildFingerprint in cache.js for a settled day. */
+/** The comparison must match buildFingerprint in fingerprints.js for a settled day. */
 export const selectExpiredDays = (db, { nodeIds, from, to }, settingsHash) => {
   const filter = sql`node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to}`;
   const statement = sql`
     SELECT node_id, date
     FROM unnest(${nodeIds}::uuid[]) AS node_id
     CROSS JOIN (SELECT ${from}::date + generate_series(0, ${to}::date - ${from}::date) AS date) AS dates
-    LEFT JOIN (SELECT * FROM timesheet_revisions WHERE ${filter}) AS revisions USING (node_id, date)
+    LEFT JOIN (${buildRevisionSelect(filter)}) AS revisions USING (node_id, date)
     LEFT JOIN (SELECT * FROM labor_day_cache WHERE ${filter}) AS cache USING (node_id, date)
     WHERE fingerprint IS DISTINCT FROM ${settingsHash}::text || ',' || coalesce(revision::text, '0')`;
   return db.queryRows(statement, { prepare: false });

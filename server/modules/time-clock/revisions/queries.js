@@ -1,11 +1,15 @@
 import sql from "sql-template-tag";
 import { MAX_SPAN_DAYS } from "#core/time-clock/punchOrder.js";
 
-/** Builds the statement that increments the revision of each (node_id, date) row of `selectDays`. */
+/** Builds the statement that increments the revision of each (node_id, date) row of `selectDays`, in an unlocked slot. */
 export const buildRevisionUpsert = (selectDays) => sql`
-  INSERT INTO timesheet_revisions AS existing (node_id, date)
-  SELECT DISTINCT node_id, date FROM (${selectDays}) AS day ORDER BY node_id, date
-  ON CONFLICT (node_id, date) DO UPDATE SET revision = existing.revision + 1`;
+  INSERT INTO timesheet_revisions AS existing (node_id, date, slot)
+  SELECT node_id, date, coalesce(
+    (SELECT slot FROM timesheet_revisions WHERE node_id = day.node_id AND date = day.date
+      LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED),
+    gen_random_uuid())
+  FROM (SELECT DISTINCT node_id, date FROM (${selectDays}) AS input) AS day
+  ON CONFLICT (node_id, date, slot) DO UPDATE SET revision = existing.revision + 1`;
 
 export const incrementRangeRevisions = (db, { from, to }) =>
   db.execute(

@@ -5,12 +5,13 @@ import { buildRevisionUpsert } from "../revisions/queries.js";
 export const selectTimeline = (db, { employeeId, start, end, punchIds }) =>
   db.queryRow(sql`
     SELECT
-      (SELECT coalesce(json_agg(json_build_object(
-          'id', id, 'nodeId', node_id, 'type', type, 'at', round(date_part('epoch', at) * 1000), 'date', date,
-          'dayStart', day_start, 'timezone', timezone) ORDER BY at, seq), '[]')
+      (SELECT coalesce(json_agg(punch), '[]') FROM (
+        SELECT id, node_id AS "nodeId", type, (date_part('epoch', at) * 1000)::bigint AS at, date,
+          day_start AS "dayStart", timezone
         FROM punches
         WHERE employee_id = ${employeeId} AND at BETWEEN ${start} AND ${end} AND NOT held AND voided_at IS NULL
-      ) AS punches,
+        ORDER BY punches.at, seq
+      ) AS punch) AS punches,
       lock_closed_periods(${start.toISOString().slice(0, 10)}) AS closed_periods,
       (SELECT coalesce(json_agg(json_build_object('nodeId', open_node_id, 'date', open_date)), '[]')
         FROM closed_workweeks
