@@ -17,15 +17,15 @@ const CountRow = ({ item, heading, counted, onChange, onOpen }) => {
   const isValid = isQuantity(counted);
   const hasError = counted !== null && !isValid;
   const packText = isValid && formatPacks(counted, item);
-const stepper = (
-        <Stepper
-          label={item.name}
-          placeholder=""
-          value={counted}
-          hasError={hasError}
-          onChange={(value) => onChange(item.id, value)}
-        />
-);
+  const stepper = (
+    <Stepper
+      label={item.name}
+      placeholder=""
+      value={counted}
+      hasError={hasError}
+      onChange={(value) => onChange(item.id, value)}
+    />
+  );
   return (
     <Column gap={6}>
       {Boolean(heading) && (
@@ -35,24 +35,22 @@ const stepper = (
       )}
       <Row gap={10} style={styles.row}>
         <Gradient name={isValid ? "good" : "neutral"} vertical style={styles.strip} />
-<ControlRow grow gap={4} control={stepper} style={styles.body}>
-<Touchable onPress={() => onOpen(item.id)} style={styles.item}>
-          <Text variant="title" numberOfLines={2}>
-            {item.name}
-          </Text>
-          <Row gap={4}>
-            <Icon name="keypad-outline" size={13} color="action" />
-            <Text variant="caption">
-              {packText || t("inventory.count.expectedQty", { qty: formatUnits(item.onHand, item) })}
-            </Text>
-          </Row>
-          {hasError && (
-            <Text variant="caption" color="danger" role="alert">
-              {t("inventory.invalidQuantity")}
-            </Text>
-          )}
-        </Touchable>
-</ControlRow>
+        <ControlRow grow gap={4} control={stepper} style={styles.body}>
+          <Touchable onPress={() => onOpen(item.id)} style={styles.item}>
+            <Text variant="title">{item.name}</Text>
+            <Row gap={4}>
+              <Icon name="keypad-outline" size={13} color="action" />
+              <Text variant="caption">
+                {packText || t("inventory.count.expectedQty", { qty: formatUnits(item.onHand, item) })}
+              </Text>
+            </Row>
+            {hasError && (
+              <Text variant="caption" color="danger" role="alert">
+                {t("inventory.invalidQuantity")}
+              </Text>
+            )}
+          </Touchable>
+        </ControlRow>
       </Row>
     </Column>
   );

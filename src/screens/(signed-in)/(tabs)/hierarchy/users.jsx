@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Avatar from "#atoms/Avatar";
+import Button from "#atoms/Button";
 import Grid from "#atoms/Grid";
 import SearchField from "#atoms/SearchField";
 import Tag from "#atoms/Tag";
@@ -114,6 +115,10 @@ const UsersScreen = () => {
       <RecordList
         query={query}
         records={users}
+        footer={
+          inviteAction &&
+          users?.length > 0 && <Button variant="secondary" {...inviteAction} label={t("users.inviteTitle")} />
+        }
         header={header}
         empty={{
           icon: "people-outline",

@@ -201,13 +201,13 @@ const buildPriceRisesView = ({ format, report }) => ({
   }),
 });
 
-/** `name` is the report's route. */
+/** `name` is the report's route, and `task` the stock task that an empty report offers. */
 export const REPORT_VIEWS = {
-  gainLoss: { name: "gain-loss", buildView: buildGainLossView, showsUsage: true },
-  opportunities: { name: "opportunities", buildView: buildOpportunitiesView, showsUsage: true },
-  unexplained: { name: "unexplained-loss", buildView: buildUnexplainedView, showsUsage: true },
-  waste: { name: "waste", buildView: buildWasteView },
-  foodCost: { name: "food-cost", buildView: buildFoodCostView },
-  transferLoss: { name: "transfer-loss", buildView: buildTransferLossView },
-  priceRises: { name: "price-rises", buildView: buildPriceRisesView },
+  gainLoss: { name: "gain-loss", buildView: buildGainLossView, showsUsage: true, task: "count" },
+  opportunities: { name: "opportunities", buildView: buildOpportunitiesView, showsUsage: true, task: "count" },
+  unexplained: { name: "unexplained-loss", buildView: buildUnexplainedView, showsUsage: true, task: "count" },
+  waste: { name: "waste", buildView: buildWasteView, task: "waste" },
+  foodCost: { name: "food-cost", buildView: buildFoodCostView, task: "count" },
+  transferLoss: { name: "transfer-loss", buildView: buildTransferLossView, task: "transfer" },
+  priceRises: { name: "price-rises", buildView: buildPriceRisesView, task: "order" },
 };

@@ -20,6 +20,7 @@ import { shareCsv } from "#src/services/files.js";
 import { useRestaurants, useSelectedNode } from "#src/store/session.js";
 import { useFetchReportCsv, useStockReport } from "./api.js";
 import { REPORT_VIEWS } from "./reportViews.js";
+import { useStockTask } from "./useHomeActions.js";
 
 // Expected use takes time in proportion to the number of items. Above this size it loads for the row that is opened.
 const MAX_USAGE_RESTAURANT_COUNT = 10;
@@ -34,7 +35,8 @@ const InventoryReportsScreen = () => {
   const { view: viewParam, from, to } = useLocalSearchParams();
   const viewName = Object.keys(REPORT_VIEWS).includes(viewParam) ? viewParam : "gainLoss";
   const period = periodQuerySchema.isValidSync({ from, to }) ? { from, to } : getRecentPeriod(today, LIVE_DAY_COUNT);
-  const { name, buildView, showsUsage } = REPORT_VIEWS[viewName];
+  const { name, buildView, showsUsage, task } = REPORT_VIEWS[viewName];
+  const emptyAction = useStockTask(task);
   const [dialog, setDialog] = useState(null);
   const closeDialog = () => setDialog(null);
   const scope = { nodeId: node.id, ...period };
@@ -106,7 +108,11 @@ const InventoryReportsScreen = () => {
             <InlineMessage text={t("inventory.reports.truncated", { count: rows.length })} />
           )
         }
-        empty={{ icon: view?.icon, text: t(`inventory.reports.views.${viewName}.empty`) }}
+        empty={{
+          icon: view?.icon,
+          text: t(`inventory.reports.views.${viewName}.empty`),
+          action: node.type === "restaurant" && emptyAction,
+        }}
         getKey={getRowKey}
         titleLabel={t(viewName === "foodCost" ? "restaurant" : "inventory.item.label")}
         figureLabel={t(viewName === "foodCost" ? "inventory.foodCost.label" : "inventory.value")}

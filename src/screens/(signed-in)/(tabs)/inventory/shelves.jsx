@@ -11,6 +11,7 @@ import { shelfOrderSchema } from "#core/inventory/schemas.js";
 import ChipBar from "#molecules/ChipBar";
 import RecordList from "#molecules/RecordList";
 import FormScreen from "#shell/FormScreen";
+import Screen from "#shell/Screen";
 import ControlRow from "#src/components/molecules/inventory/ControlRow/ControlRow.jsx";
 import { useGoBack } from "#src/hooks/useGoBack.js";
 import { useSchemaForm } from "#src/hooks/useSchemaForm.js";
@@ -59,7 +60,11 @@ const ShelfOrderForm = ({ restaurant, items }) => {
       </Row>
     );
     return (
-<Card><ControlRow control={buttons}><Text variant="title">{`${index + 1}. ${item.name}`}</Text></ControlRow></Card>
+      <Card>
+        <ControlRow control={buttons}>
+          <Text variant="title">{`${index + 1}. ${item.name}`}</Text>
+        </ControlRow>
+      </Card>
     );
   };
   const header = items.length > 0 && (
@@ -73,14 +78,14 @@ const ShelfOrderForm = ({ restaurant, items }) => {
       />
     </>
   );
+  const screenProps = { title: t("inventory.shelves.title"), subtitle: restaurant.name, scroll: false };
+  const list = (
+    <RecordList query={{ data: areaItems }} header={header} empty={useItemEmptyState(items)} renderCard={renderItem} />
+  );
+  if (items.length === 0) return <Screen {...screenProps}>{list}</Screen>;
   return (
-    <FormScreen title={t("inventory.shelves.title")} subtitle={restaurant.name} form={form} scroll={false}>
-      <RecordList
-        query={{ data: areaItems }}
-        header={header}
-        empty={useItemEmptyState(items)}
-        renderCard={renderItem}
-      />
+    <FormScreen {...screenProps} form={form}>
+      {list}
     </FormScreen>
   );
 };

@@ -5,19 +5,25 @@ import { usePermission, useRestaurants } from "#src/store/session.js";
 import { useExpectedOrders, usePendingTransfers } from "./api.js";
 import { describeOrderDate } from "./cards.js";
 
+const TASK_ICONS = {
+  count: "clipboard-outline",
+  order: "cart-outline",
+  waste: "trash-outline",
+  transfer: "swap-horizontal-outline",
+};
+
 const openScreen = (name) => () => router.push(`/inventory/${name}`);
 
-/** The ActionTiles for the stock tasks that the role may do. */
-export const useStockTasks = () => {
+/** The action that opens the stock task `name`, or false when the role may not do it. */
+export const useStockTask = (name) => {
   const { t } = useTranslation();
-  const buildTask = (name, icon) => ({ icon, label: t(`inventory.${name}.action`), onPress: openScreen(name) });
-  return [
-    usePermission("inventory.count") && buildTask("count", "clipboard-outline"),
-    usePermission("inventory.order") && buildTask("order", "cart-outline"),
-    usePermission("inventory.waste") && buildTask("waste", "trash-outline"),
-    usePermission("inventory.transfer") && buildTask("transfer", "swap-horizontal-outline"),
-  ].filter(Boolean);
+  const action = { icon: TASK_ICONS[name], label: t(`inventory.${name}.action`), onPress: openScreen(name) };
+  return usePermission(`inventory.${name}`) && action;
 };
+
+/** The ActionTiles for the stock tasks that the role may do. */
+export const useStockTasks = () =>
+  [useStockTask("count"), useStockTask("order"), useStockTask("waste"), useStockTask("transfer")].filter(Boolean);
 
 /** One reminder for each pending transfer to a restaurant at or beneath `node`. */
 export const useTransferReminders = (node) => {
