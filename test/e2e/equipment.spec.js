@@ -28,6 +28,7 @@ test("an asset's tag address opens its page, which prints the tag", async ({
   const { id } = await owner.post("/assets", { nodeId: restaurant.id, name: "Oven <i>2</i>" });
   const { tagUrl } = await owner.get(`/assets/${id}`);
   await openApp(owner, tagUrl.slice(tagUrl.indexOf("/tag?")));
+  await expect(page.getByRole("button", { name: "Menu" })).toBeVisible();
 
   await page.getByRole("button", { name: "QR tag" }).click();
   const printout = await capturePrintout(page, "Print tag");

@@ -153,7 +153,12 @@ test("a repair that crew report on an asset reaches the manager", async () => {
 test("crew who reported from a tag hear of the next status, with a link that they may open", async () => {
   const ticket = await assignVendor(await reportRepair({}, crew));
   const [notice] = await listTicketNotices(crew, "ticketUpdated", ticket);
-  assert.equal(notice.link, `/tag?assetId=${ticket.assetId}`);
+  assert.equal(notice.link, `/tag?id=${ticket.assetId}`);
+});
+
+test("the response to crew's report omits the approval limit", async () => {
+  await setApprovalLimit(500);
+  assert.equal((await reportRepair({}, crew)).approvalLimit, undefined);
 });
 
 test("crew cannot report a repair without an asset or a form", async () => {

@@ -59,7 +59,7 @@ const listAssets = async (context, query) => {
 const readAsset = async (context, id) => ({
   ...(await requireAsset(context, id)),
   ...(await sumAssetHistory(context.db, id)),
-  tagUrl: `${context.services.config.publicUrl}/app/tag?assetId=${id}`,
+  tagUrl: `${context.services.config.publicUrl}/app/tag?id=${id}`,
 });
 
 const createAsset = async (context, values) => {

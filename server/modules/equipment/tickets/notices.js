@@ -18,7 +18,7 @@ export const sendTicketNotice = (context, ticket, { variant, ...options }) =>
 
 const getReporterLink = ({ formAssignmentId, assetId }) => {
   if (formAssignmentId) return `/forms/results/${formAssignmentId}`;
-  return assetId ? `/tag?assetId=${assetId}` : null;
+  return assetId ? `/tag?id=${assetId}` : null;
 };
 
 /** Tells the ticket's followers of the timeline event `type`. */

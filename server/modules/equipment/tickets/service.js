@@ -90,7 +90,9 @@ export const createTicket = async (context, { at, ...values }) => {
   await sendTicketNotice(context, ticket, { kind: "ticketReported" });
   if (ticket.needsApproval) await sendTicketNotice(context, ticket, { kind: "ticketApproval" });
   recordTicketChange(context, "create", { after: ticket });
-  return ticket;
+  return context.hasPermission("equipment.view")
+    ? ticket
+    : { ...ticket, approvalLimit: undefined, needsApproval: undefined };
 };
 
 /** Throws unless the ticket `current` may become `next`. */

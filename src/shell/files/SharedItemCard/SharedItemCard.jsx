@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
 import ProgressBar from "#atoms/ProgressBar";
 import Row from "#atoms/Row";
+import Text from "#atoms/Text";
 import { splitFolder } from "#core/files/folders.js";
 import { getHostName } from "#core/files/links.js";
 import { buildMediaUrl } from "#core/media/schemas.js";
@@ -26,7 +27,10 @@ const SharedItemCard = ({ record: item, showsFolder, onOpen, onEdit, onDiscard }
 
   if (upload?.problem) {
     return (
-      <FileCard {...cardProps} icon="alert-circle-outline" tone="danger" details={[describeFailure(upload.problem)]}>
+      <FileCard {...cardProps} icon="alert-circle-outline" tone="danger" details={[t("sync.statuses.refused")]}>
+        <Text variant="caption" color="danger">
+          {describeFailure(upload.problem)}
+        </Text>
         <Row wrap justify="flex-end">
           {discardButton}
           <Button variant="secondary" label={t("retry")} onPress={() => retryEntry(upload.id)} />

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
+import FormScrollView from "#atoms/FormScrollView";
 import { spacing } from "#src/theme/sizes.js";
 import { describeFieldError } from "#src/utils/problems.js";
 import QuestionCard from "../QuestionCard/QuestionCard.jsx";
@@ -46,12 +47,12 @@ const QuestionList = ({ ref, form, input, errors, onChange, children }) => {
     );
   };
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+    <FormScrollView ref={scrollRef}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}
         {form.fields.map(renderQuestion)}
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 };
 

@@ -1,4 +1,4 @@
-import { Redirect, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "#atoms/Button";
@@ -11,6 +11,7 @@ import { useToast } from "#src/store/device.js";
 import { useQueuedEntries } from "#src/store/outbox/hooks.js";
 import { usePermission, useSession } from "#src/store/session.js";
 import { useAssetNames, useEnqueueTicket } from "../equipment/api.js";
+import AssetScreen from "../equipment/assets/[id].jsx";
 
 const ReportPanel = ({ asset, query }) => {
   const { t } = useTranslation();
@@ -39,14 +40,9 @@ const ReportPanel = ({ asset, query }) => {
   );
 };
 
-/** The target of an asset's QR tag. A user who may not open the asset's page can still report a repair. */
-const AssetTagScreen = () => {
+const ReportScreen = ({ assetId }) => {
   const { t } = useTranslation();
-  const { assetId } = useLocalSearchParams();
-  const opensAssetPage = usePermission("equipment.view") && Boolean(assetId);
-  const query = useAssetNames(useSession().scope.nodeId, { skip: opensAssetPage });
-  if (opensAssetPage) return <Redirect href={{ pathname: "/equipment/assets/[id]", params: { id: assetId } }} />;
-
+  const query = useAssetNames(useSession().scope.nodeId);
   const renderAsset = (assets) => {
     const asset = assets.find(({ id }) => id === assetId);
     if (!asset) return <EmptyState icon="qr-code-outline" text={t("equipment.tag.unknown")} />;
@@ -57,6 +53,12 @@ const AssetTagScreen = () => {
       <QueryState query={query}>{renderAsset}</QueryState>
     </Screen>
   );
+};
+
+/** The target of an asset's QR tag. A user who may not open the asset's page can still report a repair. */
+const AssetTagScreen = () => {
+  const { id } = useLocalSearchParams();
+  return usePermission("equipment.view") && id ? <AssetScreen /> : <ReportScreen assetId={id} />;
 };
 
 export default AssetTagScreen;
