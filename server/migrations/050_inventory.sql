@@ -174,7 +174,7 @@ CREATE TABLE waste_entries (
 );
 CREATE INDEX ON waste_entries (node_id, at, id);
 CREATE INDEX ON waste_entries (org_id, at, id);
-CREATE INDEX ON waste_entries (node_id, date) WHERE voided_at IS NULL;
+CREATE INDEX ON waste_entries (node_id, date) INCLUDE (item_id, org_id, reason, qty, cost) WHERE voided_at IS NULL;
 CALL protect_table('waste_entries');
 
 CREATE TABLE orders (

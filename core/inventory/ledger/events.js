@@ -94,8 +94,7 @@ const postQuantity = (ledger, entry, event) => {
 
 /** Posts the StockEvent `event` as posting number `ledger.lastSequence`, and returns its entry. */
 export const postEvent = (ledger, event) => {
-  const unitCost = event.unitCost ?? ledger.unitCost;
-  const entry = addEntry(ledger, { ...event, sequence: ledger.lastSequence, unitCost });
+  const entry = addEntry(ledger, event, ledger.lastSequence, event.unitCost ?? ledger.unitCost);
   if (event.kind === "revaluation") postRevaluation(ledger, entry);
   else postQuantity(ledger, entry, event);
   return entry;

@@ -11,7 +11,7 @@ export const INBOUND_KINDS = ["receipt", "transferIn", "transferReturn"];
 
 export const calculateValue = (qty, unitCost) => qty.times(unitCost).round(2, Big.roundHalfUp);
 
-export const addEntry = (ledger, { sequence, kind, at, date, sourceId, level, unitCost }) => {
+export const addEntry = (ledger, { kind, at, date, sourceId, level }, sequence, unitCost) => {
   const entry = { sequence, kind, at, date, sourceId, level, unitCost, qty: ZERO, value: ZERO, residue: ZERO };
   ledger.entries.set(sequence, entry);
   return entry;
@@ -48,7 +48,8 @@ export const createLedger = (item, history = []) => {
     postedMovements: [],
   };
   for (const movement of history) {
-    accumulateMovement(ledger.entries.get(movement.entrySequence) ?? addEntry(ledger, movement), movement);
+    const { entrySequence, sequence, unitCost } = movement;
+    accumulateMovement(ledger.entries.get(entrySequence) ?? addEntry(ledger, movement, sequence, unitCost), movement);
   }
   return ledger;
 };

@@ -51,11 +51,15 @@ const buildCommand = (action, count, { itemId, counted, at }) => ({
   at: new Date(at),
 });
 
-const lockLineFigures = (line, { qty, value, unitCost, account }) => {
+const lockLineFigures = ({ itemId, name, unit, counted, at }, { qty, value, unitCost, account }) => {
   const isOpeningStock = account === "opening";
   return {
-    ...line,
-    expected: roundQuantity(qty.neg().plus(line.counted)),
+    itemId,
+    name,
+    unit,
+    counted,
+    at,
+    expected: roundQuantity(qty.neg().plus(counted)),
     variance: roundQuantity(qty),
     unitCost,
     value: roundAmount(isOpeningStock ? 0 : value),

@@ -4,7 +4,13 @@ import { linkCatalogEntries } from "../catalog/service.js";
 import { lockActiveItems, lockItems, postStock } from "../ledger/service.js";
 import { listRestaurantSuppliers } from "../suppliers/queries.js";
 import { ensureSuppliers } from "../suppliers/service.js";
-import { insertItems, listRestaurantItems, updateItemSetups, updateShelfOrder } from "./queries.js";
+import {
+  insertItems,
+  listRestaurantItemIds,
+  listRestaurantItems,
+  updateItemSetups,
+  updateShelfOrder,
+} from "./queries.js";
 import { buildCostCommands, buildOpeningCommands } from "./stockCommands.js";
 
 const getCatalogEntryId = (row) => row.catalogEntryId;
@@ -23,11 +29,11 @@ export const importItems = async (context, nodeId, rows) => {
   const suppliers = rows.filter((row) => row.supplierName).map((row) => ({ name: row.supplierName }));
   const findSupplierId = await ensureSuppliers(context, nodeId, suppliers);
   const linkedRows = [...indexBy(await linkCatalogEntries(context, rows), getCatalogEntryId).values()];
-  const setups = linkedRows.map((row) => ({ ...row, supplierId: findSupplierId(row.supplierName) }));
+  const setups = linkedRows.map((row) => ({ supplierId: findSupplierId(row.supplierName), ...row }));
 
   const createdItems = indexBy(await insertItems(db, nodeId, setups));
-  const itemsByEntryId = indexBy(await listRestaurantItems(db, nodeId), getCatalogEntryId);
-  const lines = setups.map((setup) => ({ ...setup, itemId: itemsByEntryId.get(setup.catalogEntryId).id }));
+  const itemsByEntryId = indexBy(await listRestaurantItemIds(db, nodeId), getCatalogEntryId);
+  const lines = setups.map((setup) => ({ itemId: itemsByEntryId.get(setup.catalogEntryId).id, ...setup }));
   const itemsById = await lockItems(context, lines);
   const updates = lines.filter((line) => !createdItems.has(line.itemId)).map((line) => ({ ...line, id: line.itemId }));
   await updateItemSetups(db, updates);

@@ -22,6 +22,9 @@ export const queryItemPage = (db, nodeIds, page) =>
 export const listRestaurantItems = (db, nodeId) =>
   db.queryRows(sql`SELECT * FROM items WHERE node_id = ${nodeId} AND voided_at IS NULL ORDER BY name, id`);
 
+export const listRestaurantItemIds = (db, nodeId) =>
+  db.queryRows(sql`SELECT id, catalog_entry_id FROM items WHERE node_id = ${nodeId} AND voided_at IS NULL`);
+
 export const listItemsByIds = (db, itemIds) =>
   db.queryRows(sql`
     SELECT id, node_id, name, unit, on_hand, purchase_cost, product_code, pack_name, pack_size, voided_at

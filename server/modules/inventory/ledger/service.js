@@ -97,7 +97,7 @@ export const postStock = async (context, itemsById, commands) => {
     const { nodeId } = itemsById.get(command.itemId);
     nodeIds.add(nodeId);
     const date = command.at && getBusinessDate(command.at, tree.nodesById.get(nodeId));
-    return applyCommand(ledgers.get(command.itemId), { ...command, date });
+    return applyCommand(ledgers.get(command.itemId), { date, ...command });
   });
   const posting = buildPosting(itemsById, ledgers);
   await postVariances(db, posting.movements);

@@ -22,20 +22,23 @@ export const sumVariance = (db, { nodeIds, from, to }) =>
     SELECT coalesce(sum(variance), 0.00) AS total FROM stock_days
     WHERE node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to}`);
 
-const selectWaste = ({ nodeIds, from, to }) => sql`
-  waste_entries WHERE node_id = ANY(${nodeIds}) AND date BETWEEN ${from} AND ${to} AND voided_at IS NULL`;
+const selectWaste = ({ from, to }) => sql`
+  waste_entries WHERE node_id = node.id AND date BETWEEN ${from} AND ${to} AND voided_at IS NULL`;
 
-export const sumWasteByReason = (db, period) =>
+export const sumWasteByReason = (db, { nodeIds, ...period }) =>
   db.queryRows(sql`
-    SELECT node_id, reason, sum(cost) AS cost, count(*)::integer AS entry_count
-    FROM ${selectWaste(period)} GROUP BY node_id, reason`);
+    SELECT node.id AS node_id, waste.* FROM unnest(${nodeIds}::uuid[]) AS node(id), LATERAL (
+      SELECT reason, sum(cost) AS cost, count(*)::integer AS entry_count FROM ${selectWaste(period)} GROUP BY reason
+    ) waste`);
 
-export const queryWasteItemPage = (db, { limit, after, ...period }) =>
+export const queryWasteItemPage = (db, { nodeIds, limit, after, ...period }) =>
   queryPage(
     db,
     sql`
-      SELECT item_id, reason, sum(qty) AS qty, sum(cost) AS cost, count(*)::integer AS entry_count
-      FROM ${selectWaste(period)} GROUP BY item_id, reason`,
+      SELECT waste.* FROM unnest(${nodeIds}::uuid[]) AS node(id), LATERAL (
+        SELECT item_id, reason, sum(qty) AS qty, sum(cost) AS cost, count(*)::integer AS entry_count
+        FROM ${selectWaste(period)} GROUP BY item_id, reason
+      ) waste`,
     { orderBy: ["cost", "itemId", "reason"], descending: true, limit, after },
   );
 

@@ -30,9 +30,10 @@ const loadItemLevels = async (db, { nodeId, from, to }) => {
 };
 
 /** Groups `intervals` by their sales days. Items that were counted together share one window. */
-const groupByWindow = (intervals) => [
-  ...groupBy(intervals, ({ firstDay, lastDay }) => `${firstDay}/${lastDay}`).values(),
-];
+const groupByWindow = (intervals) =>
+  [...groupBy(intervals, ({ firstDay }) => firstDay).values()].flatMap((group) => [
+    ...groupBy(group, ({ lastDay }) => lastDay).values(),
+  ]);
 
 /** Returns `{ getPosition, salesByDay, items }` for `restaurant`. Each item has its `intervals` with sales. */
 const loadUsageHistory = async ({ db }, restaurant, { from, to }) => {

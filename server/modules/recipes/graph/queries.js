@@ -8,9 +8,10 @@ export const listRecipesWithSubRecipes = (db, { nodeIds, recipeIds }) =>
       UNION
       SELECT unnest(${recipeIds}::uuid[])
       UNION
-      SELECT (sub_recipe_id #>> '{}')::uuid
-      FROM reachable,
-        jsonb_path_query((SELECT lines FROM recipes WHERE id = reachable.id), '$[*].recipeId') AS sub_recipe_id
+      -- Without the array, the planner expects 1,000 sub-recipes each and allocates a hash table to match.
+      SELECT unnest(ARRAY(
+        SELECT (jsonb_path_query(lines, '$[*].recipeId') #>> '{}')::uuid FROM recipes WHERE id = reachable.id))
+      FROM reachable
     )
     SELECT * FROM recipes WHERE id = ANY(ARRAY(SELECT id FROM reachable)) ORDER BY name_key, id`);
 
