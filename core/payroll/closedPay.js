@@ -10,6 +10,12 @@ import { cutWorkPieces } from "./workPieces.js";
  * @property {{ nodeId: string, date: string } | null} openDay The week's last worked day that the closing left open.
  */
 
+/** The copy keeps the duration, rate and daily rule, so only its overtime and rounding can differ when recalculated. */
+const copyStoredPiece = (stored, weekStart) => {
+  const { start, date, nodeId, rateCents, hasDailyRule, durationMs } = stored;
+  return { weekStart, start, date, nodeId, rateCents, hasDailyRule, durationMs, stored };
+};
+
 /** Returns the recalculated amounts of `closedPieces` minus their `stored` amounts. */
 const calculateDifference = (closedPieces) =>
   Object.fromEntries(
@@ -42,9 +48,8 @@ export const reconcilePayPieces = (employee, rules, live) => {
   const openPieces = cutWorkPieces(employee, rules, live).filter((piece) => !isDayClosed(piece));
   if (closedWeeks.length === 0) return assignPay(openPieces);
 
-  // A stored piece keeps its duration, rate and daily rule, so only its share of overtime and rounding can differ.
   const { timezone } = nodesById.get(employee.nodeId);
-  const copyPiece = (stored) => ({ ...stored, weekStart: calendar.findWorkweek(stored.start, timezone).start, stored });
+  const copyPiece = (stored) => copyStoredPiece(stored, calendar.findWorkweek(stored.start, timezone).start);
   const pieces = [...closedWeeks.flatMap((week) => week.pieces.map(copyPiece)), ...openPieces];
   assignPay(pieces.sort((left, right) => left.start - right.start));
 

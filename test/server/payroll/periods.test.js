@@ -203,6 +203,20 @@ test("a higher rate at an open restaurant pays the closed restaurant's larger pr
   assert.deepEqual(await readPay(MONDAY, WEEK.to), ["40.00", "10.00", "16.00", "880.00"]);
 });
 
+test("labor cost follows an adjustment at a restaurant whose only shift was voided", async () => {
+  const { owner, restaurant, addNode, addSpans } = await createWorkplace(server);
+  const { id: nodeId } = await addNode();
+  const punches = await addSpans(buildDailySpans(MONDAY, [6]), { nodeId });
+  await addSpans(buildDailySpans(TUESDAY, [10, 10, 10, 10]));
+  await owner.post("/payroll-periods", { nodeId: restaurant.id, ...WEEK });
+  const readCost = async () => (await owner.get("/labor", { nodeId, date: MONDAY })).data[0].cost;
+
+  await owner.post("/punches/void", { ids: punches.map((punch) => punch.id), reason: "Wrong day" });
+  assert.equal(await readCost(), "-45.00");
+  await addSpans(buildDailySpans("2026-12-12", [6]), { nodeId });
+  assert.equal(await readCost(), "0.00");
+});
+
 test("an adjustment is still paid after the home restaurant changes zone", async () => {
   const { owner, employee, addNode, addSpans, readPay } = await createPartlyClosedWeek();
   await addSpans(buildDailySpans(MONDAY, [6]));

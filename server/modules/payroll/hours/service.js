@@ -1,4 +1,4 @@
-import { addDays, DAY_MS } from "#core/common/time.js";
+import { addDays, DAY_MS, listDates } from "#core/common/time.js";
 import { reconcilePayPieces } from "#core/payroll/closedPay.js";
 import { hasAmount } from "#core/payroll/pay.js";
 import { getSpanFlag, LONG_SPAN_MS } from "#core/time-clock/punchOrder.js";
@@ -37,6 +37,11 @@ const findWorkweekWindow = ({ calendar, nodesById }, workers, { nodeIds, from, t
   };
 };
 
+const isRangeClosed = ({ nodesById, isDayClosed }, { nodeIds, from, to }) => {
+  const restaurantIds = nodeIds.filter((id) => nodesById.get(id).type === "restaurant");
+  return listDates(from, to).every((date) => restaurantIds.every((nodeId) => isDayClosed({ nodeId, date })));
+};
+
 /**
  * Awaits `onWorker(employee, rules)`, the arguments of reconcilePayPieces, in name order for each employee who may have
  * pay in `range`: `{ nodeIds, from, to, employeeId? }`. They cover whole workweeks at all restaurants, in scope or not.
@@ -47,10 +52,12 @@ export const forEachWorker = async (context, range, onWorker) => {
   const window = findWorkweekWindow(getPayRules(context), workers, range);
   const { isDayClosed, loadClosedWeeks } = await loadClosedPeriods(context, window);
   const rules = { ...getPayRules(context), isDayClosed };
+  // A closed range has only stored pay. One employee's spans are still read, to show their whole workweeks.
+  const needsSpans = Boolean(range.employeeId) || !isRangeClosed(rules, range);
   const batchSize = Math.ceil((EMPLOYEE_DAYS_PER_BATCH * DAY_MS) / (window.end - window.start));
   for (let offset = 0; offset < workers.length; offset += batchSize) {
     const batch = workers.slice(offset, offset + batchSize);
-    const listSpans = await loadSpans(context, batch, window);
+    const listSpans = needsSpans ? await loadSpans(context, batch, window) : () => [];
     const employeeIds = batch.map((worker) => worker.id);
     const ratesByEmployeeId = await loadPayRates(context, employeeIds);
     const closedWeeksByEmployeeId = await loadClosedWeeks(employeeIds);

@@ -30,7 +30,8 @@ const calculateDays = async (context, days) => {
   }
 
   await forEachWorker(context, getDayRange(days), (employee, rules) => {
-    const nodeIds = [...new Set(employee.spans.map((span) => span.nodeId))];
+    const closedDays = employee.closedWeeks.flatMap(({ pieces, openDay }) => (openDay ? [...pieces, openDay] : pieces));
+    const nodeIds = [...new Set([...employee.spans, ...closedDays].map(({ nodeId }) => nodeId))];
     for (const until of new Set(nodeIds.flatMap((nodeId) => cutoffsByNodeId.get(nodeId) ?? []))) {
       for (const piece of reconcilePayPieces(employee, rules, until && { now, until })) {
         const total = totalsByKey.get(getDayKey(piece));

@@ -36,8 +36,11 @@ export const selectWorkers = (db, { nodeIds, from, to, employeeId }) =>
 const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
 const TIMESTAMP_BYTE_COUNT = 8;
 
-const readTimestamp = (bytes, index) =>
-  POSTGRES_EPOCH_MS + Math.round(Number(bytes.readBigInt64BE(index * TIMESTAMP_BYTE_COUNT)) / 1000);
+const readTimestamp = (bytes, index) => {
+  const offset = index * TIMESTAMP_BYTE_COUNT;
+  const microseconds = bytes.readInt32BE(offset) * 2 ** 32 + bytes.readUInt32BE(offset + 4);
+  return POSTGRES_EPOCH_MS + Math.round(microseconds / 1000);
+};
 
 /**
  * Returns `listPunches(employeeId)`: counted punches in time order. Only an "in" has more than `at` and `type`.
