@@ -34,6 +34,8 @@ beforeEach(() => {
   }
 });
 
+afterEach(() => Promise.all(Object.keys(deviceTokens).map((kind) => createTokenStorage(kind).removeToken())));
+
 /** Lists the native views under `node`, itself included. */
 const listViews = (node) => (node?.type ? [node, ...(node.children ?? []).flatMap(listViews)] : []);
 
@@ -52,6 +54,13 @@ const waitUntilLoaded = (dataAccess) =>
     if (listRenderedViews().some((view) => view.type === "ActivityIndicator")) throw new Error("A spinner is shown");
   });
 
+/** Charts, the hierarchy and the display render their content only after a layout event. */
+const emitLayoutEvents = () =>
+  act(async () => {
+    const event = { persist: () => {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } };
+    for (const view of listRenderedViews()) if (view.type === "View") view.props.onLayout?.(event);
+  });
+
 const expectCleanRender = (location) =>
   expect({ location, messages, bareStrings: listBareStrings() }).toEqual({ location, messages: [], bareStrings: [] });
 
@@ -62,6 +71,7 @@ test.each([...pathsByModule])("every screen of %s renders the demo's data", asyn
   for (const [index, location] of locations.entries()) {
     if (index > 0) await act(async () => router.replace(location));
     await waitUntilLoaded(dataAccess);
+    await emitLayoutEvents();
 
     expectCleanRender(location);
     expect(listRenderedViews().at(-1).children).toEqual([location.split("?")[0]]);
@@ -72,8 +82,10 @@ test.each(Object.keys(deviceTokens))("a paired %s starts in its own mode", async
   const dataAccess = createDemoDataAccess();
   await createTokenStorage(kind).writeToken(deviceTokens[kind]);
   await renderApp({ dataAccess });
-  await screen.findAllByText(/Canal Street/);
-  await createTokenStorage(kind).removeToken();
+  await waitFor(async () => {
+    await emitLayoutEvents();
+    expect(screen.queryAllByText(/Canal Street/).length).toBeGreaterThan(0);
+  });
 
   expectCleanRender(kind);
 });

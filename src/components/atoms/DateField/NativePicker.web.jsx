@@ -4,6 +4,9 @@ import { colors } from "#src/theme/palette.js";
 import { TOUCH_SIZE } from "#src/theme/sizes.js";
 import { styles } from "../Field/styles.js";
 
+// Less padding than other fields have, so that two times fit side by side on a narrow phone.
+const BOX_STYLE = { paddingRight: 2 };
+
 const INPUT_STYLE = {
   flex: 1,
   minWidth: 0,
@@ -19,7 +22,7 @@ const INPUT_STYLE = {
 /** The browser's own date or time input, which is typed or picked. datetimepicker has no web implementation. */
 const NativePicker = ({ mode, label, hideLabel, hint, error, value, onChange, disabled, style }) => (
   <Field label={label} hideLabel={hideLabel} hint={hint} error={error} style={style}>
-    <View style={[styles.box, error && styles.invalid, disabled && styles.disabled]}>
+    <View style={[styles.box, BOX_STYLE, error && styles.invalid, disabled && styles.disabled]}>
       <input
         type={mode}
         aria-label={label}
