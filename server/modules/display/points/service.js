@@ -42,7 +42,7 @@ const awardPoints = async (context, values) => {
   });
   if (employee.userId) {
     const params = { count: entry.points, name: caller.displayName, reason: entry.reason };
-    const notice = { kind: "pointsAwarded", params, link: "/", nodeId: restaurant.id, recordId: entry.id };
+    const notice = { kind: "pointsAwarded", params, link: "/inbox", nodeId: restaurant.id, recordId: entry.id };
     await sendNotice(context, { ...notice, userIds: [employee.userId] });
   }
   return recordEntryChange(context, employee, { action: "create", after: entry });

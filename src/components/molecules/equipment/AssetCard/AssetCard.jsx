@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import Column from "#atoms/Column";
 import Text from "#atoms/Text";
 import RecordCard from "#molecules/RecordCard";
 import { useFormat } from "#src/hooks/useFormat.js";
@@ -18,7 +19,15 @@ export const buildAssetColumns = ({ t, format }, { showsRestaurant }) =>
       label: t("equipment.nextService"),
       render: (asset) => (hasNextService(asset) ? format.formatDate(asset.nextService) : "–"),
     },
-    { label: t("status"), flex: 1.6, render: (asset) => <TagList tags={listAssetTags(t, asset)} /> },
+    {
+      label: t("status"),
+      flex: 1.6,
+      render: (asset) => (
+        <Column grow>
+          <TagList tags={listAssetTags(t, asset)} />
+        </Column>
+      ),
+    },
   ].filter(Boolean);
 
 /** `asset` may also have `nodeName`. */

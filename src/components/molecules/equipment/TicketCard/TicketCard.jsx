@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import Column from "#atoms/Column";
 import RecordCard from "#molecules/RecordCard";
 import TagList from "#molecules/TagList";
 import { useFormat } from "#src/hooks/useFormat.js";
@@ -22,9 +23,11 @@ export const buildTicketColumns = ({ t, format }, { showsRestaurant }) =>
       label: t("status"),
       flex: 1.4,
       render: (ticket) => (
-        <TagList
-          tags={[...listTicketTags(t, ticket), ticket.isPending && { label: t("sync.pending"), tone: "warning" }]}
-        />
+        <Column grow>
+          <TagList
+            tags={[...listTicketTags(t, ticket), ticket.isPending && { label: t("sync.pending"), tone: "warning" }]}
+          />
+        </Column>
       ),
     },
     { label: t("equipment.cost"), flex: 0.7, align: "right", render: (ticket) => describeCost(format, ticket) ?? "–" },

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import Column from "#atoms/Column";
 import RecordCard from "#molecules/RecordCard";
 import TagList from "#molecules/TagList";
 import { useFormat } from "#src/hooks/useFormat.js";
@@ -49,7 +50,11 @@ export const buildAssignmentColumns = ({ t, format }, { showsRestaurant, showsSc
     {
       label: t("status"),
       flex: 1.4,
-      render: (assignment) => <TagList tags={listCellTags(t, assignment)} />,
+      render: (assignment) => (
+        <Column grow>
+          <TagList tags={listCellTags(t, assignment)} />
+        </Column>
+      ),
     },
     showsScore && {
       label: t("forms.score"),

@@ -7,6 +7,9 @@ import { useAction } from "#src/hooks/useAction.js";
 import { useSelectNode, useSession } from "#src/store/session.js";
 import { useMarkNoticesRead, useNotices } from "./api.js";
 
+/** A notice with no screen of its own, such as an award, links to the inbox. */
+const hasTarget = ({ link }) => link !== "/inbox";
+
 const InboxScreen = () => {
   const { t } = useTranslation();
   const { nodes } = useSession().scope;
@@ -21,12 +24,16 @@ const InboxScreen = () => {
 
   const openNotice = (notice) => {
     if (!notice.readAt) markRead(notice.id);
+    if (!hasTarget(notice)) return;
     if (nodes.some((node) => node.id === notice.nodeId)) selectNode(notice.nodeId);
     router.push(notice.link);
   };
   const renderNotice = (notice) => {
     const nodeName = nodes.length > 1 && nodes.find((node) => node.id === notice.nodeId)?.name;
-    return <NoticeCard notice={notice} nodeName={nodeName} onPress={() => openNotice(notice)} />;
+    const isPressable = hasTarget(notice) || !notice.readAt;
+    return (
+      <NoticeCard notice={notice} nodeName={nodeName} onPress={isPressable ? () => openNotice(notice) : undefined} />
+    );
   };
 
   return (

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Avatar from "#atoms/Avatar";
+import Column from "#atoms/Column";
 import Grid from "#atoms/Grid";
 import Row from "#atoms/Row";
 import SearchField from "#atoms/SearchField";
@@ -19,12 +20,14 @@ import { useRestaurantName } from "./useRestaurantName.js";
 const openEmployee = ({ id }) => router.push({ pathname: "/people/employee", params: { id } });
 
 const renderName = ({ name }) => (
-  <Row gap={10}>
-    <Avatar name={name} size={32} />
-    <Text variant="title" numberOfLines={2}>
-      {name}
-    </Text>
-  </Row>
+  <Column grow>
+    <Row gap={10}>
+      <Avatar name={name} size={32} />
+      <Text variant="title" numberOfLines={2}>
+        {name}
+      </Text>
+    </Row>
+  </Column>
 );
 
 const PeopleScreen = () => {
