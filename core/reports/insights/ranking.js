@@ -1,7 +1,11 @@
 import { MAX_INSIGHTS_PER_KIND } from "./settings.js";
 
 /** Largest `amount` first. Insights without one keep their order at the end. */
-const sortByAmount = (insights) => [...insights].sort((left, right) => Number(right.amount) - Number(left.amount));
+const sortByAmount = (insights) =>
+  insights
+    .map((insight) => ({ insight, amount: Number(insight.amount) }))
+    .sort((left, right) => right.amount - left.amount)
+    .map(({ insight }) => insight);
 
 export const selectLargest = (insights) => sortByAmount(insights).slice(0, MAX_INSIGHTS_PER_KIND);
 

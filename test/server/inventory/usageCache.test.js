@@ -32,6 +32,17 @@ const createWeeklyCounts = async (stock) => {
   return item;
 };
 
+// First in the file, because recurring tasks run for every organization in the database.
+test("after the recurring task, a request for recent weeks recalculates nothing", async () => {
+  const stock = await createRestaurant();
+  await createWeeklyCounts(stock);
+  await server.runRecurringTasks();
+  const versions = await listMonthVersions(stock);
+
+  assert.equal((await stock.readReport("unexplained-loss")).total, "-20.00");
+  assert.deepEqual(await listMonthVersions(stock), versions);
+});
+
 // Each is [description, change, expected unexplainedValue]. The value is undefined when the row must disappear.
 const CHANGES = [
   ["a recount", ({ stock, item }) => stock.submitCount(item, 185), "-30.00"],
