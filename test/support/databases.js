@@ -63,7 +63,9 @@ export const createTestDatabase = async (kind = "migrated", definition = TEMPLAT
   const name = `trivet_test_${randomBytes(6).toString("hex")}`;
   await withAdminClient(async (client) => {
     const template = kind === "blank" ? "template0" : await prepareTemplate(client, kind, definition);
-    await client.query(`CREATE DATABASE ${name} TEMPLATE ${template}`);
+    await client.query(
+      `CREATE DATABASE ${name} TEMPLATE ${template} STRATEGY ${definition?.copyStrategy ?? "wal_log"}`,
+    );
   });
   return { name, url: buildDatabaseUrl(name), drop: () => withAdminClient((client) => dropDatabase(client, name)) };
 };
