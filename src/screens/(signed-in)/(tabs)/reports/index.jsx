@@ -63,6 +63,7 @@ const ReportsScreen = () => {
 
   return (
     <Screen title={t("navigation.reports")} nodePicker="any" width="full" actions={[exportAction]}>
+      <TopInsights query={insightsQuery} {...insightDialog} onOpenAll={() => router.push("/reports/insights")} />
       <Row wrap gap={0} justify="space-between">
         <Text variant="heading" role="heading" aria-level={2}>
           {t("reports.performance")}
@@ -97,7 +98,6 @@ const ReportsScreen = () => {
           </>
         )}
       </QueryState>
-      <TopInsights query={insightsQuery} {...insightDialog} onOpenAll={() => router.push("/reports/insights")} />
     </Screen>
   );
 };
