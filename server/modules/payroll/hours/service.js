@@ -70,7 +70,7 @@ export const forEachWorker = async (context, range, onWorker) => {
 };
 
 /** An open span is taken to reach 16 hours past its start: its missing end may lie on the next business day. */
-const isSpanInRange = ({ calendar }, span, { from, to }) => {
+export const isSpanInRange = ({ calendar }, span, { from, to }) => {
   const { date, dayStart, timezone } = span.punches[0];
   if (date >= from) return date <= to;
   const rangeStart = calendar.findDayEnd(addDays(from, -1), dayStart, timezone);

@@ -5,7 +5,7 @@ import { createCollection } from "#server/platform/collection.js";
 import { listPunchFlags } from "../../time-clock/board/service.js";
 import { reviseAllTimesheets } from "../../time-clock/revisions/service.js";
 import { insertClosedWeeks } from "../closed-pay/queries.js";
-import { createRangeFilter, forEachTimesheet, forEachWorker } from "../hours/service.js";
+import { createRangeFilter, forEachWorker, isSpanInRange } from "../hours/service.js";
 import { createPayrollProblem } from "../problems.js";
 import { lockPeriodsForClosing, selectOverlappingPeriods } from "./queries.js";
 
@@ -54,13 +54,16 @@ export const listClosedPeriods = async (context, { nodeId, from, to }) => {
   };
 };
 
-/** Closing would leave these punches' hours unpaid and uneditable. */
-const requireNoUnsettledPunches = async (context, range) => {
+// Closing would leave the hours of held and open punches unpaid and uneditable.
+const requireNoHeldPunches = async (context, range) => {
   const flags = await listPunchFlags(context, range);
-  await forEachTimesheet(context, range, (timesheet) => flags.push(...timesheet.flags));
-  if (flags.some(({ kind }) => ["open", "openOver16h", "held"].includes(kind))) {
+  if (flags.some(({ kind }) => kind === "held")) throw createPayrollProblem("period_has_open_punches");
+};
+
+const requireNoOpenSpans = ({ spans }, rules, range) => {
+  const openSpans = spans.filter(({ end, nodeId }) => end === null && range.nodeIds.includes(nodeId));
+  if (openSpans.some((span) => isSpanInRange(rules, span, range)))
     throw createPayrollProblem("period_has_open_punches");
-  }
 };
 
 /** Stores the pay that `range` exports now. The period's own row must be inserted afterwards. */
@@ -69,6 +72,7 @@ const storeClosedPay = async (context, periodId, range) => {
   const pendingWeeks = [];
   const insertPendingWeeks = () => insertClosedWeeks(context.db, periodId, pendingWeeks.splice(0));
   await forEachWorker(context, range, async (employee, rules) => {
+    requireNoOpenSpans(employee, rules, range);
     const weeks = buildClosedWeeks(reconcilePayPieces(employee, rules), { isInPeriod, isDayClosed: rules.isDayClosed });
     pendingWeeks.push(...weeks.map((week) => ({ ...week, employeeId: employee.id })));
     if (pendingWeeks.length >= WEEKS_PER_INSERT) await insertPendingWeeks();
@@ -87,7 +91,7 @@ const closePeriod = async (context, { id = randomUUID(), ...values }) => {
   if (isClosed) throw createPayrollProblem("period_already_closed", { current: closedPeriods[0] });
   const restaurantIds = restaurants.map((restaurant) => restaurant.id);
   const range = { nodeIds: restaurantIds, from, to };
-  await requireNoUnsettledPunches(context, range);
+  await requireNoHeldPunches(context, range);
   await storeClosedPay(context, id, range);
   const closing = { id, restaurantIds, closedByName: context.caller.displayName, closedAt: context.now };
   return collection.createRecord(context, { ...values, ...closing });
