@@ -3,6 +3,7 @@ import { createWriteStream } from "node:fs";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { unescape } from "node:querystring";
 import { Readable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { fileTypeFromFile } from "file-type";
@@ -36,7 +37,8 @@ const savePart = async (part, path) => {
   input.on("data", (chunk) => hash.update(chunk));
   await pipeline(input, output);
   if (input.truncated || part.valueTruncated) throw createSizeProblem();
-  const name = cleanText((part.filename || part.fieldname).slice(-LIMITS.nameLength));
+  // React Native percent-encodes the file name.
+  const name = cleanText(unescape(part.filename || part.fieldname).slice(-LIMITS.nameLength));
   return { name, path, size: output.bytesWritten, sha256: hash.digest("hex") };
 };
 
