@@ -29,14 +29,11 @@ const SuggestionCard = ({
   return (
     <Card style={styles.card}>
       <ControlRow control={<Stepper label={name} value={amount} hasError={qty === null} onChange={onChange} />}>
-          <Text variant="title">{name}</Text>
-          <Text variant="caption">
-            {joinParts([
-              isInPacks ? formatPackSize(suggestion) : suggestion.unit,
-              Number(qty) > 0 && formatMoney(value),
-            ])}
-          </Text>
-</ControlRow>
+        <Text variant="title">{name}</Text>
+        <Text variant="caption">
+          {joinParts([isInPacks ? formatPackSize(suggestion) : suggestion.unit, Number(qty) > 0 && formatMoney(value)])}
+        </Text>
+      </ControlRow>
       {qty === null && (
         <Text variant="caption" color="danger" role="alert">
           {t("inventory.invalidQuantity")}

@@ -19,22 +19,21 @@ const InsightCard = ({ insight, onPress }) => {
       <Row gap={10}>
         <IconTile icon={INSIGHT_ICONS[kind]} tone={kind === "failedChecks" ? "danger" : "warning"} />
         <Column gap={0} grow>
-          <Text variant="title">
-            {t(`reports.insights.${kind}.title`)}
-          </Text>
+          <Text variant="title">{t(`reports.insights.${kind}.title`)}</Text>
           <Text variant="caption" numberOfLines={1}>
             {nodeName}
           </Text>
         </Column>
-<Icon name="chevron-forward" size={16} color="placeholder" />
+        <Icon name="chevron-forward" size={16} color="placeholder" />
       </Row>
-<Column gap={2}>
+      <Column gap={2}>
         {amount !== null && (
           <Text variant="heading" color="warning">
             {format.formatMoney(amount)}
           </Text>
         )}
-<Text>{describeInsight(insight, format).sentence}</Text></Column>
+        <Text>{describeInsight(insight, format).sentence}</Text>
+      </Column>
     </Card>
   );
 };

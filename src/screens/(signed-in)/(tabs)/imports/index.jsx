@@ -86,7 +86,7 @@ const ImportFlow = ({ kind, kindPicker }) => {
       {committedImport && (
         <ImportResult
           result={committedImport.result}
-repeatedRowCount={committedImport.rowCounts.repeated}
+          repeatedRowCount={committedImport.rowCounts.repeated}
           moduleName={t(`navigation.${MODULE_BY_KIND[kind]}`)}
           onOpenModule={openModule}
           onRestart={() => setCommittedImport(null)}
