@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { pageQuerySchema, voidSchema } from "#core/common/fields.js";
-import { queryPage } from "./paging.js";
+import { PAGE_NODE_ID, queryPage } from "./paging.js";
 import { createProblem, requireFound } from "./problems.js";
 import { findRow, insertRow, joinConditions, quoteName, updateRow } from "./rows.js";
 
@@ -46,8 +46,8 @@ export const createCollection = ({
       const nodeIds = isInherited ? listInheritedNodeIds(query.nodeId) : listNodeIds(query.nodeId);
       const select = sql`
         SELECT * FROM ${quoteName(table)}
-        WHERE node_id = ANY(${nodeIds}) AND voided_at IS NULL AND ${joinConditions(buildFilters(query))}`;
-      const page = await queryPage(context.db, select, { ...query, orderBy, descending });
+        WHERE node_id = ${PAGE_NODE_ID} AND voided_at IS NULL AND ${joinConditions(buildFilters(query))}`;
+      const page = await queryPage(context.db, select, { ...query, orderBy, descending, perNodeIds: nodeIds });
       return { ...page, data: page.data.map((row) => presentRecord(context, row)) };
     },
     readRecord: async (context, id) => {

@@ -24,7 +24,6 @@ const beginTransaction = async (client, { token, orgId }, now) => {
 
 const createContext = ({ services, db, caller, now, effects }) => {
   const context = {
-    ...effects.methods,
     services,
     db,
     caller,
@@ -44,7 +43,7 @@ const createContext = ({ services, db, caller, now, effects }) => {
     /** Queues `{ to, subject, text, replyTo, attachments }`. It is sent, with retries, if the transaction commits. */
     enqueueMail: (message) => db.execute(sql`SELECT enqueue_job('sendMail', ${JSON.stringify(message)})`),
   };
-  return context;
+  return Object.assign(context, effects.methods);
 };
 
 /**

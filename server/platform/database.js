@@ -39,12 +39,23 @@ const getStatementName = (text) => {
   return statementNames.get(text);
 };
 
-const convertToCamelCase = (name) => name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
+const camelCaseNames = new Map();
+
+const convertToCamelCase = (name) => {
+  if (!camelCaseNames.has(name))
+    camelCaseNames.set(
+      name,
+      name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()),
+    );
+  return camelCaseNames.get(name);
+};
 
 const mapRows = ({ fields, rows }) => {
   const keys = fields.map((field) => convertToCamelCase(field.name));
+  // V8 turns an object into a slow dictionary when it gains many computed keys. Copies of one template stay fast.
+  const template = Object.fromEntries(keys.map((key) => [key, null]));
   return rows.map((values) => {
-    const record = {};
+    const record = { ...template };
     for (let index = 0; index < keys.length; index += 1) record[keys[index]] = values[index];
     return record;
   });

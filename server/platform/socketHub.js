@@ -12,6 +12,17 @@ const sendFrame = (connections, frame) => {
 const isRelatedNode = ({ caller, scope }, nodeId) =>
   scope.hasNode(nodeId) || scope.requireNode(caller.nodeId).path.includes(nodeId);
 
+/** Lists the authenticated connections that `event` is for. The list per node is kept until access changes. */
+const listRecipients = ({ connections, connectionsByNodeId }, { nodeId, userIds }) => {
+  if (!connectionsByNodeId.has(nodeId)) {
+    const isRecipient = (connection) => connection.caller && (!nodeId || isRelatedNode(connection, nodeId));
+    connectionsByNodeId.set(nodeId, [...connections].filter(isRecipient));
+  }
+  return connectionsByNodeId.get(nodeId).filter(({ caller }) => !userIds || userIds.includes(caller.userId));
+};
+
+const createGroup = () => ({ connections: new Set(), connectionsByNodeId: new Map(), tail: Promise.resolve() });
+
 /**
  * Delivers events to this process's sockets. Work is serialized per organization, so a change of access
  * takes effect before any event that was committed after it.
@@ -28,7 +39,7 @@ export const createSocketHub = ({ services, log, eventHandlers }) => {
     return group.tail;
   };
 
-  const authenticateConnection = async (connection) => {
+  const authenticateConnection = async (group, connection) => {
     try {
       const { caller, scope } = await runInContext(services, { token: connection.token }, (context) => context);
       Object.assign(connection, { caller, scope });
@@ -36,17 +47,15 @@ export const createSocketHub = ({ services, log, eventHandlers }) => {
       connection.caller = null;
       connection.socket.close(error.status === 401 ? CLOSE_UNAUTHORIZED : CLOSE_TRY_AGAIN);
     }
+    group.connectionsByNodeId.clear();
   };
 
   const deliverEvent = async (group, event) => {
-    const connections = [...group.connections].filter(
-      ({ caller }) => caller && (!event.userIds || event.userIds.includes(caller.userId)),
-    );
+    const connections = listRecipients(group, event);
     if (event.type === "changed") {
-      const recipients = connections.filter((connection) => !event.nodeId || isRelatedNode(connection, event.nodeId));
-      sendFrame(recipients, { type: "changed", topic: event.topic });
+      sendFrame(connections, { type: "changed", topic: event.topic });
     } else if (event.type === "accessChanged") {
-      for (const connection of connections) await authenticateConnection(connection);
+      for (const connection of connections) await authenticateConnection(group, connection);
       sendFrame(connections, { type: "changed", topic: "session" });
     } else if (connections.length > 0) {
       const runAsSystem = (action) => runInContext(services, { orgId: event.orgId }, action);
@@ -57,14 +66,15 @@ export const createSocketHub = ({ services, log, eventHandlers }) => {
   return {
     /** Registers `{ socket, token }`. Authenticating inside the queue covers a revocation during the handshake. */
     addConnection: (orgId, connection) => {
-      if (!groupsByOrgId.has(orgId)) groupsByOrgId.set(orgId, { connections: new Set(), tail: Promise.resolve() });
+      if (!groupsByOrgId.has(orgId)) groupsByOrgId.set(orgId, createGroup());
       const group = groupsByOrgId.get(orgId);
       group.connections.add(connection);
       connection.socket.once("close", () => {
         group.connections.delete(connection);
+        group.connectionsByNodeId.clear();
         if (group.connections.size === 0) groupsByOrgId.delete(orgId);
       });
-      return enqueueTask(group, () => authenticateConnection(connection));
+      return enqueueTask(group, () => authenticateConnection(group, connection));
     },
     dispatchEvent: (event) => {
       const group = groupsByOrgId.get(event.orgId);

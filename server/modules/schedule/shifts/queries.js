@@ -1,7 +1,7 @@
 import sql from "sql-template-tag";
 import { DAY_MS, HOUR_MS } from "#core/common/time.js";
 import { SCHEDULE_LIMITS } from "#core/schedule/limits.js";
-import { queryPage } from "#server/platform/paging.js";
+import { PAGE_NODE_ID, queryPage } from "#server/platform/paging.js";
 import { insertRow, joinConditions, updateRow } from "#server/platform/rows.js";
 
 export const SHIFT_COLUMNS = sql`
@@ -37,13 +37,18 @@ export const updateShift = async (db, id, values) => {
 /** The bounds on start_at hold in every zone, and let the index serve a range of business dates. */
 export const queryShiftPage = (db, { nodeIds, isPublishedOnly, employeeId, from, to, limit, after }) => {
   const conditions = joinConditions([
-    sql`s.node_id = ANY(${nodeIds}) AND s.voided_at IS NULL`,
+    sql`s.node_id = ${PAGE_NODE_ID} AND s.voided_at IS NULL`,
     isPublishedOnly && sql`s.published`,
     employeeId && sql`s.employee_id = ${employeeId}`,
     from && sql`s.date >= ${from} AND s.start_at > ${new Date(Date.parse(from) - DAY_MS)}`,
     to && sql`s.date <= ${to} AND s.start_at < ${new Date(Date.parse(to) + 3 * DAY_MS)}`,
   ]);
-  return queryPage(db, sql`${SELECT_SHIFTS} WHERE ${conditions}`, { limit, after, orderBy: ["start", "id"] });
+  return queryPage(db, sql`${SELECT_SHIFTS} WHERE ${conditions}`, {
+    limit,
+    after,
+    orderBy: ["start", "id"],
+    perNodeIds: nodeIds,
+  });
 };
 
 export const queryPublishedShifts = (db, { nodeIds, userId, employeeId, from, to }) =>
