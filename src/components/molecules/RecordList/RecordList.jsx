@@ -6,6 +6,7 @@ import QueryState from "#molecules/QueryState";
 import TableRow from "#molecules/TableRow";
 import { useLayout } from "#src/theme/sizes.js";
 import { styles } from "./styles.js";
+import { useHiddenListLimit } from "./useHiddenListLimit.js";
 
 const getRecordId = (record) => record.id;
 
@@ -31,6 +32,7 @@ const RecordList = ({
   ...listProps
 }) => {
   const { isTablet, isDesktop } = useLayout();
+  const dataProps = useHiddenListLimit(records ?? [], query.fetchNextPage);
   const isTable = Boolean(columns) && isDesktop;
   const columnCount = columns && isTablet && !isDesktop ? 2 : 1;
 
@@ -52,7 +54,7 @@ const RecordList = ({
     <View style={styles.container}>
       <FlashList
         key={columnCount}
-        data={records ?? []}
+        {...dataProps}
         numColumns={columnCount}
         keyExtractor={(record) => String(getKey(record))}
         renderItem={renderItem}
@@ -60,7 +62,6 @@ const RecordList = ({
         tabIndex={0}
         // Otherwise a record added at the top would be scrolled out of view.
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={query.fetchNextPage}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.gutter}>
