@@ -11,6 +11,11 @@ export const groupBy = (values, getKey) => {
 
 export const indexBy = (values, getKey = (value) => value.id) => new Map(values.map((value) => [getKey(value), value]));
 
+export const splitIntoBatches = (values, batchSize) =>
+  Array.from({ length: Math.ceil(values.length / batchSize) }, (_, index) =>
+    values.slice(index * batchSize, (index + 1) * batchSize),
+  );
+
 /** Lower-cases `text` and removes diacritics, so that "jalapeno" matches "Jalapeño". */
 export const normalizeSearchText = (text) =>
   text

@@ -154,6 +154,7 @@ CREATE INDEX ON counts (node_id, created_at, id);
 CREATE INDEX ON counts (org_id, created_at, id);
 CREATE INDEX ON counts (node_id, status, submitted_at) WHERE voided_at IS NULL;
 CALL protect_table('counts');
+CALL use_fast_compression('counts', 'lines');
 
 CREATE TABLE waste_entries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -203,6 +204,7 @@ CREATE INDEX ON orders (node_id, created_at, id);
 CREATE INDEX ON orders (org_id, created_at, id);
 CREATE INDEX ON orders (node_id, status, received_date) WHERE voided_at IS NULL;
 CALL protect_table('orders');
+CALL use_fast_compression('orders', 'lines');
 
 CREATE TABLE transfers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -230,3 +232,4 @@ CREATE INDEX ON transfers (org_id, created_at, id);
 CREATE INDEX ON transfers (from_node_id, status, settled_date) WHERE voided_at IS NULL;
 CREATE INDEX ON transfers (to_node_id, status, settled_date) WHERE voided_at IS NULL;
 CALL protect_table('transfers');
+CALL use_fast_compression('transfers', 'lines');

@@ -1,32 +1,30 @@
-import pg from "pg";
 import sql from "sql-template-tag";
 import { hasPermission, PERMISSIONS } from "#core/organization/permissions.js";
 import { hashText } from "./credentials.js";
-import { createQueryRunner } from "./database.js";
 import { createEffects } from "./effects.js";
 import { createProblem } from "./problems.js";
 import { createScope, loadTree } from "./scope.js";
+import { beginTransaction } from "./transaction.js";
 
-// JIT compilation costs more than it saves on statements of this size.
-const BEGIN_STATEMENT = "BEGIN; SET LOCAL ROLE pg_database_owner; SET LOCAL jit = off";
+const SYSTEM_CALLER = { kind: "system", permissions: PERMISSIONS };
+const ANONYMOUS_CALLER = { kind: "anonymous", permissions: [] };
 
-const beginTransaction = async (client, { token, orgId }, now) => {
-  if (!token) {
-    await client.query(BEGIN_STATEMENT);
-    return orgId ? { kind: "system", permissions: PERMISSIONS } : { kind: "anonymous", permissions: [] };
-  }
-  const literals = [hashText(token), now.toISOString()].map(pg.escapeLiteral);
-  const results = await client.query(`${BEGIN_STATEMENT}; SELECT authenticate_token(${literals.join()}) AS caller`);
-  const { caller } = results.at(-1).rows[0];
-  if (!caller) throw createProblem("not_signed_in");
-  return caller;
+/** Returns `{ caller, storedRequest }`. The latter is the caller's earlier request with `idempotencyKey`, or null. */
+const identifyCaller = async (db, { token, orgId, idempotencyKey }, now) => {
+  if (!token) return { caller: { ...(orgId ? SYSTEM_CALLER : ANONYMOUS_CALLER) }, storedRequest: null };
+  const row = await db.queryRow(sql`
+    SELECT caller, lock_idempotency_key(caller, ${idempotencyKey}) AS stored_request
+    FROM authenticate_token(${hashText(token)}, ${now}) AS caller`);
+  if (!row.caller) throw createProblem("not_signed_in");
+  return row;
 };
 
-const createContext = ({ services, db, caller, now, effects }) => {
+const createContext = ({ services, db, caller, storedRequest, now, effects }) => {
   const context = {
     services,
     db,
     caller,
+    storedRequest,
     now,
     hasPermission: (permission) => hasPermission(caller.permissions, permission),
     requirePermission: (permission) => {
@@ -48,23 +46,25 @@ const createContext = ({ services, db, caller, now, effects }) => {
 
 /**
  * Runs `action(context)` in one transaction under row-level security and returns its result.
- * `identity` is `{ token }` for a bearer, `{ orgId }` for background work, or `{}` for a public request.
+ * `identity` is `{ token, idempotencyKey }` for a bearer, `{ orgId }` for background work, or `{}` for a public request.
  */
 export const runInContext = async (services, identity, action) => {
   const client = await services.pool.connect();
   const effects = createEffects();
+  const { db, commit, rollBack } = beginTransaction(client);
   let result;
   try {
     const now = services.clock.now();
-    const caller = await beginTransaction(client, identity, now);
-    const context = createContext({ services, db: createQueryRunner(client), caller, now, effects });
+    const { caller, storedRequest } = await identifyCaller(db, identity, now);
+    const context = createContext({ services, db, caller, storedRequest, now, effects });
     if (identity.orgId) await context.bindOrganization(identity.orgId);
     if (identity.orgId || caller.orgId) await context.loadScope(caller.treeVersion);
     result = await action(context);
-    await client.query(effects.buildCommitStatement(context));
+    effects.writeEffects(context);
+    await commit();
     client.release();
   } catch (error) {
-    await client.query("ROLLBACK").then(
+    await rollBack().then(
       () => client.release(),
       (rollbackError) => client.release(rollbackError),
     );

@@ -1,17 +1,8 @@
-import pg from "pg";
+import sql from "sql-template-tag";
+import { splitIntoBatches } from "#core/common/collections.js";
 
 // A NOTIFY payload holds under 8,000 bytes, so long id lists are split over several events.
 const IDS_PER_EVENT = 100;
-
-const splitIds = (ids) =>
-  Array.from({ length: Math.ceil(ids.length / IDS_PER_EVENT) }, (_, index) =>
-    ids.slice(index * IDS_PER_EVENT, (index + 1) * IDS_PER_EVENT),
-  );
-
-// A multi-statement query takes no parameters. Base64 needs no escaping and is linear in the size of `text`.
-const encodeText = (text) => `convert_from(decode('${Buffer.from(text).toString("base64")}', 'base64'), 'UTF8')`;
-
-const encodeJson = (value) => `${encodeText(JSON.stringify(value))}::json`;
 
 /** Collects the audit entries and events of one transaction. `methods` become part of the context. */
 export const createEffects = () => {
@@ -20,8 +11,10 @@ export const createEffects = () => {
   const commitCallbacks = [];
   const topics = new Set();
 
-  const addEvent = (event, userIds) =>
-    events.push(...(userIds ? splitIds(userIds).map((chunk) => ({ ...event, userIds: chunk })) : [event]));
+  const addEvent = (event, userIds) => {
+    if (!userIds) events.push(event);
+    else for (const batch of splitIntoBatches(userIds, IDS_PER_EVENT)) events.push({ ...event, userIds: batch });
+  };
 
   const publishChange = (topic, { nodeId, userIds } = {}) => {
     topics.add(topic);
@@ -48,17 +41,16 @@ export const createEffects = () => {
     listChangedTopics: () => [...topics],
   };
 
-  const buildCommitStatement = ({ caller, organization, now, idempotency }) => {
-    if (entries.length === 0 && events.length === 0 && !idempotency) return "COMMIT";
+  const writeEffects = ({ db, caller, organization, now, idempotency }) => {
+    if (entries.length === 0 && events.length === 0 && !idempotency) return;
     const actor = { actorId: caller.userId ?? caller.credentialId, actorKind: caller.kind, at: now };
     const payloads = new Set(events.map((event) => JSON.stringify({ ...event, orgId: organization.id })));
-    const keyArguments = idempotency
-      ? [pg.escapeLiteral(idempotency.callerId), encodeText(idempotency.key), encodeJson(idempotency.response)]
-      : ["NULL", "NULL", "NULL"];
-    const entriesArgument = encodeJson(entries.map((entry) => ({ ...actor, ...entry })));
-    const eventsArgument = `ARRAY[${[...payloads].map(encodeText).join()}]::text[]`;
-    return `SELECT flush_effects(${entriesArgument}, ${eventsArgument}, ${keyArguments.join()}); COMMIT`;
+    const entriesJson = JSON.stringify(entries.map((entry) => ({ ...actor, ...entry })));
+    const { callerId, key, requestHash, response } = idempotency ?? {};
+    db.executeDeferred(
+      sql`SELECT flush_effects(${entriesJson}, ${[...payloads]}, ${callerId}, ${key}, ${requestHash}, ${response})`,
+    );
   };
 
-  return { methods, commitCallbacks, buildCommitStatement };
+  return { methods, commitCallbacks, writeEffects };
 };

@@ -1,8 +1,8 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import multipart from "@fastify/multipart";
 import rateLimit from "@fastify/rate-limit";
+import helmet from "helmet";
 import { LIMITS } from "#core/common/limits.js";
 
 export const registerHttpPlugins = async (app, config) => {
@@ -17,7 +17,8 @@ export const registerHttpPlugins = async (app, config) => {
   app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
     parseJson(request, body || "{}", done),
   );
-  await app.register(helmet, {
+  // Built once. The Fastify plugin for helmet builds the policy again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         "img-src": ["'self'", "data:", "blob:"],
@@ -32,6 +33,7 @@ export const registerHttpPlugins = async (app, config) => {
     originAgentCluster: usesTls,
     crossOriginResourcePolicy: { policy: "cross-origin" },
   });
+  app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
   // Any origin may call: requests carry a bearer token and no cookie.
   await app.register(cors, {
     methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],

@@ -1,4 +1,3 @@
-import sql from "sql-template-tag";
 import { signText } from "./credentials.js";
 import { createFieldProblem, defineProblems, Problem } from "./problems.js";
 
@@ -12,30 +11,27 @@ const createKeyProblem = defineProblems({
 const hashRequest = (config, { method, url, body }) =>
   signText(config, JSON.stringify([method, url, { ...body, sentAt: undefined }]));
 
+export const readIdempotencyKey = ({ method, headers }) => (method === "GET" ? undefined : headers["idempotency-key"]);
+
 /**
- * Runs `action` once per caller and Idempotency-Key, and returns its first `{ result, topics }` on every repeat.
- * A simultaneous repeat blocks on the primary key until the first transaction ends.
+ * Runs `action` once per caller and `key`, and returns its first `{ result, topics }` on every repeat.
+ * `context` must have been opened with `key`, which makes a simultaneous repeat wait for the first transaction.
  */
-export const runIdempotently = async (context, request, action) => {
-  const key = request.headers["idempotency-key"];
-  if (!key || request.method === "GET" || !context.caller.orgId) return action();
+export const runIdempotently = async (context, { key, request }, action) => {
+  const { caller, storedRequest, services } = context;
+  if (!key || !caller.orgId) return action();
   if (key.length > MAX_KEY_LENGTH) throw createFieldProblem("Idempotency-Key", "too_long", { max: MAX_KEY_LENGTH });
 
-  const { db, caller, services } = context;
-  const callerId = caller.userId ?? caller.credentialId;
   const requestHash = hashRequest(services.config, request);
-  const keyCondition = sql`caller_id = ${callerId} AND key = ${key}`;
-  const insertedCount = await db.execute(sql`
-    INSERT INTO idempotency_keys (caller_id, key, request_hash) VALUES (${callerId}, ${key}, ${requestHash})
-    ON CONFLICT DO NOTHING`);
-  if (insertedCount === 0) {
-    const stored = await db.queryRow(sql`SELECT request_hash, response FROM idempotency_keys WHERE ${keyCondition}`);
-    if (stored.requestHash !== requestHash) throw createKeyProblem("idempotency_key_reused");
-    return stored.response;
+  if (storedRequest) {
+    if (storedRequest.requestHash !== requestHash) throw createKeyProblem("idempotency_key_reused");
+    return storedRequest.response;
   }
 
   const response = await action();
-  if (response.result instanceof Problem) await db.execute(sql`DELETE FROM idempotency_keys WHERE ${keyCondition}`);
-  else context.idempotency = { callerId, key, response };
+  if (!(response.result instanceof Problem)) {
+    const callerId = caller.userId ?? caller.credentialId;
+    context.idempotency = { callerId, key, requestHash, response: JSON.stringify(response) };
+  }
   return response;
 };

@@ -2,7 +2,7 @@ import { idField } from "#core/common/fields.js";
 import { PERMISSIONS } from "#core/organization/permissions.js";
 import { runInContext } from "./context.js";
 import { readBearerToken } from "./credentials.js";
-import { runIdempotently } from "./idempotency.js";
+import { readIdempotencyKey, runIdempotently } from "./idempotency.js";
 import { parseInput } from "./input.js";
 import { createProblem, Problem } from "./problems.js";
 
@@ -56,8 +56,8 @@ const parseRequest = (route, request) => {
 const createRequestHandler = (services, route) => async (request, reply) => {
   const token = route.access === "public" ? undefined : readBearerToken(request.headers);
   if (!token && route.access !== "public") throw createProblem("not_signed_in");
-  const runAsCaller = (action) =>
-    runInContext(services, { token }, (context) => {
+  const runAsCaller = (action, idempotencyKey) =>
+    runInContext(services, { token, idempotencyKey }, (context) => {
       authorizeCaller(context, route);
       return action(context);
     });
@@ -68,14 +68,15 @@ const createRequestHandler = (services, route) => async (request, reply) => {
     prepared = await route.prepare({ ...input, request, services, runAsCaller });
   }
 
+  const key = route.idempotent === false ? undefined : readIdempotencyKey(request);
   const { result, topics } = await runAsCaller((context) => {
     const input = { ...parseRequest(route, request), prepared, request, reply };
     const runHandler = async () => ({
       result: await route.handler(context, input),
       topics: context.listChangedTopics(),
     });
-    return route.idempotent === false ? runHandler() : runIdempotently(context, request, runHandler);
-  });
+    return runIdempotently(context, { key, request }, runHandler);
+  }, key);
   if (result instanceof Problem) throw result;
   if (topics.length > 0) reply.header("trivet-changed", topics.join());
   return reply.code(route.status ?? (result === undefined ? 204 : reply.statusCode)).send(result);

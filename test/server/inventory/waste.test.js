@@ -12,6 +12,13 @@ test("waste is deducted from stock at the unit cost", async () => {
   assert.equal(await stock.readOnHand(item), 7);
 });
 
+test("the response to logging waste equals the stored entry", async () => {
+  const stock = await createRestaurant();
+  const entry = await stock.logWaste(await stock.createItem(), "1.5");
+
+  assert.deepEqual(entry, await stock.get(`/waste-entries/${entry.id}`));
+});
+
 test("waste keeps its cost when the item's cost changes", async () => {
   const stock = await createRestaurant();
   const item = await stock.createItem();

@@ -38,6 +38,20 @@ test("punching out with no open punch is refused", async () => {
   await assert.rejects(punchNow("out"), { status: 409, code: "punch_out_of_order" });
 });
 
+test("the response to a punch equals the stored punch", async () => {
+  const { crew, punchNow } = await createCrew();
+  const punch = await punchNow("in");
+
+  assert.deepEqual(punch, await crew.get(`/punches/${punch.id}`));
+});
+
+test("the response to a held punch equals the stored punch", async () => {
+  const { crew, syncToday } = await createCrew();
+  const [punch] = await syncToday([["out", "17:00"]]);
+
+  assert.deepEqual(punch, await crew.get(`/punches/${punch.id}`));
+});
+
 test("a first punch creates the user's employee record", async () => {
   const { owner, crew, punchNow } = await createCrew();
   const { employeeId } = await punchNow("in");

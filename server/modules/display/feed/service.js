@@ -29,16 +29,18 @@ export const readFeed = async (context, nodeId) => {
   const { db, now } = context;
   const restaurant = context.scope.requireRestaurant(nodeId);
   const period = getPeriod(now, restaurant);
-  const posts = await listLivePosts(db, { nodeId: restaurant.id, now, limit: FEED_LIMITS.postCount });
-  const leaders = await queryLeaderboardPage(db, { nodeIds: [restaurant.id], period, limit: FEED_LIMITS.leaderCount });
-  const shifts = await listUpcomingShifts(db, {
-    nodeId: restaurant.id,
-    now,
-    // No shift lasts a day, so this bound excludes none that is in progress.
-    earliestStart: new Date(now.getTime() - DAY_MS),
-    latestStart: new Date(now.getTime() + FEED_LIMITS.shiftDayCount * DAY_MS),
-    limit: FEED_LIMITS.shiftCount,
-  });
+  const [shifts, posts, leaders] = await Promise.all([
+    listUpcomingShifts(db, {
+      nodeId: restaurant.id,
+      now,
+      // No shift lasts a day, so this bound excludes none that is in progress.
+      earliestStart: new Date(now.getTime() - DAY_MS),
+      latestStart: new Date(now.getTime() + FEED_LIMITS.shiftDayCount * DAY_MS),
+      limit: FEED_LIMITS.shiftCount,
+    }),
+    listLivePosts(db, { nodeId: restaurant.id, now, limit: FEED_LIMITS.postCount }),
+    queryLeaderboardPage(db, { nodeIds: [restaurant.id], period, limit: FEED_LIMITS.leaderCount }),
+  ]);
   return {
     restaurant: { id: restaurant.id, name: restaurant.name, timezone: restaurant.timezone },
     generatedAt: now,

@@ -31,7 +31,7 @@ export const insertDraft = (db, { id, nodeId, isCorrection = false, createdBy, c
     ON CONFLICT DO NOTHING RETURNING ${SUMMARY_COLUMNS}, lines`);
 
 export const writeCount = (db, count) =>
-  db.execute(sql`
+  db.executeDeferred(sql`
     UPDATE counts SET lines = ${JSON.stringify(count.lines)}, line_count = ${count.lineCount}, total = ${count.total},
       clock_flagged = ${count.clockFlagged}, status = ${count.status}, submitted_by = ${count.submittedBy},
       submitted_at = ${count.submittedAt}

@@ -38,7 +38,7 @@ const mergeLines = async (context, draft, inputLines) => {
 
 const saveDraft = async (context, action, before, lines) => {
   const after = await mergeLines(context, before, lines);
-  await writeCount(context.db, after);
+  writeCount(context.db, after);
   return counts.recordChange(context, action, { before: action === "create" ? undefined : before, after });
 };
 
@@ -90,7 +90,7 @@ const submitDraft = async (context, before, inputLines) => {
     submittedAt: context.now,
   };
   const after = { ...draft, ...submission, lines, lineCount: lines.length, total: sumAmounts(lines) };
-  await writeCount(context.db, after);
+  writeCount(context.db, after);
   return counts.recordChange(context, "submit", { before, after });
 };
 
@@ -123,7 +123,7 @@ const copyLinesToDraft = async (context, count) => {
   }));
   const draft = await startDraft(context, { nodeId: count.nodeId, isCorrection: true });
   const after = { ...draft, lines, lineCount: count.lineCount };
-  await writeCount(context.db, after);
+  writeCount(context.db, after);
   return counts.recordChange(context, "create", { after });
 };
 

@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
+import { matchIds } from "#server/platform/rows.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 import { matchNodes } from "../queries.js";
 
@@ -28,7 +29,7 @@ export const listRestaurantItemIds = (db, nodeId) =>
 export const listItemsByIds = (db, itemIds) =>
   db.queryRows(sql`
     SELECT id, node_id, name, unit, on_hand, purchase_cost, product_code, pack_name, pack_size, voided_at
-    FROM items WHERE id = ANY(${itemIds})`);
+    FROM items WHERE ${matchIds("id", itemIds)}`);
 
 export const listItemNames = (db, itemIds) =>
   db.queryRows(sql`SELECT id, node_id, catalog_entry_id, name, unit FROM items WHERE id = ANY(${itemIds})`);

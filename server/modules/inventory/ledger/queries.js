@@ -1,11 +1,12 @@
 import sql from "sql-template-tag";
+import { matchIds } from "#server/platform/rows.js";
 
 /** Locks the items in id order, which keeps concurrent postings from deadlocking. */
 export const lockItemRows = (db, itemIds) =>
   db.queryRows(sql`
     SELECT id, node_id, catalog_entry_id, name, unit, opening_cost, unit_cost, purchase_cost, on_hand, value,
       last_sequence, baseline_sequence, last_moved_at, last_count_at, needs_recount, voided_at
-    FROM items WHERE id = ANY(${itemIds}) ORDER BY id FOR NO KEY UPDATE`);
+    FROM items WHERE ${matchIds("id", itemIds)} ORDER BY id FOR NO KEY UPDATE`);
 
 /** Lists, in posting order, the movements of each `{ itemId, since }` dated at or after `since`. */
 export const listMovementsSince = (db, ranges) =>
@@ -19,44 +20,53 @@ export const listMovementsSince = (db, ranges) =>
     ) movement
     ORDER BY movement.id`);
 
-/** Appends `movements`, adds them to stock_days, outdates cached usage and stores each item's state, in one round trip. */
-export const writePosting = (db, { movements, statesByItemId }) =>
-  db.execute(sql`
+/** Appends `movements` and stores the item `states`. The look-up of a state is linear, so pass a bounded batch. */
+export const writeMovements = (db, { movements, states }) =>
+  db.executeDeferred(sql`
     WITH posted AS (
       INSERT INTO stock_movements (node_id, item_id, at, date, sequence, entry_sequence, kind, role, account,
         source_id, level, qty, unit_cost, value, residue)
       SELECT * FROM json_to_recordset(${JSON.stringify(movements)}) AS movement("nodeId" uuid, "itemId" uuid,
         at timestamptz, date date, sequence integer, "entrySequence" integer, kind text, role text, account text,
         "sourceId" uuid, level numeric, qty numeric, "unitCost" numeric, value numeric, residue numeric)
-      RETURNING node_id, date, account, level, value, residue
-    ), days AS (
-      INSERT INTO stock_days AS day (node_id, date, opening, received, transfer_in, transfer_out, waste, variance,
-        net_change)
-      SELECT node_id, date,
-        coalesce(sum(value) FILTER (WHERE account = 'opening'), 0),
-        coalesce(sum(value) FILTER (WHERE account = 'received'), 0),
-        coalesce(sum(value) FILTER (WHERE account = 'transferIn'), 0),
-        coalesce(sum(value) FILTER (WHERE account = 'transferOut'), 0),
-        coalesce(sum(value) FILTER (WHERE account = 'waste'), 0),
-        coalesce(sum(value) FILTER (WHERE account = 'variance'), 0),
-        sum(value + residue)
-      FROM posted GROUP BY node_id, date ORDER BY node_id, date
-      ON CONFLICT (node_id, date) DO UPDATE SET
-        opening = day.opening + excluded.opening, received = day.received + excluded.received,
-        transfer_in = day.transfer_in + excluded.transfer_in, transfer_out = day.transfer_out + excluded.transfer_out,
-        waste = day.waste + excluded.waste, variance = day.variance + excluded.variance,
-        net_change = day.net_change + excluded.net_change
-    ), changes AS (
-      INSERT INTO usage_changes (node_id, date)
-      SELECT node_id, min(date) FROM posted WHERE level IS NOT NULL GROUP BY node_id
+    ), states AS MATERIALIZED (
+      SELECT * FROM json_to_recordset(${JSON.stringify(states)}) AS state("itemId" uuid, "onHand" numeric,
+        "openingCost" numeric, "unitCost" numeric, "purchaseCost" numeric, "lastSequence" integer,
+        "baselineSequence" integer, "lastMovedAt" timestamptz, "lastCountAt" timestamptz, "needsRecount" boolean)
     )
-    -- A look-up by key instead of a join, whose plan is quadratic while the table has no statistics.
+    -- A look-up instead of a join, whose plan scans all items per state while the table has no statistics.
     UPDATE items SET (on_hand, opening_cost, unit_cost, purchase_cost, last_sequence, baseline_sequence, last_moved_at,
       last_count_at, needs_recount) = (
-      SELECT * FROM jsonb_to_record(${JSON.stringify(statesByItemId)}::jsonb -> id::text) AS state("onHand" numeric,
-        "openingCost" numeric, "unitCost" numeric, "purchaseCost" numeric, "lastSequence" integer,
-        "baselineSequence" integer, "lastMovedAt" timestamptz, "lastCountAt" timestamptz, "needsRecount" boolean))
-    WHERE id = ANY(${Object.keys(statesByItemId)})`);
+      SELECT "onHand", "openingCost", "unitCost", "purchaseCost", "lastSequence", "baselineSequence", "lastMovedAt",
+        "lastCountAt", "needsRecount"
+      FROM states WHERE "itemId" = items.id LIMIT 1)
+    WHERE id = ANY(ARRAY(SELECT "itemId" FROM states))`);
+
+/** Adds `totals` (`{ nodeId, date, account, value, residue, hasLevel }`) to stock_days and outdates cached usage. */
+export const addDayTotals = (db, totals) =>
+  db.executeDeferred(sql`
+    WITH posted AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(totals)}) AS total("nodeId" uuid, date date, account text,
+        value numeric, residue numeric, "hasLevel" boolean)
+    ), changes AS (
+      INSERT INTO usage_changes (node_id, date) SELECT "nodeId", date FROM posted WHERE "hasLevel"
+    )
+    INSERT INTO stock_days AS day (node_id, date, opening, received, transfer_in, transfer_out, waste, variance,
+      net_change)
+    SELECT "nodeId", date,
+      coalesce(sum(value) FILTER (WHERE account = 'opening'), 0),
+      coalesce(sum(value) FILTER (WHERE account = 'received'), 0),
+      coalesce(sum(value) FILTER (WHERE account = 'transferIn'), 0),
+      coalesce(sum(value) FILTER (WHERE account = 'transferOut'), 0),
+      coalesce(sum(value) FILTER (WHERE account = 'waste'), 0),
+      coalesce(sum(value) FILTER (WHERE account = 'variance'), 0),
+      sum(value + residue)
+    FROM posted GROUP BY "nodeId", date ORDER BY "nodeId", date
+    ON CONFLICT (node_id, date) DO UPDATE SET
+      opening = day.opening + excluded.opening, received = day.received + excluded.received,
+      transfer_in = day.transfer_in + excluded.transfer_in, transfer_out = day.transfer_out + excluded.transfer_out,
+      waste = day.waste + excluded.waste, variance = day.variance + excluded.variance,
+      net_change = day.net_change + excluded.net_change`);
 
 /** Selects `item_id, qty, value`: the restaurant's variance up to and including `date`. */
 export const selectVarianceTotals = (nodeId, date) => sql`
@@ -64,11 +74,11 @@ export const selectVarianceTotals = (nodeId, date) => sql`
     SELECT items FROM stock_variance_totals WHERE node_id = ${nodeId} AND date <= ${date} ORDER BY date DESC LIMIT 1))`;
 
 /** Adds one restaurant's `movements` to the running totals of their dates and of all later ones. */
-export const addVarianceTotals = async (db, nodeId, movements) => {
+export const addVarianceTotals = (db, nodeId, movements) => {
   const lines = movements.map(({ itemId, date, qty, value }) => ({ itemId, date, qty, value }));
   // A statement of its own, so that the next one sees the totals that the lock's previous holder wrote.
-  await db.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended('variance:' || ${nodeId}, 0))`);
-  await db.execute(sql`
+  db.executeDeferred(sql`SELECT pg_advisory_xact_lock(hashtextextended('variance:' || ${nodeId}, 0))`);
+  db.executeDeferred(sql`
     WITH posted AS (
       SELECT * FROM json_to_recordset(${JSON.stringify(lines)}) AS line("itemId" uuid, date date, qty numeric, value numeric)
     )

@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { randomUUID } from "node:crypto";
 import { mergeQuantityLines, valueTransfer } from "#core/inventory/lines.js";
 import { exceedsOnHand } from "#core/inventory/quantities.js";
 import { resolveNotices, sendNotice } from "#server/modules/inbox/service.js";
@@ -37,7 +38,7 @@ const createShortageProblem = ({ source, item, sentQty, lineIndex }) => {
 };
 
 /** Takes the stock out of the source at once, under its items' locks, and tells the receiver. */
-const sendTransfer = async (context, { lines: inputLines, ...values }) => {
+const sendTransfer = async (context, { id = randomUUID(), lines: inputLines, ...values }) => {
   const { db, now, caller } = context;
   const source = context.scope.requireRestaurant(values.fromNodeId);
   const destination = requireFound(context.tree.nodesById.get(values.toNodeId));
@@ -55,22 +56,15 @@ const sendTransfer = async (context, { lines: inputLines, ...values }) => {
       return { itemId, name: item.name, unit: item.unit, sentQty, receivedQty: null, unitCost: item.unitCost };
     }),
   );
-  const row = await insertRow(db, "transfers", {
-    ...values,
-    lines: JSON.stringify(lines),
-    total,
-    createdBy: caller.userId,
-    createdAt: now,
-  });
-  const command = { action: "post", kind: "transferOut", sourceId: row.id, at: now };
-  await postStock(
-    context,
-    itemsById,
-    lines.map(({ itemId, sentQty }) => ({ ...command, itemId, qty: sentQty })),
-  );
-
+  const record = { ...values, id, lines: JSON.stringify(lines), total, createdBy: caller.userId, createdAt: now };
+  const command = { action: "post", kind: "transferOut", sourceId: id, at: now };
+  const commands = lines.map(({ itemId, sentQty }) => ({ ...command, itemId, qty: sentQty }));
   const notice = { kind: "transferPending", params: { restaurant: source.name, destination: destination.name } };
-  await sendNotice(context, { ...notice, link: getTransferLink(row), nodeId: destination.id, recordId: row.id });
+  const [row] = await Promise.all([
+    insertRow(db, "transfers", record),
+    sendNotice(context, { ...notice, link: getTransferLink(record), nodeId: destination.id, recordId: id }),
+    postStock(context, itemsById, commands),
+  ]);
   const after = presentTransfer(context, { ...row, createdByName: caller.displayName, validatedByName: null });
   return recordTransferChange(context, { action: "create", nodeId: source.id, after });
 };
@@ -87,7 +81,7 @@ const voidTransfer = async (context, id, { reason }) => {
     { ...command, kind: "transferOut", itemId, at: before.createdAt },
     ...(toItemId ? [{ ...command, kind: "transferIn", itemId: toItemId, at: before.settledAt }] : []),
   ]);
-  const after = await updateTransfer(context, before, { voidedAt: context.now, voidReason: reason });
+  const after = updateTransfer(context, before, { voidedAt: context.now, voidReason: reason });
   await lockAndPostStock(context, commands);
   await resolveNotices(context, { kind: "transferPending", recordId: id });
   return recordTransferChange(context, { action: "void", nodeId: before.fromNodeId, before, after, reason });

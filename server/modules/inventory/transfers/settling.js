@@ -23,7 +23,7 @@ const lockIncomingTransfer = async (context, id, nodeId) => {
 const settleTransfer = async (context, action, before, values) => {
   const { now, caller, tree } = context;
   const settledDate = getBusinessDate(now, tree.nodesById.get(before.fromNodeId));
-  const settled = await updateTransfer(context, before, {
+  const settled = updateTransfer(context, before, {
     ...values,
     validatedBy: caller.userId,
     settledAt: now,

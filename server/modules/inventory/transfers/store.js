@@ -1,5 +1,5 @@
 import { createProblem, requireFound } from "#server/platform/problems.js";
-import { updateRow } from "#server/platform/rows.js";
+import { buildUpdate } from "#server/platform/rows.js";
 import { omitLines, requireNotVoided } from "../documents.js";
 import { findTransfer } from "./queries.js";
 
@@ -36,8 +36,9 @@ export const recordTransferChange = (context, { action, nodeId, before, after, r
 };
 
 /** Stores `values` on the locked transfer `before`, and returns the changed transfer. */
-export const updateTransfer = async ({ db }, before, values) => {
-  await updateRow(db, "transfers", before.id, { ...values, lines: values.lines && JSON.stringify(values.lines) });
+export const updateTransfer = ({ db }, before, values) => {
+  const lines = values.lines && JSON.stringify(values.lines);
+  db.executeDeferred(buildUpdate("transfers", before.id, { ...values, lines }));
   return { ...before, ...values };
 };
 

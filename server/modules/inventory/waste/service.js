@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { roundAmount } from "#core/common/decimal.js";
+import { roundAmount, roundQuantity } from "#core/common/decimal.js";
 import { exceedsOnHand } from "#core/inventory/quantities.js";
 import { createProblem, requireFound } from "#server/platform/problems.js";
-import { insertRow, updateRow } from "#server/platform/rows.js";
+import { buildInsert, updateRow } from "#server/platform/rows.js";
 import { lockActiveItems, lockItems, postStock, resolveDeviceTime } from "../ledger/service.js";
 import { findWasteEntry, listFrequentItems, queryWastePage } from "./queries.js";
 
@@ -24,7 +24,7 @@ const readWasteEntry = async (context, id) => {
 
 /** Deducts the waste from stock. More than is on hand is accepted, and flags the item for a recount. */
 const createWasteEntry = async (context, { id = randomUUID(), ...values }) => {
-  const { nodeId, itemId, qty } = values;
+  const { nodeId, itemId, qty, reason, note = null } = values;
   context.scope.requireRestaurant(nodeId);
   const { at, isAhead } = resolveDeviceTime(context, values.at);
   const itemsById = await lockActiveItems(context, nodeId, [values]);
@@ -32,16 +32,23 @@ const createWasteEntry = async (context, { id = randomUUID(), ...values }) => {
   const [posted] = await postStock(context, itemsById, [
     { action: "post", kind: "waste", itemId, sourceId: id, qty, at },
   ]);
-  const row = await insertRow(context.db, "waste_entries", {
-    ...values,
+  const row = {
     id,
+    nodeId,
+    itemId,
+    qty: roundQuantity(qty),
+    reason,
+    note,
     at,
     date: posted.date,
     cost: roundAmount(posted.value.neg()),
     clockFlagged: isAhead,
     exceedsOnHand: exceedsOnHand(qty, item),
     createdBy: context.caller.userId,
-  });
+    voidedAt: null,
+    voidReason: null,
+  };
+  context.db.executeDeferred(buildInsert("waste_entries", row));
   const after = presentEntry({ ...row, name: item.name, unit: item.unit, byName: context.caller.displayName });
   return recordChange(context, "create", { after });
 };

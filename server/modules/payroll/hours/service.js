@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "#core/common/collections.js";
 import { addDays, DAY_MS, listDates } from "#core/common/time.js";
 import { reconcilePayPieces } from "#core/payroll/closedPay.js";
 import { hasAmount } from "#core/payroll/pay.js";
@@ -55,18 +56,30 @@ export const forEachWorker = async (context, range, onWorker) => {
   // A closed range has only stored pay. One employee's spans are still read, to show their whole workweeks.
   const needsSpans = Boolean(range.employeeId) || !isRangeClosed(rules, range);
   const batchSize = Math.ceil((EMPLOYEE_DAYS_PER_BATCH * DAY_MS) / (window.end - window.start));
-  for (let offset = 0; offset < workers.length; offset += batchSize) {
-    const batch = workers.slice(offset, offset + batchSize);
-    const listSpans = needsSpans ? await loadSpans(context, batch, window) : () => [];
+
+  const loadBatch = async (batch) => {
     const employeeIds = batch.map((worker) => worker.id);
-    const ratesByEmployeeId = await loadPayRates(context, employeeIds);
-    const closedWeeksByEmployeeId = await loadClosedWeeks(employeeIds);
+    const [listSpans, ratesByEmployeeId, closedWeeksByEmployeeId] = await Promise.all([
+      needsSpans ? loadSpans(context, batch, window) : () => [],
+      loadPayRates(context, employeeIds),
+      loadClosedWeeks(employeeIds),
+    ]);
+    return { batch, listSpans, ratesByEmployeeId, closedWeeksByEmployeeId };
+  };
+
+  const visitBatch = async ({ batch, listSpans, ratesByEmployeeId, closedWeeksByEmployeeId }) => {
     for (const { id, name, nodeId, userId } of batch) {
       const rates = ratesByEmployeeId.get(id);
       const closedWeeks = closedWeeksByEmployeeId.get(id) ?? [];
       await onWorker({ id, name, nodeId, userId, spans: listSpans(id), rates, closedWeeks }, rules);
     }
-  }
+  };
+
+  // PostgreSQL reads the next batch while the current one is being calculated.
+  const [firstBatch, ...laterBatches] = splitIntoBatches(workers, batchSize);
+  let current = await loadBatch(firstBatch);
+  for (const batch of laterBatches) [current] = await Promise.all([loadBatch(batch), visitBatch(current)]);
+  await visitBatch(current);
 };
 
 /** An open span is taken to reach 16 hours past its start: its missing end may lie on the next business day. */

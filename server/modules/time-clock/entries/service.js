@@ -36,10 +36,10 @@ const insertEntries = async (context, { nodeId, employeeId, editReason: reason }
   requireSpansInScope(context, change);
   timeline.acceptChange(change);
 
-  const rows = await timeline.insertPunches(punches);
-  for (const after of rows) recordPunchChange(context, employee, { action: "create", after, reason });
-  await notifyEmployee(context, employee, rows[0]);
-  return rows.map(presentPunch);
+  timeline.insertPunches(punches);
+  for (const after of punches) recordPunchChange(context, employee, { action: "create", after, reason });
+  await notifyEmployee(context, employee, punches[0]);
+  return punches.map(presentPunch);
 };
 
 export const addPunch = async (context, { id, type, at = context.now, ...target }) => {

@@ -4,7 +4,14 @@ import { getBusinessDate } from "#core/common/time.js";
 
 /** Builds an unsaved punch at `restaurant`, stamped with its business date. `at` is a Date. */
 export const buildPunch = (context, { employee, restaurant }, { id = randomUUID(), ...values }) => ({
+  deviceAt: null,
+  clockDriftMinutes: null,
+  heldReason: null,
+  editedBy: null,
+  editReason: null,
   versions: [],
+  voidedAt: null,
+  voidReason: null,
   ...values,
   id,
   nodeId: restaurant.id,
@@ -16,10 +23,11 @@ export const buildPunch = (context, { employee, restaurant }, { id = randomUUID(
 });
 
 /** A manager's edit or approval settles the clock drift flag. */
-export const presentPunch = ({ orgId, seq, dayStart, timezone, ...punch }) => ({
-  ...punch,
-  flags: [punch.held && "held", punch.clockDriftMinutes !== null && !punch.editedBy && "clockDrift"].filter(Boolean),
-});
+export const presentPunch = ({ orgId, seq, dayStart, timezone, ...punch }) => {
+  const held = punch.heldReason !== null;
+  const hasClockDrift = punch.clockDriftMinutes !== null && !punch.editedBy;
+  return { ...punch, held, flags: [held && "held", hasClockDrift && "clockDrift"].filter(Boolean) };
+};
 
 const buildAuditPayload = (punch) => punch && { type: punch.type, at: punch.at, heldReason: punch.heldReason };
 

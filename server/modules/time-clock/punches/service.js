@@ -37,9 +37,9 @@ export const recordOwnPunch = async (context, { id, nodeId, type }) => {
   requireValidChange(change, lastPunch && { id: lastPunch.id, type: lastPunch.type, at: new Date(lastPunch.at) });
   timeline.acceptChange(change);
 
-  const [after] = await timeline.insertPunches([punch]);
-  recordPunchChange(context, employee, { action: type, after });
-  return presentPunch(after);
+  timeline.insertPunches([punch]);
+  recordPunchChange(context, employee, { action: type, after: punch });
+  return presentPunch(punch);
 };
 
 /** Returns the caller's punches of the last 72 hours at all restaurants, which determine their clock state. */

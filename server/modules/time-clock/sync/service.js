@@ -63,9 +63,12 @@ export const recordQueuedPunches = async (context, employee, { punches, sentAt, 
   const repeatedRows = await loadRepeatedPunches(context, employee, timeline.existingIds);
 
   const newPunches = [...indexBy(receivedPunches).values()].filter(({ id }) => !timeline.existingIds.includes(id));
-  const rows = await timeline.insertPunches(holdInvalidPunches(timeline, sortPunches(newPunches)));
-  for (const after of rows) recordPunchChange(context, employee, { action: after.held ? "hold" : after.type, after });
-  const firstHeldRows = indexBy(rows.filter((row) => row.held).reverse(), (row) => row.nodeId);
+  const rows = holdInvalidPunches(timeline, sortPunches(newPunches));
+  timeline.insertPunches(rows);
+  for (const after of rows) {
+    recordPunchChange(context, employee, { action: after.heldReason ? "hold" : after.type, after });
+  }
+  const firstHeldRows = indexBy(rows.filter((row) => row.heldReason).reverse(), (row) => row.nodeId);
   for (const row of firstHeldRows.values()) await notifyOfHeldPunch(context, employee, row);
 
   const rowsById = indexBy([...repeatedRows, ...rows]);

@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { matchIds } from "#server/platform/rows.js";
 import { buildRevisionUpsert } from "../revisions/queries.js";
 
 /** Reads in one round trip all that a change to an employee's punches is checked against. */
@@ -17,7 +18,7 @@ export const selectTimeline = (db, { employeeId, start, end, punchIds }) =>
         FROM closed_workweeks
         WHERE employee_id = ${employeeId} AND week_start BETWEEN ${start} AND ${end} AND open_date IS NOT NULL
       ) AS adjustment_days,
-      ARRAY(SELECT id FROM punches WHERE id = ANY(${punchIds})) AS existing_ids`);
+      ARRAY(SELECT id FROM punches WHERE ${matchIds("id", punchIds)}) AS existing_ids`);
 
 const buildPunchRows = (punches) => sql`
   json_to_recordset(${JSON.stringify(punches)}) AS input(
@@ -30,11 +31,11 @@ const buildRevisions = (days) =>
     SELECT "nodeId" AS node_id, date FROM json_to_recordset(${JSON.stringify(days)}) AS day("nodeId" uuid, date date)`);
 
 export const insertPunches = (db, punches, revisedDays) =>
-  db.queryRows(sql`
+  db.executeDeferred(sql`
     WITH revisions AS (${buildRevisions(revisedDays)})
     INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, timezone, source, device_at, received_at,
       clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
-    SELECT * FROM ${buildPunchRows(punches)} RETURNING *`);
+    SELECT * FROM ${buildPunchRows(punches)}`);
 
 export const updatePunches = (db, punches, revisedDays) =>
   db.queryRows(sql`

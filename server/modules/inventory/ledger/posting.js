@@ -1,0 +1,72 @@
+import { groupBy, splitIntoBatches } from "#core/common/collections.js";
+import { sumDecimals } from "#core/common/decimal.js";
+import { getBusinessDate } from "#core/common/time.js";
+import { applyCommand, needsFullHistory } from "#core/inventory/ledger/commands.js";
+import { createLedger, LEVEL_KINDS } from "#core/inventory/ledger/state.js";
+import { addDayTotals, addVarianceTotals, listMovementsSince, writeMovements } from "./queries.js";
+
+// PostgreSQL writes one batch while the next is being calculated.
+const ITEMS_PER_BATCH = 50;
+
+/** Returns the time from which `commands` need the movements of `item`, or undefined when they need none. */
+const findHistoryStart = (item, commands) => {
+  if (!item.lastMovedAt) return undefined;
+  if (commands.some(needsFullHistory)) return "-infinity";
+  const times = commands.filter(({ action, at }) => action === "void" || at < item.lastMovedAt).map(({ at }) => at);
+  return times.length > 0 ? new Date(Math.min(...times)) : undefined;
+};
+
+const loadHistories = async (db, itemsById, commandsByItemId) => {
+  const ranges = [...commandsByItemId]
+    .map(([itemId, commands]) => ({ itemId, since: findHistoryStart(itemsById.get(itemId), commands) }))
+    .filter((range) => range.since);
+  return groupBy(ranges.length > 0 ? await listMovementsSince(db, ranges) : [], (row) => row.itemId);
+};
+
+const sumByDayAndAccount = (movements) =>
+  [...groupBy(movements, ({ nodeId, date, account }) => nodeId + date + account).values()].map((group) => ({
+    nodeId: group[0].nodeId,
+    date: group[0].date,
+    account: group[0].account,
+    value: sumDecimals(group.map((movement) => movement.value)),
+    residue: sumDecimals(group.map((movement) => movement.residue)),
+    hasLevel: group.some((movement) => LEVEL_KINDS.includes(movement.kind)),
+  }));
+
+/** Locks the restaurants' variance totals in id order and then their days, so that postings cannot deadlock. */
+const updateRollups = (db, movements) => {
+  const variances = movements.filter((movement) => movement.account === "variance");
+  const variancesByNodeId = groupBy(variances, (movement) => movement.nodeId);
+  for (const nodeId of [...variancesByNodeId.keys()].sort()) {
+    addVarianceTotals(db, nodeId, variancesByNodeId.get(nodeId));
+  }
+  addDayTotals(db, sumByDayAndAccount(movements));
+};
+
+/** Applies `commands` to the ledgers of the locked items and writes the result. Returns `{ entries, movements }`. */
+export const writePosting = async ({ db, tree }, itemsById, commands) => {
+  const commandsByItemId = groupBy(commands, (command) => command.itemId);
+  const historiesByItemId = await loadHistories(db, itemsById, commandsByItemId);
+  const entriesByCommand = new Map();
+
+  const applyItemCommands = (itemId) => {
+    const item = itemsById.get(itemId);
+    const { nodeId } = item;
+    const ledger = createLedger(item, historiesByItemId.get(itemId));
+    for (const command of commandsByItemId.get(itemId)) {
+      const date = command.at && getBusinessDate(command.at, tree.nodesById.get(nodeId));
+      entriesByCommand.set(command, applyCommand(ledger, { date, ...command }));
+    }
+    const { history, entries, postedMovements, ...state } = ledger;
+    return { state: { itemId, ...state }, movements: postedMovements.map((row) => ({ itemId, nodeId, ...row })) };
+  };
+
+  const movements = splitIntoBatches([...commandsByItemId.keys()], ITEMS_PER_BATCH).flatMap((itemIds) => {
+    const results = itemIds.map(applyItemCommands);
+    const batchMovements = results.flatMap((result) => result.movements);
+    writeMovements(db, { movements: batchMovements, states: results.map((result) => result.state) });
+    return batchMovements;
+  });
+  updateRollups(db, movements);
+  return { entries: commands.map((command) => entriesByCommand.get(command)), movements };
+};

@@ -1,0 +1,79 @@
+import { memoize } from "#core/common/memoize.js";
+
+const MAX_PREPARED_STATEMENTS = 1500;
+
+// JIT compilation costs more than it saves on statements of this size.
+const BEGIN_STATEMENT = "BEGIN; SET LOCAL ROLE pg_database_owner; SET LOCAL jit = off";
+
+const statementNames = new Map();
+
+const getStatementName = (text) => {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `trivet_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+};
+
+const convertToCamelCase = memoize((name) => name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()));
+
+const mapRows = ({ fields, rows }) => {
+  const keys = fields.map((field) => convertToCamelCase(field.name));
+  // V8 turns an object into a slow dictionary when it gains many computed keys. Copies of one template stay fast.
+  const template = Object.fromEntries(keys.map((key) => [key, null]));
+  return rows.map((values) => {
+    const record = { ...template };
+    for (let index = 0; index < keys.length; index += 1) record[keys[index]] = values[index];
+    return record;
+  });
+};
+
+/**
+ * Begins a transaction under row-level security on a pipelined pg `client`. Statements run in call order.
+ * `db` runs `sql` tagged statements and returns column names in camelCase.
+ * Pass `{ prepare: false }` for a statement whose best plan depends on its parameter values.
+ */
+export const beginTransaction = (client) => {
+  const deferredResults = [];
+  let firstError;
+  let isEnded = false;
+
+  // The first failure aborts the transaction, so it is the cause of every later one.
+  const throwFirstError = (error) => {
+    firstError ??= error;
+    throw firstError;
+  };
+
+  const runStatement = ({ text, values }, { prepare = true } = {}) => {
+    // The other branches of a rejected Promise.all can still be running when another request has the connection.
+    if (isEnded) throw new Error("A statement was issued after its transaction ended");
+    if (firstError) throw firstError;
+    const name = prepare ? getStatementName(text) : undefined;
+    return client.query({ name, text, values, rowMode: "array" }).catch(throwFirstError);
+  };
+
+  const deferResult = (result) => deferredResults.push(result.catch((error) => (firstError ??= error)));
+
+  deferResult(client.query(BEGIN_STATEMENT));
+  return {
+    db: {
+      queryRows: async (statement, options) => mapRows(await runStatement(statement, options)),
+      /** Returns the first row, or undefined. */
+      queryRow: async (statement, options) => mapRows(await runStatement(statement, options))[0],
+      /** Returns the affected row count. */
+      execute: async (statement, options) => (await runStatement(statement, options)).rowCount,
+      /** Sends a statement whose result is not needed. Its error is thrown by the next awaited one, or by the commit. */
+      executeDeferred: (statement) => void deferResult(runStatement(statement)),
+    },
+    commit: async () => {
+      isEnded = true;
+      deferResult(client.query("COMMIT"));
+      await Promise.all(deferredResults);
+      // COMMIT rolls an aborted transaction back and reports no error.
+      if (firstError) throw firstError;
+    },
+    rollBack: () => {
+      isEnded = true;
+      return client.query("ROLLBACK");
+    },
+  };
+};
