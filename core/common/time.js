@@ -1,11 +1,14 @@
 import moment from "moment-timezone";
+import { memoize } from "./memoize.js";
 
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Calendar dates are "YYYY-MM-DD" strings. They parse as UTC, where every day has 24 hours.
-const formatUtcDate = (timestamp) => new Date(timestamp).toISOString().slice(0, 10);
+const formatDayIndex = memoize((dayIndex) => new Date(dayIndex * DAY_MS).toISOString().slice(0, 10));
+
+const formatUtcDate = (timestamp) => formatDayIndex(Math.floor(timestamp / DAY_MS));
 
 export const addDays = (date, dayCount) => formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 

@@ -67,5 +67,8 @@ const cutSpan = (span, employee, { calendar, nodesById, paidBreakMinutes }, live
  * @param {{ calendar: object, nodesById: Map, paidBreakMinutes: number }} rules
  * @param {{ now: number, until: number }} [live] Also counts running spans, and nothing after `until`.
  */
-export const cutWorkPieces = (employee, rules, live) =>
-  employee.spans.flatMap((span) => cutSpan(span, employee, rules, live));
+export const cutWorkPieces = (employee, rules, live) => {
+  const pieces = [];
+  for (const span of employee.spans) pieces.push(...cutSpan(span, employee, rules, live));
+  return pieces;
+};

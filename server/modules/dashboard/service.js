@@ -9,9 +9,6 @@ export const readFirstSteps = ({ db, scope }) => findCompletedSteps(db, scope.li
 /** Merges the fields of every tile that the caller's role may see. */
 export const readDashboard = async (context, query) => {
   const { id: nodeId } = context.scope.requireNode(query.nodeId);
-  const dashboard = {};
-  for (const { permission, readTile } of tiles) {
-    if (context.hasPermission(permission)) Object.assign(dashboard, await readTile(context, { nodeId }));
-  }
-  return dashboard;
+  const visibleTiles = tiles.filter(({ permission }) => context.hasPermission(permission));
+  return Object.assign({}, ...(await Promise.all(visibleTiles.map(({ readTile }) => readTile(context, { nodeId })))));
 };

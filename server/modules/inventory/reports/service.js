@@ -35,7 +35,7 @@ const addItemNames = async (context, rows) => {
   );
   return rows.map((row) => {
     const { name, unit, catalogEntryId, nodeId } = itemsById.get(row.itemId);
-    return { ...row, name, unit, catalogEntryId, nodeId, nodeName: getNodeName(context, nodeId) };
+    return { name, unit, catalogEntryId, nodeId, nodeName: getNodeName(context, nodeId), ...row };
   });
 };
 
@@ -61,7 +61,7 @@ export const prepareUnexplainedLoss = ({ runAsCaller, query }) =>
 /** `total` nets all `rowCount` items, also those beyond `limit`. `lossTotal` omits the gains. */
 export const readUnexplainedLoss = async (context, query) => {
   const { data, ...totals } = await readCachedUsage(context, resolveQuery(context, query));
-  return { ...totals, data: data.map((row) => ({ ...row, nodeName: getNodeName(context, row.nodeId) })) };
+  return { ...totals, data: data.map((row) => ({ nodeName: getNodeName(context, row.nodeId), ...row })) };
 };
 
 const summarizeWaste = (rows) => ({

@@ -8,8 +8,8 @@ import { buildSpanFlag } from "../../time-clock/board/service.js";
 import { getPayCalendar, listWorkers, loadSpans } from "../../time-clock/spans/service.js";
 import { loadClosedPeriods } from "../closed-pay/service.js";
 
-// About 30,000 punches, which bounds both memory and the time that one batch holds the event loop.
-const EMPLOYEE_DAYS_PER_BATCH = 10000;
+// About 12,000 punches, which bounds both memory and the time that one batch holds the event loop.
+const EMPLOYEE_DAYS_PER_BATCH = 4000;
 
 /** Returns the `rules` argument of calculatePayPieces. */
 export const getPayRules = (context) => ({

@@ -53,8 +53,11 @@ export const checkLabor = async (context, { nodeId, nodeIds, today, available })
   // Settled days only: yesterday can still have a running shift, and another zone can be a day behind.
   const [earliestToday] = [today, ...nodeIds.map((id) => getBusinessDate(context.now, nodesById.get(id)))].sort();
   const period = getRecentPeriod(addDays(earliestToday, -2), INSIGHT_DAY_COUNT);
-  const laborDays = await listLaborDays(context, { nodeId, ...period });
-  const salesDaysByKey = indexBy(await listSalesDays(context.db, { nodeIds, ...period }), getDayKey);
+  const [laborDays, salesDays] = await Promise.all([
+    listLaborDays(context, { nodeId, ...period }),
+    listSalesDays(context.db, { nodeIds, ...period }),
+  ]);
+  const salesDaysByKey = indexBy(salesDays, getDayKey);
   const daysWithSales = laborDays
     .map((day) => ({ ...day, sales: salesDaysByKey.get(getDayKey(day))?.sales }))
     .filter((day) => Number(day.sales) > 0);

@@ -35,11 +35,12 @@ const checkPrices = async (context, { nodeId, isSelected, period, available }) =
 const checkWaste = async (context, { nodeId, isSelected, today }) => {
   const period = getRecentPeriod(today, WASTE_DAY_COUNT);
   const loadFlows = (dates) => loadPeriodFlows(context, { nodeId, ...dates }, { withClosingValue: false });
-  const earlierRows = indexBy(await loadFlows(getPreviousPeriod(period)), (row) => row.nodeId);
-  const restaurants = (await loadFlows(period)).filter(isSelected).map((row) => ({
+  const [recentRows, earlierRows] = await Promise.all([period, getPreviousPeriod(period)].map(loadFlows));
+  const earlierRowsByNodeId = indexBy(earlierRows, (row) => row.nodeId);
+  const restaurants = recentRows.filter(isSelected).map((row) => ({
     nodeId: row.nodeId,
     recent: describeWaste([row]),
-    earlier: describeWaste([earlierRows.get(row.nodeId)]),
+    earlier: describeWaste([earlierRowsByNodeId.get(row.nodeId)]),
   }));
   return { ...findRisingWaste(restaurants), period };
 };
@@ -76,13 +77,11 @@ export const listInsights = async (context, query) => {
     isSelected: (row) => nodeIds.includes(row.nodeId),
   };
 
-  const { data, checks } = rankInsights({
-    ...(await checkUsage(context, selection)),
-    ...(await checkLabor(context, selection)),
-    priceRise: await checkPrices(context, selection),
-    risingWaste: await checkWaste(context, selection),
-    failedChecks: await checkForms(context, selection),
-    repeatedRepairs: await checkRepairs(context, selection),
-  });
+  const [labor, usage, priceRise, risingWaste, failedChecks, repeatedRepairs] = await Promise.all(
+    [checkLabor, checkUsage, checkPrices, checkWaste, checkForms, checkRepairs].map((runCheck) =>
+      runCheck(context, selection),
+    ),
+  );
+  const { data, checks } = rankInsights({ ...usage, ...labor, priceRise, risingWaste, failedChecks, repeatedRepairs });
   return { data: data.map((insight) => ({ ...insight, nodeName: tree.nodesById.get(insight.nodeId).name })), checks };
 };

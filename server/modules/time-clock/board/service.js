@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "#core/common/collections.js";
 import { addDays, DAY_MS, getBusinessDate } from "#core/common/time.js";
 import { getClockState, getSpanFlag, isSpanRunning } from "#core/time-clock/punchOrder.js";
 import { listWorkers, loadSpans } from "../spans/service.js";
@@ -5,6 +6,8 @@ import { selectPunchesToReview } from "./queries.js";
 
 const OPEN_SPAN_LOOKBACK_DAYS = 14;
 const MAX_PUNCH_FLAG_COUNT = 1000;
+// One batch is paired while PostgreSQL reads the next.
+const EMPLOYEES_PER_BATCH = 300;
 
 /** Describes a span of `employee` that needs a manager's attention. */
 export const buildSpanFlag = (kind, employee, span) => ({
@@ -37,15 +40,21 @@ export const readBoard = async (context, query) => {
   const range = { nodeIds, from: addDays(today, -OPEN_SPAN_LOOKBACK_DAYS), to: addDays(today, 2) };
   const window = { start: now - OPEN_SPAN_LOOKBACK_DAYS * DAY_MS, end: now };
   const employees = await listWorkers(context, range);
-  const listSpans = await loadSpans(context, employees, window);
+  const listOpenSpans = async (batch) => {
+    const listSpans = await loadSpans(context, batch, window);
+    return batch.flatMap((employee) =>
+      listSpans(employee.id)
+        .filter(({ end, nodeId }) => end === null && nodeIds.includes(nodeId))
+        .map((span) => ({ employee, span })),
+    );
+  };
+  const openSpans = await Promise.all(splitIntoBatches(employees, EMPLOYEES_PER_BATCH).map(listOpenSpans));
 
   const onClock = [];
   const flags = [];
-  for (const employee of employees) {
-    for (const span of listSpans(employee.id).filter(({ end, nodeId }) => end === null && nodeIds.includes(nodeId))) {
-      if (isSpanRunning(span, now)) onClock.push(buildSpanFlag(getClockState(span, now), employee, span));
-      else flags.push(buildSpanFlag(getSpanFlag(span, now), employee, span));
-    }
+  for (const { employee, span } of openSpans.flat()) {
+    if (isSpanRunning(span, now)) onClock.push(buildSpanFlag(getClockState(span, now), employee, span));
+    else flags.push(buildSpanFlag(getSpanFlag(span, now), employee, span));
   }
   return { onClock, flags: [...flags, ...(await listPunchFlags(context, { nodeIds }))] };
 };

@@ -35,6 +35,8 @@ export const selectWorkers = (db, { nodeIds, from, to, employeeId }) =>
 // timestamptz_send writes microseconds since this instant as a big-endian 64-bit integer.
 const POSTGRES_EPOCH_MS = Date.UTC(2000, 0, 1);
 const TIMESTAMP_BYTE_COUNT = 8;
+const DATE_LENGTH = "YYYY-MM-DD".length;
+const TYPES_BY_CODE = { o: "out", s: "breakStart", e: "breakEnd" };
 
 const readTimestamp = (bytes, index) => {
   const offset = index * TIMESTAMP_BYTE_COUNT;
@@ -48,11 +50,12 @@ const readTimestamp = (bytes, index) => {
  */
 export const selectCountedPunches = async (db, { employeeIds, start, end }) => {
   const rows = await db.queryRows(sql`
-    SELECT worker_id, times, descriptions
+    SELECT worker_id, times, type_codes, stamps
     FROM unnest(${employeeIds}::uuid[]) AS worker_id, LATERAL (
       SELECT string_agg(timestamptz_send(at), '') AS times,
-        string_agg(CASE type WHEN 'in' THEN concat_ws(',', type, node_id, date, day_start, timezone) ELSE type END, ';')
-          AS descriptions
+        string_agg(CASE type WHEN 'in' THEN 'i' WHEN 'out' THEN 'o' WHEN 'breakStart' THEN 's' ELSE 'e' END, '')
+          AS type_codes,
+        string_agg(concat_ws(',', date, node_id, day_start, timezone), ';') FILTER (WHERE type = 'in') AS stamps
       FROM (
         SELECT at, type, node_id, date, day_start, timezone FROM punches
         WHERE employee_id = worker_id AND at BETWEEN ${start} AND ${end} AND NOT held AND voided_at IS NULL
@@ -60,13 +63,18 @@ export const selectCountedPunches = async (db, { employeeIds, start, end }) => {
       ) AS ordered_punches
     ) AS packed_punches`);
   const rowsByEmployeeId = indexBy(rows, (row) => row.workerId);
-  const splitDescription = memoize((description) => description.split(","));
+  // The clone makes flat strings. V8 compares the substrings that split returns several times slower.
+  const parseRestaurant = memoize((text) => structuredClone(text.split(",")));
 
   return (employeeId) => {
-    const { times, descriptions } = rowsByEmployeeId.get(employeeId);
-    return (descriptions?.split(";") ?? []).map((description, index) => {
-      const [type, nodeId, date, dayStart, timezone] = splitDescription(description);
-      return { at: readTimestamp(times, index), type, nodeId, date, dayStart, timezone };
+    const { times, typeCodes, stamps } = rowsByEmployeeId.get(employeeId);
+    const remainingStamps = stamps?.split(";").values();
+    return (typeCodes?.split("") ?? []).map((code, index) => {
+      const at = readTimestamp(times, index);
+      if (code !== "i") return { at, type: TYPES_BY_CODE[code] };
+      const stamp = remainingStamps.next().value;
+      const [nodeId, dayStart, timezone] = parseRestaurant(stamp.slice(DATE_LENGTH + 1));
+      return { at, type: "in", nodeId, date: stamp.slice(0, DATE_LENGTH), dayStart, timezone };
     });
   };
 };
