@@ -1,29 +1,9 @@
 // The functions with which a module's api.js declares its reads and writes.
-import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useMemo, useRef } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { createId } from "#src/utils/ids.js";
 import { getSnapshotKey, serverApi } from "./serverApi.js";
-
-const isRefusal = (problem) => problem?.status === 403 || problem?.status === 404;
-
-/**
- * Subscribes only while the screen is focused, because screens stay mounted behind others and would otherwise refetch
- * on every change. RTK Query drops an invalidated entry that has no subscriber, so the last result is retained here.
- */
-const useEndpoint = (endpoint, target, { skip = false, ...options } = {}) => {
-  const isFocused = useIsFocused();
-  const subscription = (endpoint.useQuerySubscription ?? endpoint.useInfiniteQuerySubscription)(target, {
-    ...options,
-    skip: skip || !isFocused,
-  });
-  const state = (endpoint.useQueryState ?? endpoint.useInfiniteQueryState)(target, { skip });
-  const key = skip || isRefusal(state.error) ? null : getSnapshotKey(target);
-
-  const retainedRef = useRef({});
-  if (state.currentData || retainedRef.current.key !== key) retainedRef.current = { key, result: state.currentData };
-  return { ...state, ...subscription, problem: state.error, result: key ? retainedRef.current.result : undefined };
-};
+import { isRefusal, useEndpoint } from "./useEndpoint.js";
 
 /**
  * Returns a hook `(argument, { skip, pollingInterval }) => { data, problem, isFetching, requestedAt, refetch }`.

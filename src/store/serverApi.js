@@ -3,6 +3,9 @@ import { LIMITS } from "#core/common/limits.js";
 
 export const TOPIC_TAG = "topic";
 
+/** A screen that gains the focus refetches any result older than this. */
+export const MAX_RESULT_AGE_SECONDS = 60;
+
 export const getSnapshotKey = ({ url, params }) => `${url} ${JSON.stringify(params ?? {})}`;
 
 const sendBaseQuery = async (request, { extra }) => {
@@ -30,7 +33,7 @@ export const serverApi = createApi({
   baseQuery: sendBaseQuery,
   tagTypes: [TOPIC_TAG],
   keepUnusedDataFor: 30 * 60,
-  refetchOnMountOrArgChange: 60,
+  refetchOnMountOrArgChange: MAX_RESULT_AGE_SECONDS,
   endpoints: (build) => ({
     read: build.query({
       providesTags: provideTopicTags,

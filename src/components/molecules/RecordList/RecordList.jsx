@@ -1,12 +1,11 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import Column from "#atoms/Column";
 import EmptyState from "#molecules/EmptyState";
 import QueryState from "#molecules/QueryState";
 import TableRow from "#molecules/TableRow";
 import { useLayout } from "#src/theme/sizes.js";
+import ScreenList from "./ScreenList.jsx";
 import { styles } from "./styles.js";
-import { useHiddenListLimit } from "./useHiddenListLimit.js";
 
 const getRecordId = (record) => record.id;
 
@@ -32,7 +31,6 @@ const RecordList = ({
   ...listProps
 }) => {
   const { isTablet, isDesktop } = useLayout();
-  const dataProps = useHiddenListLimit(records ?? [], query.fetchNextPage);
   const isTable = Boolean(columns) && isDesktop;
   const columnCount = columns && isTablet && !isDesktop ? 2 : 1;
 
@@ -52,9 +50,10 @@ const RecordList = ({
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <ScreenList
         key={columnCount}
-        {...dataProps}
+        data={records ?? []}
+        onEndReached={query.fetchNextPage}
         numColumns={columnCount}
         keyExtractor={(record) => String(getKey(record))}
         renderItem={renderItem}

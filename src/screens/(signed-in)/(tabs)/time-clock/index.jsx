@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Avatar from "#atoms/Avatar";
 import Column from "#atoms/Column";
@@ -24,6 +24,10 @@ import { openTimesheet } from "./links.js";
 import { useClock } from "./useClock.js";
 import { useEmployee, useSetPin } from "../people/api.js";
 
+const OwnPunchRow = memo(function OwnPunchRow({ punch, timezone }) {
+  return <PunchRow punch={punch} timezone={timezone} trailing={<SyncBadge isPending={punch.isPending} />} />;
+});
+
 const OwnClock = ({ restaurant }) => {
   const { t } = useTranslation();
   const clock = useClock(restaurant);
@@ -32,12 +36,7 @@ const OwnClock = ({ restaurant }) => {
       <QueryState query={clock.query}>{() => <ClockPanel clock={clock} restaurant={restaurant} />}</QueryState>
       <SectionCard title={t("timeClock.today")}>
         {clock.punches.map((punch) => (
-          <PunchRow
-            key={punch.id}
-            punch={punch}
-            timezone={restaurant.timezone}
-            trailing={<SyncBadge isPending={punch.isPending} />}
-          />
+          <OwnPunchRow key={punch.id} punch={punch} timezone={restaurant.timezone} />
         ))}
         {clock.punches.length === 0 && (
           <ListRow icon="time-outline" title={t("timeClock.empty")} subtitle={t("timeClock.emptyHint")} />
