@@ -47,18 +47,20 @@ export const instantField = createStringField("invalid_instant", isInstant);
 export const timezoneField = createStringField("invalid_timezone", isTimezone);
 
 /** A decimal string (numbers are accepted) within the inclusive bounds and with at most `scale` decimals. */
-export const createDecimalField = ({ scale, min = "0", max = "9999999" }) =>
-  yup.string().test({
+export const createDecimalField = ({ scale, min = "0", max = "9999999" }) => {
+  const [minValue, maxValue] = [new Big(min), new Big(max)];
+  return yup.string().test({
     name: "decimal",
     skipAbsent: true,
     test: (text, { createError }) => {
       if (!DECIMAL_PATTERN.test(text)) return createError({ message: "invalid_number" });
       const value = new Big(text);
-      if (value.lt(min)) return createError({ message: { code: "too_small", min } });
-      if (value.gt(max)) return createError({ message: { code: "too_large", max } });
+      if (value.lt(minValue)) return createError({ message: { code: "too_small", min } });
+      if (value.gt(maxValue)) return createError({ message: { code: "too_large", max } });
       return value.round(scale).eq(value) || createError({ message: { code: "too_many_decimals", scale } });
     },
   });
+};
 
 export const amountField = createDecimalField({ scale: 2, max: "999999999" });
 

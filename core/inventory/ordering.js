@@ -4,7 +4,12 @@ import { addDays, getWeekday, listDates } from "../common/time.js";
 import { calculateLineValue } from "./lines.js";
 import { countPacks, isQuantity, joinPacks, trimDecimal } from "./quantities.js";
 
-const clampToZero = (value) => (new Big(value).lt(0) ? new Big(0) : new Big(value));
+const ZERO = new Big(0);
+
+const clampToZero = (value) => {
+  const decimal = new Big(value);
+  return decimal.lt(ZERO) ? ZERO : decimal;
+};
 
 /** Returns the first delivery date that an order placed on `today` can make. With no supplier that is tomorrow. */
 export const findNextDeliveryDate = (today, { leadDays = 1, deliveryWeekdays = [] } = {}) => {

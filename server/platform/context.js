@@ -37,7 +37,7 @@ const createContext = ({ services, db, caller, storedRequest, now, effects }) =>
       context.scope = createScope(context.tree, caller.nodeId ?? context.tree.nodes[0].id);
     },
     /** Binds row-level security to `orgId`, for a caller whose organization is found during the request. */
-    bindOrganization: (orgId) => db.execute(sql`SELECT set_config('trivet.org_id', ${orgId}, true)`),
+    bindOrganization: (orgId) => db.executeDeferred(sql`SELECT set_config('trivet.org_id', ${orgId}, true)`),
     /** Queues `{ to, subject, text, replyTo, attachments }`. It is sent, with retries, if the transaction commits. */
     enqueueMail: (message) => db.execute(sql`SELECT enqueue_job('sendMail', ${JSON.stringify(message)})`),
   };
@@ -57,7 +57,7 @@ export const runInContext = async (services, identity, action) => {
     const now = services.clock.now();
     const { caller, storedRequest } = await identifyCaller(db, identity, now);
     const context = createContext({ services, db, caller, storedRequest, now, effects });
-    if (identity.orgId) await context.bindOrganization(identity.orgId);
+    if (identity.orgId) context.bindOrganization(identity.orgId);
     if (identity.orgId || caller.orgId) await context.loadScope(caller.treeVersion);
     result = await action(context);
     effects.writeEffects(context);

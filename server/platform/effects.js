@@ -43,9 +43,11 @@ export const createEffects = () => {
 
   const writeEffects = ({ db, caller, organization, now, idempotency }) => {
     if (entries.length === 0 && events.length === 0 && !idempotency) return;
-    const actor = { actorId: caller.userId ?? caller.credentialId, actorKind: caller.kind, at: now };
-    const payloads = new Set(events.map((event) => JSON.stringify({ ...event, orgId: organization.id })));
-    const entriesJson = JSON.stringify(entries.map((entry) => ({ ...actor, ...entry })));
+    const actorId = caller.userId ?? caller.credentialId;
+    const payloads = new Set(events.map((event) => JSON.stringify({ orgId: organization.id, ...event })));
+    const entriesJson = JSON.stringify(
+      entries.map((entry) => ({ actorId, actorKind: caller.kind, at: now, ...entry })),
+    );
     const { callerId, key, requestHash, response } = idempotency ?? {};
     db.executeDeferred(
       sql`SELECT flush_effects(${entriesJson}, ${[...payloads]}, ${callerId}, ${key}, ${requestHash}, ${response})`,

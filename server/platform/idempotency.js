@@ -8,8 +8,10 @@ const createKeyProblem = defineProblems({
 });
 
 // `sentAt` is the device clock at each attempt, so it differs between retries of one request.
-const hashRequest = (config, { method, url, body }) =>
-  signText(config, JSON.stringify([method, url, { ...body, sentAt: undefined }]));
+const hashRequest = (config, { method, url, body }) => {
+  const { sentAt, ...stableBody } = body ?? {};
+  return signText(config, JSON.stringify([method, url, stableBody]));
+};
 
 export const readIdempotencyKey = ({ method, headers }) => (method === "GET" ? undefined : headers["idempotency-key"]);
 

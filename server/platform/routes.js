@@ -70,7 +70,7 @@ const createRequestHandler = (services, route) => async (request, reply) => {
 
   const key = route.idempotent === false ? undefined : readIdempotencyKey(request);
   const { result, topics } = await runAsCaller((context) => {
-    const input = { ...parseRequest(route, request), prepared, request, reply };
+    const input = { prepared, request, reply, ...parseRequest(route, request) };
     const runHandler = async () => ({
       result: await route.handler(context, input),
       topics: context.listChangedTopics(),

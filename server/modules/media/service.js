@@ -62,7 +62,7 @@ export const findLinkedMedia = async (context, id, { orgId, expires, signature }
   if (expires < context.now.getTime() || !timingSafeEqual(Buffer.from(signature), Buffer.from(expectedSignature))) {
     throw createMediaProblem("media_link_expired");
   }
-  await context.bindOrganization(orgId);
+  context.bindOrganization(orgId);
   return requireFound(await findRow(context.db, "media", id));
 };
 
@@ -71,7 +71,7 @@ export const createMediaStream = (services, { id, orgId, size }) => {
   async function* readChunks() {
     for (let index = 0; index * CHUNK_BYTES < size; index += 1) {
       yield await runInContext(services, {}, async (context) => {
-        await context.bindOrganization(orgId);
+        context.bindOrganization(orgId);
         return services.media.readChunk(context.db, id, index);
       });
     }

@@ -85,7 +85,7 @@ const claimDevice = async (context, { kind, code }) => {
   const pairCodeHash = hashPairCode(context, code);
   const orgId = await findPairCodeOrgId(context.db, pairCodeHash);
   if (!orgId) return undefined;
-  await context.bindOrganization(orgId);
+  context.bindOrganization(orgId);
   return consumePairCode(context.db, { pairCodeHash, kind, now: context.now });
 };
 

@@ -1,5 +1,6 @@
 import sql, { empty } from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
+import { matchIds } from "#server/platform/rows.js";
 import { matchStatus, selectUserName } from "../queries.js";
 
 const NAME_COLUMNS = sql`
@@ -43,4 +44,4 @@ export const listCounterparts = (db, nodeId, itemIds) =>
       SELECT id FROM items
       WHERE catalog_entry_id = sent.catalog_entry_id AND node_id = ${nodeId} AND voided_at IS NULL
     ) AS to_item_id
-    FROM items sent WHERE id = ANY(${itemIds})`);
+    FROM items sent WHERE ${matchIds("id", itemIds)}`);

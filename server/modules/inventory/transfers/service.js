@@ -58,7 +58,7 @@ const sendTransfer = async (context, { id = randomUUID(), lines: inputLines, ...
   );
   const record = { ...values, id, lines: JSON.stringify(lines), total, createdBy: caller.userId, createdAt: now };
   const command = { action: "post", kind: "transferOut", sourceId: id, at: now };
-  const commands = lines.map(({ itemId, sentQty }) => ({ ...command, itemId, qty: sentQty }));
+  const commands = lines.map(({ itemId, sentQty }) => ({ itemId, qty: sentQty, ...command }));
   const notice = { kind: "transferPending", params: { restaurant: source.name, destination: destination.name } };
   const [row] = await Promise.all([
     insertRow(db, "transfers", record),

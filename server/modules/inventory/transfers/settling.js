@@ -89,7 +89,7 @@ export const validateTransfer = async (context, id, { nodeId, lines: inputLines 
   }));
   await postStock(context, await lockActiveItems(context, nodeId, commands), commands);
 
-  const lines = receivedLines.map((line) => ({ ...line, toItemId: toItemIds.get(line.itemId) ?? null }));
+  const lines = receivedLines.map((line) => ({ toItemId: toItemIds.get(line.itemId) ?? null, ...line }));
   const action = transfer.createdBy === context.caller.userId ? "validateOwn" : "validate";
   return settleTransfer(context, action, transfer, { status: "completed", ...valueTransfer(lines) });
 };

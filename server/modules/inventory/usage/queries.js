@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { addDays } from "#core/common/time.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 
 export const listUsageItems = (db, nodeId) =>
@@ -8,16 +9,16 @@ export const listUsageItems = (db, nodeId) =>
     FROM items WHERE node_id = ${nodeId} AND voided_at IS NULL ORDER BY name, id`);
 
 const parseLevelMovement = (text) => {
-  const [entrySequence, seconds, date, qty, unitCost, kind, role, account] = text.split(" ");
+  const [entrySequence, timestamp, date, qty, unitCost, isCount, isReversal, isOpeningStock] = text.split(" ");
   return {
     entrySequence: Number(entrySequence),
-    timestamp: seconds * 1000,
+    timestamp: Number(timestamp),
     date,
     qty,
     unitCost,
-    isCount: kind === "count",
-    isReversal: role === "reversal",
-    isOpeningStock: account === "opening",
+    isCount: isCount === "t",
+    isReversal: isReversal === "t",
+    isOpeningStock: isOpeningStock === "t",
   };
 };
 
@@ -27,23 +28,29 @@ const parseLevelMovement = (text) => {
  */
 export const loadLevelMovements = async (db, { nodeId, from, to }) => {
   const rows = await db.queryRows(sql`
-    SELECT item_id,
-      string_agg(concat_ws(' ', entry_sequence, date_part('epoch', at), date, qty, unit_cost, kind, role, account), ','
-        ORDER BY id) AS movements
-    FROM stock_movements
-    WHERE node_id = ${nodeId} AND date BETWEEN ${from} AND ${to} AND account IN ('variance', 'opening')
-      AND level IS NOT NULL
+    SELECT item_id, string_agg(movement, ',') AS movements FROM (
+      SELECT item_id, concat_ws(' ', entry_sequence, (date_part('epoch', at) * 1000)::bigint, date, qty, unit_cost,
+        kind = 'count', role = 'reversal', account = 'opening') AS movement
+      FROM stock_movements
+      WHERE node_id = ${nodeId} AND date BETWEEN ${from} AND ${to} AND account IN ('variance', 'opening')
+        AND level IS NOT NULL
+      ORDER BY item_id, id
+    ) ordered_movements
     GROUP BY item_id`);
   return new Map(rows.map(({ itemId, movements }) => [itemId, movements.split(",").map(parseLevelMovement)]));
 };
 
-/** Lists each item's last unvoided count before the business date `before`, or else its first unvoided movement. */
+/**
+ * Lists each item's last unvoided count before the business date `before`, or else its first unvoided movement.
+ * The bound on `at` holds for any zone and day start, and lets the index skip later movements.
+ */
 export const listStartingPoints = (db, itemIds, before) =>
   db.queryRows(sql`
     SELECT item_id, entry_sequence, date_part('epoch', at) * 1000 AS timestamp, date, kind = 'count' AS is_count
     FROM unnest(${itemIds}::uuid[]) AS item(id), LATERAL (
       (SELECT * FROM stock_movements movement
-        WHERE item_id = item.id AND date < ${before} AND level IS NOT NULL AND ${IS_UNVOIDED_ORIGINAL}
+        WHERE item_id = item.id AND at < ${new Date(addDays(before, 2))} AND date < ${before}
+          AND level IS NOT NULL AND ${IS_UNVOIDED_ORIGINAL}
         ORDER BY at DESC, id DESC LIMIT 1)
       UNION ALL
       (SELECT * FROM stock_movements movement

@@ -14,8 +14,10 @@ const EARLIER_COUNT_DAY_COUNT = 7;
 /** Returns the active items, each with `levels`: its counts in the period, after an earlier count or its first movement. */
 const loadItemLevels = async (db, { nodeId, from, to }) => {
   const firstDate = addDays(from, -EARLIER_COUNT_DAY_COUNT);
-  const items = await listUsageItems(db, nodeId);
-  const movementsByItemId = await loadLevelMovements(db, { nodeId, from: firstDate, to });
+  const [items, movementsByItemId] = await Promise.all([
+    listUsageItems(db, nodeId),
+    loadLevelMovements(db, { nodeId, from: firstDate, to }),
+  ]);
   for (const item of items) item.levels = buildLevels(movementsByItemId.get(item.id) ?? []);
 
   const incompleteItems = indexBy(
@@ -98,9 +100,11 @@ export const calculateUsageLines = async (context, restaurant, { from, to }) => 
 export const forecastItemUse = async (context, restaurant, getEndDate) => {
   const today = getBusinessDate(context.now, restaurant);
   const lastDay = getDayNumber(today);
-  const { getPosition, salesByDay, items } = await loadUsageHistory(context, restaurant, { from: today, to: today });
   const recipeWindow = { nodeId: restaurant.id, ...getRecentPeriod(today, RECIPE_RATE_DAY_COUNT) };
-  const [recipeResult] = await calculateRecipeUse(context, [recipeWindow]);
+  const [[recipeResult], { getPosition, salesByDay, items }] = await Promise.all([
+    calculateRecipeUse(context, [recipeWindow]),
+    loadUsageHistory(context, restaurant, { from: today, to: today }),
+  ]);
   const recipeSales = Number(recipeResult.totalSales);
   const forecastSales = createSalesForecast(salesByDay, lastDay);
   const currentPosition = getPosition(context.now.getTime(), today);

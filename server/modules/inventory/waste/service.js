@@ -8,7 +8,7 @@ import { findWasteEntry, listFrequentItems, queryWastePage } from "./queries.js"
 
 const FREQUENT_ITEM_COUNT = 8;
 
-const presentEntry = ({ orgId, createdBy, ...entry }) => ({ ...entry, by: createdBy });
+const presentEntry = ({ orgId, createdBy, ...entry }) => ({ by: createdBy, ...entry });
 
 const recordChange = (context, action, { before, after, reason }) => {
   const subject = { kind: "wasteEntry", nodeId: after.nodeId, recordId: after.id, label: after.name };
@@ -49,7 +49,7 @@ const createWasteEntry = async (context, { id = randomUUID(), ...values }) => {
     voidReason: null,
   };
   context.db.executeDeferred(buildInsert("waste_entries", row));
-  const after = presentEntry({ ...row, name: item.name, unit: item.unit, byName: context.caller.displayName });
+  const after = presentEntry({ name: item.name, unit: item.unit, byName: context.caller.displayName, ...row });
   return recordChange(context, "create", { after });
 };
 

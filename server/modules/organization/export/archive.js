@@ -42,7 +42,7 @@ async function* writeTableParts(db, table, { userId, directory }) {
 const writeTables = (services, { orgId, ...options }, pathQueue) =>
   runInContext(services, {}, async ({ db, bindOrganization }) => {
     await beginSnapshot(db);
-    await bindOrganization(orgId);
+    bindOrganization(orgId);
     for (const table of await listExportedTables(db)) {
       for await (const filePath of writeTableParts(db, table, options)) {
         if (pathQueue.destroyed) return;

@@ -37,7 +37,7 @@ export const openExportLink = async (context, { signature, ...claims }) => {
   const { db, services, now } = context;
   const isSigned = timingSafeEqual(Buffer.from(signature), Buffer.from(signLink(services, claims)));
   if (!isSigned || claims.expires < now.getTime()) throw createOrganizationProblem("export_link_expired");
-  await context.bindOrganization(claims.orgId);
+  context.bindOrganization(claims.orgId);
   const owner = await findOwnerByCredential(db, claims.credentialId);
   if (!owner) throw createOrganizationProblem("export_link_expired");
 

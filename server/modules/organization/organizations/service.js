@@ -13,7 +13,7 @@ export const createOrganization = async (context, { name, timezone, restaurantNa
   if (session.user) return createOrganizationProblem("already_member", { current: session });
 
   const orgId = randomUUID();
-  await context.bindOrganization(orgId);
+  context.bindOrganization(orgId);
   await insertRow(db, "organizations", { id: orgId, name, timezone, createdAt: now });
   const root = await insertRow(db, "nodes", { type: "organization", name });
   const restaurant = await insertRow(db, "nodes", { parentId: root.id, type: "restaurant", name: restaurantName });

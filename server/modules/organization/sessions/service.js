@@ -42,7 +42,7 @@ export const joinOrganization = async (context, email) => {
   const user = await findMembership(context.db, email);
   if (!user || user.status === "disabled") return user;
 
-  await context.bindOrganization(user.orgId);
+  context.bindOrganization(user.orgId);
   await context.loadScope();
   await linkNewcomerCredentials(context.db, user);
   if (user.status === "active") return user;

@@ -12,7 +12,7 @@ export const changeUserEmail = async (context, oldEmail, newEmail) => {
   await lockEmail(db, newEmail);
   const membership = await findMembership(db, oldEmail);
   if (!membership) throw new Error(`No user has the email ${oldEmail}`);
-  await context.bindOrganization(membership.orgId);
+  context.bindOrganization(membership.orgId);
   await context.loadScope();
   if ((await findMembership(db, newEmail))?.status === "active" || (await findUserByEmail(db, newEmail))) {
     throw new Error(`The email ${newEmail} already belongs to a user`);

@@ -26,7 +26,7 @@ export const buildPunch = (context, { employee, restaurant }, { id = randomUUID(
 export const presentPunch = ({ orgId, seq, dayStart, timezone, ...punch }) => {
   const held = punch.heldReason !== null;
   const hasClockDrift = punch.clockDriftMinutes !== null && !punch.editedBy;
-  return { ...punch, held, flags: [held && "held", hasClockDrift && "clockDrift"].filter(Boolean) };
+  return { held, flags: [held && "held", hasClockDrift && "clockDrift"].filter(Boolean), ...punch };
 };
 
 const buildAuditPayload = (punch) => punch && { type: punch.type, at: punch.at, heldReason: punch.heldReason };

@@ -58,7 +58,7 @@ export const loadTimeline = async (context, employee, { times, punchIds = [] }) 
     checkChange: (changedPunches) => {
       const change = applyPunchChanges(punches, changedPunches);
       const alteredSpans = [...change.changedSpans, ...listNextWeekDependents(change)];
-      return { ...change, closedPeriod: alteredSpans.map(findSpanPeriod).find(Boolean) };
+      return { closedPeriod: alteredSpans.map(findSpanPeriod).find(Boolean), ...change };
     },
     /** Makes a checked `change` the basis of later checks. */
     acceptChange: (change) => {
