@@ -30,8 +30,14 @@ export const getWeekStart = (date, firstWeekday = 1) => addDays(date, -((getWeek
 /** Converts "HH:mm" to minutes after midnight. */
 export const parseTimeOfDay = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 
+/** Returns moment-timezone's Zone for an IANA name. Its offsets are minutes west of UTC. */
+export const getZone = memoize((timezone) => moment.tz.zone(timezone));
+
 /** Returns the instant at which the wall clock in `timezone` shows `date` and `time` ("HH:mm"). */
-export const resolveLocalTime = (date, time, timezone) => moment.tz(`${date}T${time}`, timezone).toDate();
+export const resolveLocalTime = (date, time, timezone) => {
+  const wallClock = Date.parse(`${date}T${time}Z`);
+  return new Date(wallClock + getZone(timezone).parse(wallClock) * MINUTE_MS);
+};
 
 /** Returns the first instant of business date `date` at a node. */
 export const getBusinessDayStart = (date, { timezone, dayStart = "00:00" }) =>
@@ -40,7 +46,7 @@ export const getBusinessDayStart = (date, { timezone, dayStart = "00:00" }) =>
 /** Returns the business date of `instant` at a node. Wall-clock times before `dayStart` belong to the previous date. */
 export const getBusinessDate = (instant, { timezone, dayStart = "00:00" }) => {
   const timestamp = new Date(instant).getTime();
-  const zone = moment.tz.zone(timezone);
+  const zone = getZone(timezone);
   const date = formatUtcDate(timestamp - (zone.utcOffset(timestamp) + parseTimeOfDay(dayStart)) * MINUTE_MS);
   if (zone.utcOffset(timestamp - 2 * HOUR_MS) === zone.utcOffset(timestamp)) return date;
 

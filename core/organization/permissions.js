@@ -39,4 +39,5 @@ export const DEFAULT_ROLES = [
 ];
 
 /** `required` is one permission, or an array of which any one suffices. */
-export const hasPermission = (granted, required) => [required].flat().some((name) => granted.includes(name));
+export const hasPermission = (granted, required) =>
+  Array.isArray(required) ? required.some((name) => granted.includes(name)) : granted.includes(required);

@@ -1,12 +1,11 @@
-import moment from "moment-timezone";
-import { HOUR_MS, MINUTE_MS } from "../common/time.js";
+import { getZone, HOUR_MS, MINUTE_MS } from "../common/time.js";
 
 /**
  * Converts a span of timestamps to wall-clock spans: timestamps that read as local time when taken as UTC.
  * A clock change inside the span makes it two.
  */
 export const listWallClockSpans = ({ start, end }, timezone) => {
-  const zone = moment.tz.zone(timezone);
+  const zone = getZone(timezone);
   const startOffsetMs = zone.utcOffset(start) * MINUTE_MS;
   const endOffsetMs = zone.utcOffset(end - 1) * MINUTE_MS;
   if (startOffsetMs === endOffsetMs) return [{ start: start - startOffsetMs, end: end - startOffsetMs }];

@@ -1,14 +1,13 @@
 // Sums are kept as integers (cents, and ten-thousandths of a unit), which is exact and much faster than big.js.
-import moment from "moment-timezone";
 import { LIMITS } from "../../common/limits.js";
-import { addDays, MINUTE_MS, parseTimeOfDay } from "../../common/time.js";
+import { addDays, getZone, MINUTE_MS, parseTimeOfDay } from "../../common/time.js";
 import { IMPORT_LIMITS } from "../limits.js";
 import { FileError } from "../table/FileError.js";
 import { mergeDayParts, QUANTITY_SCALE } from "./mergeDayParts.js";
 
 const convertToWallClock = ({ date, minutes, offsetMinutes }, timezone) => {
   const timestamp = Date.parse(date) + (minutes - offsetMinutes) * MINUTE_MS;
-  const wallClock = new Date(timestamp - moment.tz.zone(timezone).utcOffset(timestamp) * MINUTE_MS).toISOString();
+  const wallClock = new Date(timestamp - getZone(timezone).utcOffset(timestamp) * MINUTE_MS).toISOString();
   return { date: wallClock.slice(0, 10), minutes: parseTimeOfDay(wallClock.slice(11)) };
 };
 

@@ -1,7 +1,23 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { addDays, getBusinessDate, getBusinessDayStart, getWeekStart, MINUTE_MS } from "#core/common/time.js";
+import moment from "moment-timezone";
+import {
+  addDays,
+  getBusinessDate,
+  getBusinessDayStart,
+  getWeekStart,
+  MINUTE_MS,
+  resolveLocalTime,
+} from "#core/common/time.js";
+
+const CLOCK_CHANGES = [
+  ["America/New_York", "2026-03-08T07:00:00Z"],
+  ["America/New_York", "2026-11-01T06:00:00Z"],
+  ["America/Santiago", "2026-09-06T04:00:00Z"],
+  ["America/Havana", "2026-11-01T05:00:00Z"],
+  ["Australia/Lord_Howe", "2026-04-04T15:00:00Z"],
+];
 
 test("a time before the day start belongs to the previous business date", () => {
   const node = { timezone: "America/New_York", dayStart: "04:00" };
@@ -17,15 +33,8 @@ test("the week starts on the configured weekday", () => {
 });
 
 test("around clock changes, an instant lies inside the business day that it is stamped with", () => {
-  const clockChanges = [
-    ["America/New_York", "2026-03-08T07:00:00Z"],
-    ["America/New_York", "2026-11-01T06:00:00Z"],
-    ["America/Santiago", "2026-09-06T04:00:00Z"],
-    ["America/Havana", "2026-11-01T05:00:00Z"],
-    ["Australia/Lord_Howe", "2026-04-04T15:00:00Z"],
-  ];
   const property = fc.property(
-    fc.constantFrom(...clockChanges),
+    fc.constantFrom(...CLOCK_CHANGES),
     fc.constantFrom("00:00", "00:30", "01:30", "01:45", "02:00", "02:30", "04:00"),
     fc.integer({ min: -180, max: 180 }),
     ([timezone, changeInstant], dayStart, offsetMinutes) => {
@@ -36,4 +45,17 @@ test("around clock changes, an instant lies inside the business day that it is s
     },
   );
   fc.assert(property, { seed: 1, numRuns: 2000 });
+});
+
+test("skipped and repeated wall-clock times resolve as moment-timezone resolves them", () => {
+  const property = fc.property(
+    fc.constantFrom(...CLOCK_CHANGES),
+    fc.integer({ min: -120, max: 120 }),
+    ([timezone, changeInstant], offsetMinutes) => {
+      const lastMinuteBefore = moment.tz(changeInstant, timezone).subtract(1, "minute").utc(true);
+      const [date, time] = lastMinuteBefore.add(offsetMinutes, "minutes").format("YYYY-MM-DD HH:mm").split(" ");
+      assert.deepEqual(resolveLocalTime(date, time, timezone), moment.tz(`${date}T${time}`, timezone).toDate());
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -16,10 +16,8 @@ const buildRange = ({ scope }, { nodeId, from, to }) => ({ nodeIds: scope.listNo
 const canSeePay = (context, employee) =>
   context.hasPermission("people.pay") || employee.userId === context.caller.userId;
 
-const summarizePieces = (context, employee, pieces) => ({
-  ...sumHours(pieces),
-  ...(canSeePay(context, employee) && sumPay(pieces)),
-});
+const summarizePieces = (context, employee, pieces) =>
+  Object.assign(sumHours(pieces), canSeePay(context, employee) && sumPay(pieces));
 
 /** Returns one line per business date and restaurant, which together fix the rate. */
 const listDetailLines = (context, employee, pieces) =>

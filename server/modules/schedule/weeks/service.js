@@ -47,8 +47,8 @@ const readSchedulerWeek = async (context, { nodeId, weekStart }) => {
     nodeId,
     weekStart,
     shifts: listRestaurantShifts(week).map((shift) => ({
-      ...presentShift(shift),
       warnings: summary.listWarnings(shift),
+      ...presentShift(shift),
     })),
     employees: week.employees.map(({ id, name, position, otherPositions, availability, timeOff, isActive }) => ({
       id,
