@@ -24,6 +24,25 @@ test("one manager sends 5, and the other validates 4 with a loss of 1", async ({
   }
 });
 
+test("an unsent transfer keeps its lines over a visit to another tab", async ({
+  page,
+  organization: { owner, addNode },
+  createItem,
+  openApp,
+}) => {
+  await createItem({ onHand: 7 });
+  await addNode();
+  await openApp(owner, "/inventory");
+  await getButton(page, "Transfer").click();
+  await enterTransferLine(page, "5");
+  await page.getByRole("tab", { name: "Home" }).click();
+  await expect(getButton(page, "Punch In")).toBeVisible();
+  await page.getByRole("tab", { name: "Inventory" }).click();
+  await getButton(page, "Send transfer").click();
+
+  await expect.poll(() => owner.get("/transfers")).toMatchObject({ data: [{ lines: [{ sentQty: "5.0000" }] }] });
+});
+
 test("a supervisor finds a pending transfer on the dashboard of all their restaurants", async ({
   page,
   organization: { owner, rootId, addNode, addUser },

@@ -1,10 +1,11 @@
+import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import Column from "#atoms/Column";
 import EmptyState from "#molecules/EmptyState";
 import QueryState from "#molecules/QueryState";
 import TableRow from "#molecules/TableRow";
 import { useLayout } from "#src/theme/sizes.js";
-import ScreenList from "./ScreenList.jsx";
+import ScreenActivity from "./ScreenActivity.jsx";
 import { styles } from "./styles.js";
 
 const getRecordId = (record) => record.id;
@@ -50,28 +51,30 @@ const RecordList = ({
 
   return (
     <View style={styles.container}>
-      <ScreenList
-        key={columnCount}
-        data={records ?? []}
-        onEndReached={query.fetchNextPage}
-        numColumns={columnCount}
-        keyExtractor={(record) => String(getKey(record))}
-        renderItem={renderItem}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        // Otherwise a record added at the top would be scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={
-          <View style={styles.gutter}>
-            {header && <Column style={styles.header}>{header}</Column>}
-            {isTable && records?.length > 0 && <TableRow columns={columns} />}
-          </View>
-        }
-        ListFooterComponent={footer ? <Column style={[styles.gutter, styles.footer]}>{footer}</Column> : null}
-        ListEmptyComponent={<QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>}
-        {...listProps}
-      />
+      <ScreenActivity>
+        <FlashList
+          key={columnCount}
+          data={records ?? []}
+          onEndReached={query.fetchNextPage}
+          numColumns={columnCount}
+          keyExtractor={(record) => String(getKey(record))}
+          renderItem={renderItem}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+          // Otherwise a record added at the top would be scrolled out of view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={
+            <View style={styles.gutter}>
+              {header && <Column style={styles.header}>{header}</Column>}
+              {isTable && records?.length > 0 && <TableRow columns={columns} />}
+            </View>
+          }
+          ListFooterComponent={footer ? <Column style={[styles.gutter, styles.footer]}>{footer}</Column> : null}
+          ListEmptyComponent={<QueryState query={query}>{() => <EmptyState {...empty} />}</QueryState>}
+          {...listProps}
+        />
+      </ScreenActivity>
     </View>
   );
 };
