@@ -32,6 +32,10 @@ export const registerHttpPlugins = async (app, config) => {
     crossOriginOpenerPolicy: usesTls,
     originAgentCluster: usesTls,
     crossOriginResourcePolicy: { policy: "cross-origin" },
+    // These apply only to Internet Explorer, Flash and XSS filters that browsers have removed.
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   });
   app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
   // Any origin may call: requests carry a bearer token and no cookie.

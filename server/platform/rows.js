@@ -36,5 +36,12 @@ export const updateRow = (db, table, id, values) =>
 /** Matches the indexed `column` with `ids`. The subquery hides their number, so PostgreSQL reuses one plan. */
 export const matchIds = (column, ids) => sql`${quoteName(column)} = ANY((SELECT ${ids}::uuid[])::uuid[])`;
 
+/** Matches `column` with `nodeIds`. An index returns rows in order for `=` but not for `= ANY`. */
+export const matchNodes = (column, nodeIds) =>
+  nodeIds.length === 1 ? sql`${raw(column)} = ${nodeIds[0]}` : sql`${raw(column)} = ANY(${nodeIds})`;
+
+/** Selects `column` as Date.toISOString formats it. In a long list that is cheaper than parsing it to a Date. */
+export const formatInstant = (column) => sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 /** Joins the truthy `conditions` with AND: `joinConditions([from && sql\`date >= ${from}\`])`. */
 export const joinConditions = (conditions) => join([sql`true`, ...conditions.filter(Boolean)], " AND ");

@@ -57,7 +57,8 @@ export const createOutboxDevice = (serverUrl) => {
       dataAccess = createHttpDataAccess(otherServerUrl);
     },
     listStatuses: () => device.entries.map((entry) => entry.status),
-    waitUntilDrained: () => waitUntil(() => !device.listStatuses().includes("waiting"), { intervalMs: 1 }),
+    waitUntilDrained: ({ intervalMs = 1 } = {}) =>
+      waitUntil(() => !device.listStatuses().includes("waiting"), { intervalMs }),
   };
   return device;
 };

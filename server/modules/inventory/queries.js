@@ -1,10 +1,6 @@
 import sql, { raw } from "sql-template-tag";
 import { quoteName } from "#server/platform/rows.js";
 
-/** Matches `column` with `nodeIds`. An index returns rows in order for `=` but not for `= ANY`. */
-export const matchNodes = (column, nodeIds) =>
-  nodeIds.length === 1 ? sql`${raw(column)} = ${nodeIds[0]}` : sql`${raw(column)} = ANY(${nodeIds})`;
-
 /** A list filtered by status leaves out voided records. */
 export const matchStatus = (status) => (status ? sql`status = ${status} AND voided_at IS NULL` : sql`true`);
 

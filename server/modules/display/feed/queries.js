@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { formatInstant } from "#server/platform/rows.js";
 
 /** `imageUrl` is null unless its upload has arrived and was attached to the post by the user who uploaded it. */
 export const listLivePosts = (db, { nodeId, now, limit }) =>
@@ -17,7 +18,8 @@ export const listLivePosts = (db, { nodeId, now, limit }) =>
 
 export const listUpcomingShifts = (db, { nodeId, now, earliestStart, latestStart, limit }) =>
   db.queryRows(sql`
-    SELECT id, node_id, employee_id, position, start_at AS start, end_at AS "end",
+    SELECT id, node_id, employee_id, position,
+      ${formatInstant(sql`start_at`)} AS start, ${formatInstant(sql`end_at`)} AS "end",
       (SELECT name FROM employees WHERE id = shifts.employee_id) AS name
     FROM shifts
     WHERE node_id = ${nodeId} AND start_at BETWEEN ${earliestStart} AND ${latestStart} AND end_at > ${now}

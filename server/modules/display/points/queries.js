@@ -2,6 +2,7 @@ import sql, { empty } from "sql-template-tag";
 import { addDays } from "#core/common/time.js";
 import { AUTOMATIC_POINTS, ON_TIME_WINDOW } from "#core/display/points.js";
 import { queryPage } from "#server/platform/paging.js";
+import { matchNodes } from "#server/platform/rows.js";
 
 export const buildEntryFilters = ({ employeeId, period }) => [
   employeeId && sql`employee_id = ${employeeId}`,
@@ -22,7 +23,7 @@ export const queryLeaderboardPage = (db, { nodeIds, period, includesZeroScores, 
       FROM (
         SELECT employee_id, sum(points)::int AS score FROM (
           SELECT employee_id, points FROM point_entries
-          WHERE node_id = ANY(${nodeIds}) AND period = ${period} AND voided_at IS NULL
+          WHERE ${matchNodes("node_id", nodeIds)} AND period = ${period} AND voided_at IS NULL
           ${includesZeroScores ? buildRosterRows(nodeIds) : empty}
         ) AS entry GROUP BY employee_id
       ) AS total,

@@ -48,7 +48,7 @@ const completeAssignment = async (context, { fields, ...assignment }, { at, ...s
   const clockFlagged = deviceTime - now > LIMITS.clockToleranceMs;
   const submittedAt = clockFlagged ? now : deviceTime;
   const date = getBusinessDate(submittedAt, scope.requireNode(assignment.nodeId));
-  const values = { ...result, submittedBy: caller.userId, submittedAt, receivedAt: now, clockFlagged, date };
+  const values = { submittedBy: caller.userId, submittedAt, receivedAt: now, clockFlagged, date, ...result };
   const { failedCount, sortAt } = await storeSubmission(db, id, values);
   await attachMedia(context, listAnswerMediaUrls(fields, result.answers), { kind: "formAssignment", recordId: id });
 

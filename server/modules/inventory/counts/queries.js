@@ -1,6 +1,7 @@
 import sql, { empty } from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
-import { matchNodes, matchStatus, selectUserName } from "../queries.js";
+import { matchNodes } from "#server/platform/rows.js";
+import { matchStatus, selectUserName } from "../queries.js";
 
 const SUMMARY_COLUMNS = sql`
   id, node_id, status, line_count, total, is_correction, clock_flagged,

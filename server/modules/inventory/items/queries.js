@@ -1,13 +1,9 @@
 import sql from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
-import { matchIds } from "#server/platform/rows.js";
+import { formatInstant, matchIds, matchNodes } from "#server/platform/rows.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
-import { matchNodes } from "../queries.js";
 
 const PRICE_HISTORY_LENGTH = 60;
-
-// Formatting an instant here is cheaper than parsing it to a Date and serializing it again for every item.
-const formatInstant = (column) => sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 export const queryItemPage = (db, nodeIds, page) =>
   queryPage(

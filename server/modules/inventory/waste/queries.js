@@ -1,6 +1,7 @@
 import sql from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
-import { matchNodes, selectUserName } from "../queries.js";
+import { matchNodes } from "#server/platform/rows.js";
+import { selectUserName } from "../queries.js";
 
 const SELECT_WASTE = sql`
   SELECT waste.*, ${selectUserName("waste.created_by")} AS by_name,

@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
-import { joinConditions } from "#server/platform/rows.js";
+import { joinConditions, matchNodes } from "#server/platform/rows.js";
 
 export const selectPunchesById = (db, ids) =>
   db.queryRows(sql`SELECT * FROM punches WHERE id = ANY(${ids}) ORDER BY at, seq`);
@@ -30,7 +30,7 @@ export const selectOpenPunchIds = async (db, ids) => {
 /** Newest first. Over several restaurants the punches are grouped by restaurant, which is the order of the index. */
 export const queryPunchPage = (db, { nodeIds, employeeId, from, to, limit, after }) => {
   const conditions = joinConditions([
-    nodeIds.length === 1 ? sql`node_id = ${nodeIds[0]}` : sql`node_id = ANY(${nodeIds})`,
+    matchNodes("node_id", nodeIds),
     employeeId && sql`employee_id = ${employeeId}`,
     from && sql`date >= ${from}`,
     to && sql`date <= ${to}`,
