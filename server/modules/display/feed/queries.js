@@ -18,10 +18,12 @@ export const listLivePosts = (db, { nodeId, now, limit }) =>
 
 export const listUpcomingShifts = (db, { nodeId, now, earliestStart, latestStart, limit }) =>
   db.queryRows(sql`
-    SELECT id, node_id, employee_id, position,
-      ${formatInstant(sql`start_at`)} AS start, ${formatInstant(sql`end_at`)} AS "end",
-      (SELECT name FROM employees WHERE id = shifts.employee_id) AS name
-    FROM shifts
-    WHERE node_id = ${nodeId} AND start_at BETWEEN ${earliestStart} AND ${latestStart} AND end_at > ${now}
-      AND published AND employee_id IS NOT NULL AND voided_at IS NULL
-    ORDER BY start_at, id LIMIT ${limit}`);
+    SELECT shift.id, shift.node_id, employee_id, shift.position, employees.name,
+      ${formatInstant(sql`start_at`)} AS start, ${formatInstant(sql`end_at`)} AS "end"
+    FROM (
+      SELECT id, node_id, employee_id, position, start_at, end_at FROM shifts
+      WHERE node_id = ${nodeId} AND start_at BETWEEN ${earliestStart} AND ${latestStart} AND end_at > ${now}
+        AND published AND employee_id IS NOT NULL AND voided_at IS NULL
+      ORDER BY start_at, id LIMIT ${limit}
+    ) shift JOIN employees ON employees.id = employee_id
+    ORDER BY start_at, shift.id`);
