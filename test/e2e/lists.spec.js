@@ -47,3 +47,15 @@ test("a long list keeps its scroll position while one of its records is open", a
 
   await expect(getRows(page).filter({ hasText: ITEM_NAMES.at(-2) })).toBeInViewport();
 });
+
+test("a long list that became shorter while hidden shows its new rows", async ({ page, organization }) => {
+  const second = await organization.addNode();
+  await organization.owner.post("/items", { nodeId: second.id, name: "Tomatoes", unit: "lb", unitCost: 2 });
+  await scrollToLastRow(page);
+  await page.getByRole("tab", { name: "Clock" }).click();
+  await page.getByRole("button", { name: "switch restaurant" }).click();
+  await page.getByRole("option", { name: second.name }).click();
+  await page.getByRole("tab", { name: "Inventory" }).click();
+
+  await expect(page.getByText("Tomatoes")).toBeInViewport();
+});
