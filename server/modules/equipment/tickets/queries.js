@@ -1,6 +1,6 @@
 import sql, { empty } from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
-import { joinConditions } from "#server/platform/rows.js";
+import { joinConditions, matchNodes } from "#server/platform/rows.js";
 import { APPROVAL_LIMIT } from "../settings/queries.js";
 
 const SELECT_TICKETS = sql`
@@ -17,8 +17,7 @@ const buildStatusCondition = (status) => {
 
 export const queryTicketPage = (db, { nodeIds, assetId, status, limit, after }) => {
   const conditions = joinConditions([
-    // PostgreSQL reads an index in order for `=`, and not for `= ANY`.
-    nodeIds.length === 1 ? sql`t.node_id = ${nodeIds[0]}` : sql`t.node_id = ANY(${nodeIds})`,
+    matchNodes("t.node_id", nodeIds),
     assetId && sql`t.asset_id = ${assetId}`,
     status && buildStatusCondition(status),
   ]);

@@ -1,6 +1,6 @@
 import sql, { empty } from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
-import { joinConditions } from "#server/platform/rows.js";
+import { joinConditions, matchNodes } from "#server/platform/rows.js";
 
 const SUMMARY_COLUMNS = sql`
   a.id, a.node_id, a.template_id, a.template_version, a.title, a.confidential, a.assignee_id, a.subject_id,
@@ -30,10 +30,6 @@ const buildReadCondition = ({ userId, canAssign, canReadReviews }) => sql`
     ELSE ${canReadReviews} OR (a.assigned_by = ${userId} AND a.submitted_at IS NULL)
   END`;
 
-// PostgreSQL reads an index in order for `=`, and not for `= ANY`.
-const buildNodeCondition = (nodeIds) =>
-  nodeIds.length === 1 ? sql`a.node_id = ${nodeIds[0]}` : sql`a.node_id = ANY(${nodeIds})`;
-
 const STATUS_CONDITIONS = {
   open: () => sql`a.submitted_at IS NULL`,
   assigned: (now) => sql`a.submitted_at IS NULL AND a.sort_at >= ${now}`,
@@ -45,7 +41,7 @@ const STATUS_CONDITIONS = {
 /** Pages newest first, by submit time or else due time. */
 export const queryAssignmentPage = (db, reader, { nodeIds, status, templateId, from, to, now, limit, after }) => {
   const conditions = joinConditions([
-    buildNodeCondition(nodeIds),
+    matchNodes("a.node_id", nodeIds),
     buildReadCondition(reader),
     status && STATUS_CONDITIONS[status](now),
     templateId && sql`a.template_id = ${templateId}`,

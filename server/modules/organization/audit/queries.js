@@ -1,6 +1,6 @@
 import sql from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
-import { joinConditions } from "#server/platform/rows.js";
+import { joinConditions, matchNodes } from "#server/platform/rows.js";
 
 const SUMMARY_COLUMNS = sql`
   id, node_id, actor_id, actor_kind, at, kind, action, record_id, label, reason,
@@ -9,14 +9,10 @@ const SUMMARY_COLUMNS = sql`
     (SELECT name FROM credentials WHERE credentials.id = actor_id)
   ) AS actor_name`;
 
-// Equality lets the index on (node_id, at, id) supply the order, which ANY does not.
-const buildNodeFilter = (nodeIds) =>
-  nodeIds.length === 1 ? sql`node_id = ${nodeIds[0]}` : sql`node_id = ANY(${nodeIds})`;
-
 /** Undefined `nodeIds` selects the whole organization, entries without a node included. `endAt` is exclusive. */
 export const queryEntryPage = (db, { nodeIds, actorId, kind, startAt, endAt, limit, after }) => {
   const filters = joinConditions([
-    nodeIds && buildNodeFilter(nodeIds),
+    nodeIds && matchNodes("node_id", nodeIds),
     actorId && sql`actor_id = ${actorId}`,
     kind && sql`kind = ${kind}`,
     startAt && sql`at >= ${startAt}`,
