@@ -14,8 +14,21 @@ const isDate = (text) => DATE_PATTERN.test(text) && !Number.isNaN(Date.parse(tex
 
 const isInstant = (text) => INSTANT_PATTERN.test(text) && isDate(text.slice(0, 10));
 
-const createStringField = (code, isValid) =>
-  yup.string().test({ name: code, message: code, skipAbsent: true, test: isValid });
+/** A string field with one rule: `findError(text)` returns a message, or undefined when the text is valid. */
+const createRuleField = (findError) =>
+  yup
+    .string()
+    .meta({ findError })
+    .test({
+      name: "rule",
+      skipAbsent: true,
+      test: (text, { createError }) => {
+        const message = findError(text);
+        return !message || createError({ message });
+      },
+    });
+
+const createStringField = (code, isValid) => createRuleField((text) => (isValid(text) ? undefined : code));
 
 export const idField = createStringField("invalid", (text) => ID_PATTERN.test(text)).transform((value) =>
   typeof value === "string" ? value.toLowerCase() : value,
@@ -47,18 +60,15 @@ export const instantField = createStringField("invalid_instant", isInstant);
 export const timezoneField = createStringField("invalid_timezone", isTimezone);
 
 /** A decimal string (numbers are accepted) within the inclusive bounds and with at most `scale` decimals. */
-export const createDecimalField = ({ scale, min = "0", max = "9999999" }) => {
+export const createDecimalField = ({ scale, min = "0", max = "9999999", isPositive = false }) => {
   const [minValue, maxValue] = [new Big(min), new Big(max)];
-  return yup.string().test({
-    name: "decimal",
-    skipAbsent: true,
-    test: (text, { createError }) => {
-      if (!DECIMAL_PATTERN.test(text)) return createError({ message: "invalid_number" });
-      const value = new Big(text);
-      if (value.lt(minValue)) return createError({ message: { code: "too_small", min } });
-      if (value.gt(maxValue)) return createError({ message: { code: "too_large", max } });
-      return value.round(scale).eq(value) || createError({ message: { code: "too_many_decimals", scale } });
-    },
+  return createRuleField((text) => {
+    if (!DECIMAL_PATTERN.test(text)) return "invalid_number";
+    const value = new Big(text);
+    if (value.lt(minValue)) return { code: "too_small", min };
+    if (value.gt(maxValue)) return { code: "too_large", max };
+    if (!value.round(scale).eq(value)) return { code: "too_many_decimals", scale };
+    return isPositive && Number(text) === 0 ? "must_be_positive" : undefined;
   });
 };
 
@@ -68,12 +78,7 @@ export const signedAmountField = createDecimalField({ scale: 2, min: "-999999999
 
 export const quantityField = createDecimalField({ scale: 4 });
 
-export const positiveQuantityField = quantityField.test({
-  name: "positive",
-  message: "must_be_positive",
-  skipAbsent: true,
-  test: (text) => Number(text) !== 0,
-});
+export const positiveQuantityField = createDecimalField({ scale: 4, isPositive: true });
 
 export const rateField = createDecimalField({ scale: 6 });
 

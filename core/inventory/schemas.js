@@ -18,6 +18,7 @@ import {
   timeField,
   voidSchema,
 } from "../common/fields.js";
+import { createLineListField } from "../common/lineList.js";
 import { exceedsOnHand, isQuantity, trimDecimal } from "./quantities.js";
 
 export const WASTE_REASONS = ["expired", "dropped", "overcooked", "other"];
@@ -27,7 +28,8 @@ const allowBlank = (field) => field.nullable().transform((value) => (value === "
 
 const requiredId = idField.required();
 const noteField = allowBlank(textField);
-const createLinesField = (fields) => createListField(yup.object({ itemId: requiredId, ...fields }));
+const createLinesField = (fields) => createLineListField({ itemId: requiredId, ...fields });
+const createDependentLinesField = (fields) => createListField(yup.object({ itemId: requiredId, ...fields }));
 const createStatusQuerySchema = (statuses) => pageQuerySchema.shape({ status: yup.string().oneOf(statuses) });
 
 export const restaurantQuerySchema = yup.object({ nodeId: requiredId });
@@ -157,7 +159,7 @@ export const createTransferFormSchema = (itemsById) => {
     if (!item || !isQuantity(qty) || !exceedsOnHand(qty, item)) return true;
     return createError({ message: { code: "exceeds_on_hand", onHand: trimDecimal(item.onHand), unit: item.unit } });
   });
-  return transferSchema.shape({ lines: createLinesField({ sentQty }).min(1).required() });
+  return transferSchema.shape({ lines: createDependentLinesField({ sentQty }).min(1).required() });
 };
 
 /** transferValidationSchema with the server's check against the transfer's `sentLines`. */
@@ -169,7 +171,7 @@ export const createValidationFormSchema = (sentLines) => {
       const { sentQty } = sentLines.find((line) => line.itemId === itemId);
       return createDecimalField({ scale: 4, max: trimDecimal(sentQty) }).required();
     });
-  return transferValidationSchema.shape({ lines: createLinesField({ receivedQty }).required() });
+  return transferValidationSchema.shape({ lines: createDependentLinesField({ receivedQty }).required() });
 };
 
 export const transferRejectionSchema = voidSchema.shape({ nodeId: requiredId });

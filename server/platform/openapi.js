@@ -3,7 +3,7 @@ import swagger from "@fastify/swagger";
 const JSON_TYPES = ["string", "number", "boolean", "array", "object"];
 
 /** Converts the output of yup's `describe()` to JSON Schema. */
-const convertDescription = ({ type, fields, innerType, oneOf = [], nullable }) => ({
+const convertDescription = ({ type, fields, meta, innerType = meta?.element?.describe(), oneOf = [], nullable }) => ({
   ...(JSON_TYPES.includes(type) && { type, ...(nullable && { nullable }) }),
   ...(oneOf.length > 0 && { enum: oneOf }),
   ...(type === "array" && { items: innerType ? convertDescription(innerType) : {} }),

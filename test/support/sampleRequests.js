@@ -71,7 +71,7 @@ const buildValue = (schema, name, options) => {
   const { resolveId, includeOptional } = options;
   if (schema.type === "array") {
     const length = schema.describe().tests.find((rule) => rule.name === "min")?.params.min || 1;
-    return Array.from({ length }, () => buildValue(schema.innerType, name, options));
+    return Array.from({ length }, () => buildValue(schema.innerType ?? schema.meta().element, name, options));
   }
   if (schema.type === "object") {
     const value = {};
