@@ -2,8 +2,8 @@ import { groupBy, splitIntoBatches } from "#core/common/collections.js";
 import { sumDecimals } from "#core/common/decimal.js";
 import { getBusinessDate } from "#core/common/time.js";
 import { applyCommand, needsFullHistory } from "#core/inventory/ledger/commands.js";
-import { createLedger, LEVEL_KINDS } from "#core/inventory/ledger/state.js";
-import { addDayTotals, addVarianceTotals, listMovementsSince, writeMovements } from "./queries.js";
+import { createLedger, LEVEL_KINDS, ZERO } from "#core/inventory/ledger/state.js";
+import { addDayTotals, addVarianceTotals, listMovementsSince, queueUsageChanges, writeMovements } from "./queries.js";
 
 // PostgreSQL writes one batch while the next is being calculated.
 const ITEMS_PER_BATCH = 50;
@@ -23,15 +23,18 @@ const loadHistories = async (db, itemsById, commandsByItemId) => {
   return groupBy(ranges.length > 0 ? await listMovementsSince(db, ranges) : [], (row) => row.itemId);
 };
 
-const sumByDayAndAccount = (movements) =>
-  [...groupBy(movements, ({ nodeId, date, account }) => nodeId + date + account).values()].map((group) => ({
-    nodeId: group[0].nodeId,
-    date: group[0].date,
-    account: group[0].account,
-    value: sumDecimals(group.map((movement) => movement.value)),
-    residue: sumDecimals(group.map((movement) => movement.residue)),
-    hasLevel: group.some((movement) => LEVEL_KINDS.includes(movement.kind)),
-  }));
+const sumDay = (movements) => {
+  const [{ nodeId, date }] = movements;
+  const values = { opening: ZERO, received: ZERO, transferIn: ZERO, transferOut: ZERO, waste: ZERO, variance: ZERO };
+  for (const { account, value } of movements) values[account] = values[account].plus(value);
+  const netChange = sumDecimals([...Object.values(values), ...movements.map((movement) => movement.residue)]);
+  return { nodeId, date, netChange, ...values };
+};
+
+const groupByDay = (movements) => {
+  const groupsByKey = groupBy(movements, ({ nodeId, date }) => nodeId + date);
+  return [...groupsByKey.keys()].sort().map((key) => groupsByKey.get(key));
+};
 
 /** Locks the restaurants' variance totals in id order and then their days, so that postings cannot deadlock. */
 const updateRollups = (db, movements) => {
@@ -40,7 +43,10 @@ const updateRollups = (db, movements) => {
   for (const nodeId of [...variancesByNodeId.keys()].sort()) {
     addVarianceTotals(db, nodeId, variancesByNodeId.get(nodeId));
   }
-  addDayTotals(db, sumByDayAndAccount(movements));
+  const days = groupByDay(movements);
+  addDayTotals(db, days.map(sumDay));
+  const levelMovements = days.flatMap((group) => group.find(({ kind }) => LEVEL_KINDS.includes(kind)) ?? []);
+  if (levelMovements.length > 0) queueUsageChanges(db, levelMovements);
 };
 
 /** Applies `commands` to the ledgers of the locked items and writes the result. Returns `{ entries, movements }`. */

@@ -1,4 +1,5 @@
 import sql from "sql-template-tag";
+import { selectRows } from "#server/platform/columns.js";
 import { matchIds } from "#server/platform/rows.js";
 
 /** Locks the items in id order, which keeps concurrent postings from deadlocking. */
@@ -20,20 +21,45 @@ export const listMovementsSince = (db, ranges) =>
     ) movement
     ORDER BY movement.id`);
 
+const MOVEMENT_TYPES = {
+  nodeId: "uuid",
+  itemId: "uuid",
+  at: "timestamptz",
+  date: "date",
+  sequence: "integer",
+  entrySequence: "integer",
+  kind: "text",
+  role: "text",
+  account: "text",
+  sourceId: "uuid",
+  level: "numeric",
+  qty: "numeric",
+  unitCost: "numeric",
+  value: "numeric",
+  residue: "numeric",
+};
+
+const STATE_TYPES = {
+  itemId: "uuid",
+  onHand: "numeric",
+  openingCost: "numeric",
+  unitCost: "numeric",
+  purchaseCost: "numeric",
+  lastSequence: "integer",
+  baselineSequence: "integer",
+  lastMovedAt: "timestamptz",
+  lastCountAt: "timestamptz",
+  needsRecount: "boolean",
+};
+
 /** Appends `movements` and stores the item `states`. The look-up of a state is linear, so pass a bounded batch. */
 export const writeMovements = (db, { movements, states }) =>
   db.executeDeferred(sql`
     WITH posted AS (
       INSERT INTO stock_movements (node_id, item_id, at, date, sequence, entry_sequence, kind, role, account,
         source_id, level, qty, unit_cost, value, residue)
-      SELECT * FROM json_to_recordset(${JSON.stringify(movements)}) AS movement("nodeId" uuid, "itemId" uuid,
-        at timestamptz, date date, sequence integer, "entrySequence" integer, kind text, role text, account text,
-        "sourceId" uuid, level numeric, qty numeric, "unitCost" numeric, value numeric, residue numeric)
-    ), states AS MATERIALIZED (
-      SELECT * FROM json_to_recordset(${JSON.stringify(states)}) AS state("itemId" uuid, "onHand" numeric,
-        "openingCost" numeric, "unitCost" numeric, "purchaseCost" numeric, "lastSequence" integer,
-        "baselineSequence" integer, "lastMovedAt" timestamptz, "lastCountAt" timestamptz, "needsRecount" boolean)
-    )
+      ${selectRows(movements, MOVEMENT_TYPES)}
+    ), states AS MATERIALIZED (${selectRows(states, STATE_TYPES)})
     -- A look-up instead of a join, whose plan scans all items per state while the table has no statistics.
     UPDATE items SET (on_hand, opening_cost, unit_cost, purchase_cost, last_sequence, baseline_sequence, last_moved_at,
       last_count_at, needs_recount) = (
@@ -42,26 +68,20 @@ export const writeMovements = (db, { movements, states }) =>
       FROM states WHERE "itemId" = items.id LIMIT 1)
     WHERE id = ANY(ARRAY(SELECT "itemId" FROM states))`);
 
-/** Adds `totals` (`{ nodeId, date, account, value, residue, hasLevel }`) to stock_days and outdates cached usage. */
+/** Outdates the cached usage of each `{ nodeId, date }` from that date on. */
+export const queueUsageChanges = (db, days) =>
+  db.executeDeferred(
+    sql`INSERT INTO usage_changes (node_id, date) ${selectRows(days, { nodeId: "uuid", date: "date" })}`,
+  );
+
+/** Adds `totals` (`{ nodeId, date, netChange }` and a value per account) to stock_days, in the given order. */
 export const addDayTotals = (db, totals) =>
   db.executeDeferred(sql`
-    WITH posted AS (
-      SELECT * FROM json_to_recordset(${JSON.stringify(totals)}) AS total("nodeId" uuid, date date, account text,
-        value numeric, residue numeric, "hasLevel" boolean)
-    ), changes AS (
-      INSERT INTO usage_changes (node_id, date) SELECT "nodeId", date FROM posted WHERE "hasLevel"
-    )
     INSERT INTO stock_days AS day (node_id, date, opening, received, transfer_in, transfer_out, waste, variance,
       net_change)
-    SELECT "nodeId", date,
-      coalesce(sum(value) FILTER (WHERE account = 'opening'), 0),
-      coalesce(sum(value) FILTER (WHERE account = 'received'), 0),
-      coalesce(sum(value) FILTER (WHERE account = 'transferIn'), 0),
-      coalesce(sum(value) FILTER (WHERE account = 'transferOut'), 0),
-      coalesce(sum(value) FILTER (WHERE account = 'waste'), 0),
-      coalesce(sum(value) FILTER (WHERE account = 'variance'), 0),
-      sum(value + residue)
-    FROM posted GROUP BY "nodeId", date ORDER BY "nodeId", date
+    SELECT * FROM json_to_recordset(${JSON.stringify(totals)}) AS total("nodeId" uuid, date date, opening numeric,
+      received numeric, "transferIn" numeric, "transferOut" numeric, waste numeric, variance numeric,
+      "netChange" numeric)
     ON CONFLICT (node_id, date) DO UPDATE SET
       opening = day.opening + excluded.opening, received = day.received + excluded.received,
       transfer_in = day.transfer_in + excluded.transfer_in, transfer_out = day.transfer_out + excluded.transfer_out,
@@ -75,13 +95,10 @@ export const selectVarianceTotals = (nodeId, date) => sql`
 
 /** Adds one restaurant's `movements` to the running totals of their dates and of all later ones. */
 export const addVarianceTotals = (db, nodeId, movements) => {
-  const lines = movements.map(({ itemId, date, qty, value }) => ({ itemId, date, qty, value }));
   // A statement of its own, so that the next one sees the totals that the lock's previous holder wrote.
   db.executeDeferred(sql`SELECT pg_advisory_xact_lock(hashtextextended('variance:' || ${nodeId}, 0))`);
   db.executeDeferred(sql`
-    WITH posted AS (
-      SELECT * FROM json_to_recordset(${JSON.stringify(lines)}) AS line("itemId" uuid, date date, qty numeric, value numeric)
-    )
+    WITH posted AS (${selectRows(movements, { itemId: "uuid", date: "date", qty: "numeric", value: "numeric" })})
     INSERT INTO stock_variance_totals (node_id, date, items)
     SELECT ${nodeId}, day.date, ARRAY(
       SELECT (item_id, round(sum(qty), 4), round(sum(value), 2))::item_variance FROM (
