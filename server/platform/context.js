@@ -1,23 +1,10 @@
 import sql from "sql-template-tag";
-import { hasPermission, PERMISSIONS } from "#core/organization/permissions.js";
-import { hashText } from "./credentials.js";
+import { hasPermission } from "#core/organization/permissions.js";
+import { CALLER_NOT_CONFIRMED, identifyCaller } from "./callers.js";
 import { createEffects } from "./effects.js";
 import { createProblem } from "./problems.js";
 import { createScope, loadTree } from "./scope.js";
 import { beginTransaction } from "./transaction.js";
-
-const SYSTEM_CALLER = { kind: "system", permissions: PERMISSIONS };
-const ANONYMOUS_CALLER = { kind: "anonymous", permissions: [] };
-
-/** Returns `{ caller, storedRequest }`. The latter is the caller's earlier request with `idempotencyKey`, or null. */
-const identifyCaller = async (db, { token, orgId, idempotencyKey }, now) => {
-  if (!token) return { caller: { ...(orgId ? SYSTEM_CALLER : ANONYMOUS_CALLER) }, storedRequest: null };
-  const row = await db.queryRow(sql`
-    SELECT caller, lock_idempotency_key(caller, ${idempotencyKey}) AS stored_request
-    FROM authenticate_token(${hashText(token)}, ${now}) AS caller`);
-  if (!row.caller) throw createProblem("not_signed_in");
-  return row;
-};
 
 const createContext = ({ services, db, caller, storedRequest, now, effects }) => {
   const context = {
@@ -47,15 +34,16 @@ const createContext = ({ services, db, caller, storedRequest, now, effects }) =>
 /**
  * Runs `action(context)` in one transaction under row-level security and returns its result.
  * `identity` is `{ token, idempotencyKey }` for a bearer, `{ orgId }` for background work, or `{}` for a public request.
+ * When a cached caller proves outdated, `action` runs again. Its first run has then read and written nothing.
  */
-export const runInContext = async (services, identity, action) => {
+export const runInContext = async (services, identity, action, { useCache = true } = {}) => {
   const client = await services.pool.connect();
   const effects = createEffects();
-  const { db, commit, rollBack } = beginTransaction(client);
+  const { db, commit, rollBack, hasFailedWith } = beginTransaction(client);
   let result;
   try {
     const now = services.clock.now();
-    const { caller, storedRequest } = await identifyCaller(db, identity, now);
+    const { caller, storedRequest } = await identifyCaller(db, identity, { now, useCache });
     const context = createContext({ services, db, caller, storedRequest, now, effects });
     if (identity.orgId) context.bindOrganization(identity.orgId);
     if (identity.orgId || caller.orgId) await context.loadScope(caller.treeVersion);
@@ -68,7 +56,8 @@ export const runInContext = async (services, identity, action) => {
       () => client.release(),
       (rollbackError) => client.release(rollbackError),
     );
-    throw error;
+    if (!(await hasFailedWith(CALLER_NOT_CONFIRMED))) throw error;
+    return runInContext(services, identity, action, { useCache: false });
   }
   for (const callback of effects.commitCallbacks) await callback();
   return result;

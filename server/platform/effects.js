@@ -1,5 +1,7 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { splitIntoBatches } from "#core/common/collections.js";
+import { getActorId } from "./callers.js";
+import { buildInsert } from "./rows.js";
 
 // A NOTIFY payload holds under 8,000 bytes, so long id lists are split over several events.
 const IDS_PER_EVENT = 100;
@@ -43,15 +45,20 @@ export const createEffects = () => {
 
   const writeEffects = ({ db, caller, organization, now, idempotency }) => {
     if (entries.length === 0 && events.length === 0 && !idempotency) return;
-    const actorId = caller.userId ?? caller.credentialId;
+    const actorId = getActorId(caller);
     const payloads = new Set(events.map((event) => JSON.stringify({ orgId: organization.id, ...event })));
     const entriesJson = JSON.stringify(
       entries.map((entry) => ({ actorId, actorKind: caller.kind, at: now, ...entry })),
     );
-    const { callerId, key, requestHash, response } = idempotency ?? {};
-    db.executeDeferred(
-      sql`SELECT flush_effects(${entriesJson}, ${[...payloads]}, ${callerId}, ${key}, ${requestHash}, ${response})`,
-    );
+    db.executeDeferred(sql`
+      WITH ${idempotency ? sql`stored_request AS (${buildInsert("idempotency_keys", idempotency)}),` : empty}
+      audited AS (
+        INSERT INTO audit_entries (node_id, actor_id, actor_kind, at, kind, action, record_id, label, reason, before,
+          after)
+        SELECT * FROM json_to_recordset(${entriesJson}) AS entry("nodeId" uuid, "actorId" uuid, "actorKind" text,
+          at timestamptz, kind text, action text, "recordId" uuid, label text, reason text, before json, after json)
+      )
+      SELECT pg_notify('trivet_events', unnest(${[...payloads]}::text[]))`);
   };
 
   return { methods, commitCallbacks, writeEffects };

@@ -1,3 +1,4 @@
+import { getActorId } from "./callers.js";
 import { signText } from "./credentials.js";
 import { createFieldProblem, defineProblems, Problem } from "./problems.js";
 
@@ -8,9 +9,9 @@ const createKeyProblem = defineProblems({
 });
 
 // `sentAt` is the device clock at each attempt, so it differs between retries of one request.
-const hashRequest = (config, { method, url, body }) => {
+const serializeRequest = ({ method, url, body }) => {
   const { sentAt, ...stableBody } = body ?? {};
-  return signText(config, JSON.stringify([method, url, stableBody]));
+  return JSON.stringify([method, url, stableBody]);
 };
 
 export const readIdempotencyKey = ({ method, headers }) => (method === "GET" ? undefined : headers["idempotency-key"]);
@@ -24,16 +25,19 @@ export const runIdempotently = async (context, { key, request }, action) => {
   if (!key || !caller.orgId) return action();
   if (key.length > MAX_KEY_LENGTH) throw createFieldProblem("Idempotency-Key", "too_long", { max: MAX_KEY_LENGTH });
 
-  const requestHash = hashRequest(services.config, request);
+  const requestText = serializeRequest(request);
+  const hashRequest = () => signText(services.config, requestText);
   if (storedRequest) {
-    if (storedRequest.requestHash !== requestHash) throw createKeyProblem("idempotency_key_reused");
+    if (storedRequest.requestHash !== hashRequest()) throw createKeyProblem("idempotency_key_reused");
     return storedRequest.response;
   }
 
   const response = await action();
   if (!(response.result instanceof Problem)) {
-    const callerId = caller.userId ?? caller.credentialId;
-    context.idempotency = { callerId, key, requestHash, response: JSON.stringify(response) };
+    const resultJson = JSON.stringify(response.result);
+    const responseJson = `{"topics":${JSON.stringify(response.topics)}${resultJson ? `,"result":${resultJson}` : ""}}`;
+    context.idempotency = { callerId: getActorId(caller), key, requestHash: hashRequest(), response: responseJson };
+    if (typeof response.result === "object") return { resultJson, ...response };
   }
   return response;
 };

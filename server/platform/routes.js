@@ -69,7 +69,7 @@ const createRequestHandler = (services, route) => async (request, reply) => {
   }
 
   const key = route.idempotent === false ? undefined : readIdempotencyKey(request);
-  const { result, topics } = await runAsCaller((context) => {
+  const { result, resultJson, topics } = await runAsCaller((context) => {
     const input = { prepared, request, reply, ...parseRequest(route, request) };
     const runHandler = async () => ({
       result: await route.handler(context, input),
@@ -79,7 +79,8 @@ const createRequestHandler = (services, route) => async (request, reply) => {
   }, key);
   if (result instanceof Problem) throw result;
   if (topics.length > 0) reply.header("trivet-changed", topics.join());
-  return reply.code(route.status ?? (result === undefined ? 204 : reply.statusCode)).send(result);
+  if (resultJson) reply.type("application/json");
+  return reply.code(route.status ?? (result === undefined ? 204 : reply.statusCode)).send(resultJson ?? result);
 };
 
 /** Makes any route without a valid declaration stop the start, and lists the declarations in `app.routeTable`. */

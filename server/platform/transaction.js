@@ -75,5 +75,10 @@ export const beginTransaction = (client) => {
       isEnded = true;
       return client.query("ROLLBACK");
     },
+    /** Whether the SQLSTATE `code` aborted the transaction, also when the action threw before it could notice. */
+    hasFailedWith: async (code) => {
+      await Promise.all(deferredResults);
+      return firstError?.code === code;
+    },
   };
 };
