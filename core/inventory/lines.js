@@ -34,10 +34,10 @@ export const calculatePriceRise = (previousCost, unitCost) => {
 export const valueTransferLine = (line) => {
   const { sentQty, receivedQty, unitCost } = line;
   const value = calculateLineValue(sentQty, unitCost);
-  if (receivedQty === null) return { ...line, value };
+  if (receivedQty === null) return Object.assign({}, line, { value });
   // The loss is a difference of rounded values, so that sent value = received value + loss to the cent.
   const lossValue = roundAmount(new Big(value).minus(calculateLineValue(receivedQty, unitCost)));
-  return { ...line, value, lossQty: roundQuantity(new Big(sentQty).minus(receivedQty)), lossValue };
+  return Object.assign({}, line, { value, lossQty: roundQuantity(new Big(sentQty).minus(receivedQty)), lossValue });
 };
 
 /** Returns the valued `lines` of a transfer with their `total` and `lossValue`. */

@@ -29,6 +29,21 @@ test("of two simultaneous transfers that together exceed the stock, one is refus
   ]);
 });
 
+test("sending and validating answer with the transfer as it reads back", async () => {
+  const { sender, receiver, sendQty } = await createRestaurantPair();
+  const sent = await sendQty(5);
+  assert.deepEqual(sent, await sender.get(`/transfers/${sent.id}`));
+
+  assert.deepEqual(await receiver.validateTransfer(sent, 4), await sender.get(`/transfers/${sent.id}`));
+});
+
+test("a refused transfer sends no notice", async () => {
+  const { receiver, sendQty } = await createRestaurantPair();
+  await assert.rejects(sendQty(9), { status: 422 });
+
+  assert.deepEqual((await receiver.get("/notices")).data, []);
+});
+
 test("two lines of one item are checked as their sum", async () => {
   const { sender, receiver, item } = await createRestaurantPair();
   const line = { itemId: item.id, sentQty: 4 };

@@ -4,7 +4,7 @@ import { mergeQuantityLines, valueTransfer } from "#core/inventory/lines.js";
 import { exceedsOnHand } from "#core/inventory/quantities.js";
 import { resolveNotices, sendNotice } from "#server/modules/inbox/service.js";
 import { createFieldProblem, createProblem, requireFound } from "#server/platform/problems.js";
-import { insertRow } from "#server/platform/rows.js";
+import { buildInsert } from "#server/platform/rows.js";
 import { lockActiveItems, lockAndPostStock, postStock } from "../ledger/service.js";
 import { createInventoryProblem } from "../problems.js";
 import { queryTransferPage } from "./queries.js";
@@ -37,35 +37,59 @@ const createShortageProblem = ({ source, item, sentQty, lineIndex }) => {
   });
 };
 
-/** Takes the stock out of the source at once, under its items' locks, and tells the receiver. */
-const sendTransfer = async (context, { id = randomUUID(), lines: inputLines, ...values }) => {
+/** Takes the stock out of `source` under its items' locks. Returns one line per item, with its cost. */
+const postSentLines = async (context, { id, source, inputLines }) => {
+  const itemsById = await lockActiveItems(context, source.id, inputLines);
+  const lines = mergeQuantityLines(inputLines, "sentQty").map(({ itemId, sentQty }) => {
+    const item = itemsById.get(itemId);
+    if (exceedsOnHand(sentQty, item)) {
+      const lineIndex = inputLines.findLastIndex((line) => line.itemId === itemId);
+      throw createShortageProblem({ source, item, sentQty, lineIndex });
+    }
+    return { itemId, name: item.name, unit: item.unit, sentQty, receivedQty: null, unitCost: item.unitCost };
+  });
+  const command = { action: "post", kind: "transferOut", sourceId: id, at: context.now };
+  const commands = lines.map(({ itemId, sentQty }) => ({ itemId, qty: sentQty, ...command }));
+  await postStock(context, itemsById, commands);
+  return lines;
+};
+
+/** Takes the stock out of the source at once, and tells the receiver. */
+const sendTransfer = async (context, { id = randomUUID(), fromNodeId, toNodeId, note = null, lines: inputLines }) => {
   const { db, now, caller } = context;
-  const source = context.scope.requireRestaurant(values.fromNodeId);
-  const destination = requireFound(context.tree.nodesById.get(values.toNodeId));
+  const source = context.scope.requireRestaurant(fromNodeId);
+  const destination = requireFound(context.tree.nodesById.get(toNodeId));
   if (!isActiveRestaurant(destination)) throw createProblem("restaurant_required");
   if (destination.id === source.id) throw createFieldProblem("toNodeId", "same_restaurant");
 
-  const itemsById = await lockActiveItems(context, source.id, inputLines);
-  const { lines, total } = valueTransfer(
-    mergeQuantityLines(inputLines, "sentQty").map(({ itemId, sentQty }) => {
-      const item = itemsById.get(itemId);
-      if (exceedsOnHand(sentQty, item)) {
-        const lineIndex = inputLines.findLastIndex((line) => line.itemId === itemId);
-        throw createShortageProblem({ source, item, sentQty, lineIndex });
-      }
-      return { itemId, name: item.name, unit: item.unit, sentQty, receivedQty: null, unitCost: item.unitCost };
+  const [lines] = await Promise.all([
+    postSentLines(context, { id, source, inputLines }),
+    sendNotice(context, {
+      kind: "transferPending",
+      params: { restaurant: source.name, destination: destination.name },
+      link: getTransferLink({ id }),
+      nodeId: destination.id,
+      recordId: id,
     }),
-  );
-  const record = { ...values, id, lines: JSON.stringify(lines), total, createdBy: caller.userId, createdAt: now };
-  const command = { action: "post", kind: "transferOut", sourceId: id, at: now };
-  const commands = lines.map(({ itemId, sentQty }) => ({ itemId, qty: sentQty, ...command }));
-  const notice = { kind: "transferPending", params: { restaurant: source.name, destination: destination.name } };
-  const [row] = await Promise.all([
-    insertRow(db, "transfers", record),
-    sendNotice(context, { ...notice, link: getTransferLink(record), nodeId: destination.id, recordId: id }),
-    postStock(context, itemsById, commands),
   ]);
-  const after = presentTransfer(context, { ...row, createdByName: caller.displayName, validatedByName: null });
+  const row = {
+    id,
+    fromNodeId,
+    toNodeId,
+    status: "pending",
+    note,
+    createdBy: caller.userId,
+    createdAt: now,
+    validatedBy: null,
+    settledAt: null,
+    settledDate: null,
+    rejectReason: null,
+    voidedAt: null,
+    voidReason: null,
+    ...valueTransfer(lines),
+  };
+  db.executeDeferred(buildInsert("transfers", { ...row, lines: JSON.stringify(row.lines) }));
+  const after = presentTransfer(context, { createdByName: caller.displayName, validatedByName: null, ...row });
   return recordTransferChange(context, { action: "create", nodeId: source.id, after });
 };
 

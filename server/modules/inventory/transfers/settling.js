@@ -20,27 +20,31 @@ const lockIncomingTransfer = async (context, id, nodeId) => {
   return requireStatus(transfer, "pending");
 };
 
+const notifySender = (context, transfer) => {
+  const hasLoss = transfer.lines.some((line) => Number(line.lossQty) > 0);
+  return sendNotice(context, {
+    kind: "transferSettled",
+    params: { restaurant: transfer.toNodeName, context: hasLoss ? "short" : transfer.status },
+    link: getTransferLink(transfer),
+    nodeId: transfer.fromNodeId,
+    recordId: transfer.id,
+    userIds: [transfer.createdBy],
+  });
+};
+
 const settleTransfer = async (context, action, before, values) => {
   const { now, caller, tree } = context;
   const settledDate = getBusinessDate(now, tree.nodesById.get(before.fromNodeId));
   const settled = updateTransfer(context, before, {
-    ...values,
     validatedBy: caller.userId,
     settledAt: now,
     settledDate,
+    ...values,
   });
-  await resolveNotices(context, { kind: "transferPending", recordId: before.id });
-  if (before.createdBy !== caller.userId) {
-    const hasLoss = settled.lines.some((line) => Number(line.lossQty) > 0);
-    await sendNotice(context, {
-      kind: "transferSettled",
-      params: { restaurant: before.toNodeName, context: hasLoss ? "short" : settled.status },
-      link: getTransferLink(before),
-      nodeId: before.fromNodeId,
-      recordId: before.id,
-      userIds: [before.createdBy],
-    });
-  }
+  await Promise.all([
+    resolveNotices(context, { kind: "transferPending", recordId: before.id }),
+    before.createdBy !== caller.userId && notifySender(context, settled),
+  ]);
   const after = { ...settled, validatedByName: caller.displayName };
   return recordTransferChange(context, { action, nodeId: before.toNodeId, before, after, reason: values.rejectReason });
 };
@@ -60,9 +64,10 @@ const applyReceivedQuantities = (transfer, inputLines) => {
   return transfer.lines.map((line) => ({ ...line, receivedQty: receivedLines.get(line.itemId).receivedQty }));
 };
 
-/** Maps the sender's `itemIds` to the ids of the same items at restaurant `nodeId`, created where missing. */
-const ensureCounterparts = async (context, nodeId, itemIds) => {
-  let pairs = await listCounterparts(context.db, nodeId, itemIds);
+/** Maps the sender's items to the same items at restaurant `nodeId`. Those missing from `knownPairs` are created. */
+const ensureCounterparts = async (context, nodeId, knownPairs) => {
+  const itemIds = knownPairs.map(getItemId);
+  let pairs = knownPairs;
   if (pairs.some((pair) => !pair.toItemId)) {
     await insertMissingItems(context.db, nodeId, itemIds);
     pairs = await listCounterparts(context.db, nodeId, itemIds);
@@ -73,11 +78,15 @@ const ensureCounterparts = async (context, nodeId, itemIds) => {
 
 /** Adds what arrived to the receiver's stock at the sender's cost. The shortfall already left the sender's stock. */
 export const validateTransfer = async (context, id, { nodeId, lines: inputLines }) => {
-  const transfer = await lockIncomingTransfer(context, id, nodeId);
+  const arrivedItemIds = inputLines.filter((line) => Number(line.receivedQty) > 0).map(getItemId);
+  const [transfer, pairs] = await Promise.all([
+    lockIncomingTransfer(context, id, nodeId),
+    listCounterparts(context.db, nodeId, arrivedItemIds),
+  ]);
   context.scope.requireRestaurant(nodeId);
   const receivedLines = applyReceivedQuantities(transfer, inputLines);
   const arrivedLines = receivedLines.filter((line) => Number(line.receivedQty) > 0);
-  const toItemIds = await ensureCounterparts(context, nodeId, arrivedLines.map(getItemId));
+  const toItemIds = await ensureCounterparts(context, nodeId, pairs);
   const commands = arrivedLines.map(({ itemId, receivedQty, unitCost }) => ({
     action: "post",
     kind: "transferIn",
@@ -87,11 +96,14 @@ export const validateTransfer = async (context, id, { nodeId, lines: inputLines 
     unitCost,
     at: context.now,
   }));
-  await postStock(context, await lockActiveItems(context, nodeId, commands), commands);
 
   const lines = receivedLines.map((line) => ({ toItemId: toItemIds.get(line.itemId) ?? null, ...line }));
   const action = transfer.createdBy === context.caller.userId ? "validateOwn" : "validate";
-  return settleTransfer(context, action, transfer, { status: "completed", ...valueTransfer(lines) });
+  const [, settled] = await Promise.all([
+    lockActiveItems(context, nodeId, commands).then((itemsById) => postStock(context, itemsById, commands)),
+    settleTransfer(context, action, transfer, { status: "completed", ...valueTransfer(lines) }),
+  ]);
+  return settled;
 };
 
 /** Returns the stock to the sender as of now. */
