@@ -12,12 +12,15 @@ const createOwnEmployee = async (context, nodeId) => {
   const { userId, displayName, email } = context.caller;
   const values = { userId, name: displayName, email, nodeId: restaurant.id };
   const after = await insertOwnEmployee(context.db, { ...values, hireDate: getHomeDate(context, values) });
-  return after ? recordEmployeeChange(context, "create", { after }) : lockEmployeeByUserId(context.db, userId);
+  return after ? recordEmployeeChange(context, "create", { after }) : lockExistingOwnEmployee(context);
 };
+
+/** Locks and returns the caller's employee row, or returns undefined. */
+export const lockExistingOwnEmployee = ({ db, caller }) => lockEmployeeByUserId(db, caller.userId);
 
 /** Locks the caller's employee row. A missing one is created at `nodeId`, or at the first restaurant in scope. */
 export const lockOwnEmployee = async (context, nodeId) =>
-  (await lockEmployeeByUserId(context.db, context.caller.userId)) ?? createOwnEmployee(context, nodeId);
+  (await lockExistingOwnEmployee(context)) ?? createOwnEmployee(context, nodeId);
 
 /** A user with no employee record gets `id: null`. */
 export const readOwnEmployee = async (context) => {

@@ -9,7 +9,8 @@ import { listPublishedShifts } from "../../schedule/shifts/service.js";
 import { createTimeClockProblem } from "../problems.js";
 import { hasPunchAtNode } from "../punches/queries.js";
 import { attachSpans } from "../spans/service.js";
-import { recordQueuedPunches } from "../sync/service.js";
+import { getSyncRange, recordQueuedPunches } from "../sync/service.js";
+import { loadTimeline } from "../timeline/service.js";
 import { selectRoster } from "./queries.js";
 
 const NEXT_SHIFT_COUNT = 3;
@@ -71,11 +72,9 @@ export const syncKioskPunches = async (context, { sentAt, ...request }) => {
   } else if (!(await hasPunchAtNode(context.db, { employeeId: employee.id, nodeId: restaurant.id }))) {
     throw createProblem("out_of_scope");
   }
-  const { data } = await recordQueuedPunches(context, employee, {
-    punches: request.punches.map((punch) => ({ ...punch, nodeId: restaurant.id })),
-    sentAt,
-    source: "kiosk",
-    heldReason,
-  });
+  const punches = request.punches.map((punch) => ({ ...punch, nodeId: restaurant.id }));
+  const timeline = await loadTimeline(context, employee, getSyncRange(context, { punches, sentAt }));
+  const batch = { punches, sentAt, source: "kiosk", heldReason };
+  const { data } = await recordQueuedPunches(context, { employee, timeline }, batch);
   return { data: data.map(({ id, heldReason }) => ({ id, heldReason })) };
 };

@@ -4,9 +4,9 @@ import { isPunchCounted } from "#core/time-clock/spans.js";
 import { requireFound } from "#server/platform/problems.js";
 import { findRow } from "#server/platform/rows.js";
 import { requireActiveEmployee } from "../../people/employment/service.js";
-import { findOwnEmployee, lockOwnEmployee } from "../../people/self/service.js";
+import { findOwnEmployee } from "../../people/self/service.js";
 import { createTimeClockProblem } from "../problems.js";
-import { loadTimeline } from "../timeline/service.js";
+import { lockOwnTimeline } from "../timeline/service.js";
 import { queryPunchPage, selectEmployeePunches, selectOpenPunchIds, selectOwnPunches } from "./queries.js";
 import { buildPunch, presentPunch, recordPunchChange } from "./records.js";
 
@@ -25,9 +25,8 @@ export const recordOwnPunch = async (context, { id, nodeId, type }) => {
   context.requirePermission("time.punch");
   const { now } = context;
   const restaurant = context.scope.requireRestaurant(nodeId);
-  const employee = await lockOwnEmployee(context, nodeId);
+  const { employee, timeline } = await lockOwnTimeline(context, nodeId, { times: [now] });
   await requireActiveEmployee(context, employee);
-  const timeline = await loadTimeline(context, employee, { times: [now] });
 
   // A device whose clock is ahead, within the tolerance, can have dated the previous punch after `now`.
   const lastPunch = timeline.listPunches().findLast((punch) => punch.at - now <= LIMITS.clockToleranceMs);

@@ -4,10 +4,9 @@ import { resolveDeviceTime } from "#core/time-clock/deviceTime.js";
 import { sortPunches } from "#core/time-clock/spans.js";
 import { createFieldProblem } from "#server/platform/problems.js";
 import { sendNotice } from "../../inbox/service.js";
-import { lockOwnEmployee } from "../../people/self/service.js";
 import { selectPunchesById } from "../punches/queries.js";
 import { buildPunch, presentPunch, recordPunchChange } from "../punches/records.js";
-import { loadTimeline } from "../timeline/service.js";
+import { lockOwnTimeline } from "../timeline/service.js";
 
 /** Adds `punches` to `timeline` and returns null, or returns the reason for holding them. */
 const tryAcceptPunches = (timeline, punches) => {
@@ -45,21 +44,27 @@ const requirePunchRestaurant = ({ scope }, nodeId, at) => {
   return node.type === "restaurant" && node.voidedAt > at ? node : scope.requireRestaurant(nodeId);
 };
 
+const resolvePunchTime = ({ now }, at, sentAt) =>
+  resolveDeviceTime({ deviceAt: new Date(at), sentAt: new Date(sentAt), now });
+
+/** Returns the range of the timeline that recordQueuedPunches needs. */
+export const getSyncRange = (context, { punches, sentAt }) => ({
+  times: punches.map(({ at }) => resolvePunchTime(context, at, sentAt).at),
+  punchIds: punches.map((punch) => punch.id),
+});
+
 /**
- * Stores the queued punches of `employee`, whose row must be locked. An id that is already stored is left as it is.
+ * Stores queued punches on the `timeline` of `employee`. An id that is already stored is left as it is.
  * `heldReason` holds all of them. Returns `{ data }` in the order of `punches`.
  */
-export const recordQueuedPunches = async (context, employee, { punches, sentAt, source, heldReason }) => {
+export const recordQueuedPunches = async (context, { employee, timeline }, { punches, sentAt, source, heldReason }) => {
   const receivedPunches = punches.map(({ id, nodeId, type, at }) => {
-    const deviceAt = new Date(at);
-    const time = resolveDeviceTime({ deviceAt, sentAt: new Date(sentAt), now: context.now });
+    const time = resolvePunchTime(context, at, sentAt);
     const restaurant = requirePunchRestaurant(context, nodeId, time.at);
-    const punch = buildPunch(context, { employee, restaurant }, { id, type, source, deviceAt, ...time });
+    const punch = buildPunch(context, { employee, restaurant }, { id, type, source, deviceAt: new Date(at), ...time });
     const isAfterTermination = employee.status === "terminated" && punch.date >= employee.terminationDate;
     return { ...punch, heldReason: heldReason ?? (isAfterTermination ? "terminated" : null) };
   });
-  const punchIds = punches.map((punch) => punch.id);
-  const timeline = await loadTimeline(context, employee, { times: receivedPunches.map(({ at }) => at), punchIds });
   const repeatedRows = await loadRepeatedPunches(context, employee, timeline.existingIds);
 
   const newPunches = [...indexBy(receivedPunches).values()].filter(({ id }) => !timeline.existingIds.includes(id));
@@ -72,11 +77,11 @@ export const recordQueuedPunches = async (context, employee, { punches, sentAt, 
   for (const row of firstHeldRows.values()) await notifyOfHeldPunch(context, employee, row);
 
   const rowsById = indexBy([...repeatedRows, ...rows]);
-  return { data: punchIds.map((id) => presentPunch(rowsById.get(id))) };
+  return { data: punches.map(({ id }) => presentPunch(rowsById.get(id))) };
 };
 
 export const syncOwnPunches = async (context, { punches, sentAt }) => {
   if (punches.length === 0) return { data: [] };
-  const employee = await lockOwnEmployee(context, punches[0].nodeId);
-  return recordQueuedPunches(context, employee, { punches, sentAt, source: "app" });
+  const target = await lockOwnTimeline(context, punches[0].nodeId, getSyncRange(context, { punches, sentAt }));
+  return recordQueuedPunches(context, target, { punches, sentAt, source: "app" });
 };

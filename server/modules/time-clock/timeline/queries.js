@@ -1,24 +1,35 @@
 import sql from "sql-template-tag";
-import { matchIds } from "#server/platform/rows.js";
+import { buildInsert, matchIds } from "#server/platform/rows.js";
 import { buildRevisionUpsert } from "../revisions/queries.js";
 
+const parsePunch = (text) => {
+  const [id, nodeId, type, at, date, dayStart, timezone] = text.split(" ");
+  return { id, nodeId, type, at: Number(at), date, dayStart, timezone };
+};
+
+/** Selects the id of the user's employee, for selectTimeline. */
+export const selectEmployeeId = (userId) => sql`(SELECT id FROM employees WHERE user_id = ${userId})`;
+
 /** Reads in one round trip all that a change to an employee's punches is checked against. */
-export const selectTimeline = (db, { employeeId, start, end, punchIds }) =>
-  db.queryRow(sql`
+export const selectTimeline = async (db, { employeeId, start, end, punchIds }) => {
+  const existingIds =
+    punchIds.length > 0 ? sql`ARRAY(SELECT id FROM punches WHERE ${matchIds("id", punchIds)})` : sql`'{}'::uuid[]`;
+  const { packedPunches, ...timeline } = await db.queryRow(sql`
     SELECT
-      (SELECT coalesce(json_agg(punch), '[]') FROM (
-        SELECT id, node_id AS "nodeId", type, (date_part('epoch', at) * 1000)::bigint AS at, date,
-          day_start AS "dayStart", timezone
+      (SELECT string_agg(punch, ',') FROM (
+        SELECT concat_ws(' ', id, node_id, type, (date_part('epoch', at) * 1000)::bigint, date, day_start, timezone)
         FROM punches
         WHERE employee_id = ${employeeId} AND at BETWEEN ${start} AND ${end} AND NOT held AND voided_at IS NULL
-        ORDER BY punches.at, seq
-      ) AS punch) AS punches,
+        ORDER BY at, seq
+      ) AS ordered_punches(punch)) AS packed_punches,
       lock_closed_periods(${start.toISOString().slice(0, 10)}) AS closed_periods,
       (SELECT coalesce(json_agg(json_build_object('nodeId', open_node_id, 'date', open_date)), '[]')
         FROM closed_workweeks
         WHERE employee_id = ${employeeId} AND week_start BETWEEN ${start} AND ${end} AND open_date IS NOT NULL
       ) AS adjustment_days,
-      ARRAY(SELECT id FROM punches WHERE ${matchIds("id", punchIds)}) AS existing_ids`);
+      ${existingIds} AS existing_ids`);
+  return { punches: packedPunches?.split(",").map(parsePunch) ?? [], ...timeline };
+};
 
 const buildPunchRows = (punches) => sql`
   json_to_recordset(${JSON.stringify(punches)}) AS input(
@@ -30,12 +41,17 @@ const buildRevisions = (days) =>
   buildRevisionUpsert(sql`
     SELECT "nodeId" AS node_id, date FROM json_to_recordset(${JSON.stringify(days)}) AS day("nodeId" uuid, date date)`);
 
-export const insertPunches = (db, punches, revisedDays) =>
-  db.executeDeferred(sql`
-    WITH revisions AS (${buildRevisions(revisedDays)})
-    INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, timezone, source, device_at, received_at,
-      clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
-    SELECT * FROM ${buildPunchRows(punches)}`);
+export const insertPunches = (db, punches, revisedDays) => {
+  // One punch is the usual case, and a list of values is quicker to read than JSON.
+  const insert =
+    punches.length === 1
+      ? buildInsert("punches", { ...punches[0], versions: JSON.stringify(punches[0].versions) })
+      : sql`
+        INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, timezone, source, device_at,
+          received_at, clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
+        SELECT * FROM ${buildPunchRows(punches)}`;
+  db.executeDeferred(sql`WITH revisions AS (${buildRevisions(revisedDays)}) ${insert}`);
+};
 
 export const updatePunches = (db, punches, revisedDays) =>
   db.queryRows(sql`

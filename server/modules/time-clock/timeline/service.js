@@ -2,25 +2,24 @@
 import { listDates } from "#core/common/time.js";
 import { isSpanRunning, MAX_SPAN_MS } from "#core/time-clock/punchOrder.js";
 import { applyPunchChanges, getSpanDates } from "#core/time-clock/spans.js";
+import { lockExistingOwnEmployee, lockOwnEmployee } from "../../people/self/service.js";
 import { getPayCalendar } from "../spans/service.js";
-import { insertPunches, selectTimeline, updatePunches } from "./queries.js";
+import { insertPunches, selectEmployeeId, selectTimeline, updatePunches } from "./queries.js";
 
-/**
- * Loads the punches of `employee`, whose row must be locked, in the workweeks around `times`.
- * `existingIds` are those of `punchIds` that are already stored.
- */
-export const loadTimeline = async (context, employee, { times, punchIds = [] }) => {
+/** Reads the workweeks around `times` in every zone of the organization, so that the employee's need not be known. */
+const readStoredTimeline = (context, employeeId, { times, punchIds = [] }) => {
+  const timezones = [...new Set(context.tree.nodes.map((node) => node.timezone))];
+  const findWorkweeks = (time) => timezones.map((timezone) => getPayCalendar(context).findWorkweek(time, timezone));
+  // A changed span can reach into the adjacent workweek, and that week's first and last spans beyond it.
+  const start = Math.min(...findWorkweeks(Math.min(...times) - MAX_SPAN_MS).map((week) => week.start)) - MAX_SPAN_MS;
+  const end = Math.max(...findWorkweeks(Math.max(...times) + MAX_SPAN_MS).map((week) => week.end)) + MAX_SPAN_MS;
+  return selectTimeline(context.db, { employeeId, start: new Date(start), end: new Date(end), punchIds });
+};
+
+const createTimeline = (context, employee, stored) => {
   const { db, tree } = context;
   const homeTimezone = tree.nodesById.get(employee.nodeId).timezone;
   const findWorkweek = (time) => getPayCalendar(context).findWorkweek(Number(time), homeTimezone);
-
-  // A changed span can reach into the adjacent workweek, and that week's first and last spans beyond it.
-  const stored = await selectTimeline(db, {
-    employeeId: employee.id,
-    start: new Date(findWorkweek(Math.min(...times) - MAX_SPAN_MS).start - MAX_SPAN_MS),
-    end: new Date(findWorkweek(Math.max(...times) + MAX_SPAN_MS).end + MAX_SPAN_MS),
-    punchIds,
-  });
   let { punches } = stored;
   // A partly closed workweek's adjustment can lie on a day that no longer has a span.
   const revisedDays = [...stored.adjustmentDays];
@@ -72,4 +71,22 @@ export const loadTimeline = async (context, employee, { times, punchIds = [] }) 
     insertPunches: (newPunches) => insertPunches(db, newPunches, revisedDays),
     updatePunches: (changedPunches) => updatePunches(db, changedPunches, revisedDays),
   };
+};
+
+/**
+ * Loads the punches of `employee`, whose row must be locked, around `range.times`.
+ * The timeline's `existingIds` are those of `range.punchIds` that are already stored.
+ */
+export const loadTimeline = async (context, employee, range) =>
+  createTimeline(context, employee, await readStoredTimeline(context, employee.id, range));
+
+/** Locks the caller's employee, created at `nodeId` if missing, and returns `{ employee, timeline }`. */
+export const lockOwnTimeline = async (context, nodeId, range) => {
+  const [employee, stored] = await Promise.all([
+    lockExistingOwnEmployee(context),
+    readStoredTimeline(context, selectEmployeeId(context.caller.userId), range),
+  ]);
+  if (employee) return { employee, timeline: createTimeline(context, employee, stored) };
+  const newEmployee = await lockOwnEmployee(context, nodeId);
+  return { employee: newEmployee, timeline: await loadTimeline(context, newEmployee, range) };
 };
