@@ -1,5 +1,6 @@
 import sql from "sql-template-tag";
 import { addDays } from "#core/common/time.js";
+import { selectRows } from "#server/platform/columns.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 
 export const listUsageItems = (db, nodeId) =>
@@ -42,12 +43,21 @@ export const loadLevelMovements = async (db, { nodeId, from, to }) => {
 
 /**
  * Lists each item's last unvoided count before the business date `before`, or else its first unvoided movement.
+ * `firstLevels` are `{ itemId, entrySequence, at }`. An item that has no movement before that level is left out.
  * The bound on `at` holds for any zone and day start, and lets the index skip later movements.
  */
-export const listStartingPoints = (db, itemIds, before) =>
+export const listStartingPoints = (db, firstLevels, before) =>
   db.queryRows(sql`
     SELECT item_id, entry_sequence, date_part('epoch', at) * 1000 AS timestamp, date, kind = 'count' AS is_count
-    FROM unnest(${itemIds}::uuid[]) AS item(id), LATERAL (
+    FROM (
+      SELECT "itemId" AS id
+      FROM (${selectRows(firstLevels, { itemId: "uuid", entrySequence: "integer", at: "timestamptz" })}) first_level
+      WHERE (
+        SELECT true FROM stock_movements
+        WHERE item_id = "itemId" AND at <= coalesce(first_level.at, 'infinity')
+          AND entry_sequence IS DISTINCT FROM "entrySequence"
+        LIMIT 1)
+    ) item, LATERAL (
       (SELECT * FROM stock_movements movement
         WHERE item_id = item.id AND at < ${new Date(addDays(before, 2))} AND date < ${before}
           AND level IS NOT NULL AND ${IS_UNVOIDED_ORIGINAL}

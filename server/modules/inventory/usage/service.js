@@ -14,16 +14,21 @@ const EARLIER_COUNT_DAY_COUNT = 7;
 /** Returns the active items, each with `levels`: its counts in the period, after an earlier count or its first movement. */
 const loadItemLevels = async (db, { nodeId, from, to }) => {
   const firstDate = addDays(from, -EARLIER_COUNT_DAY_COUNT);
-  const [items, movementsByItemId] = await Promise.all([
-    listUsageItems(db, nodeId),
+  const [movementsByItemId, items] = await Promise.all([
     loadLevelMovements(db, { nodeId, from: firstDate, to }),
+    listUsageItems(db, nodeId),
   ]);
   for (const item of items) item.levels = buildLevels(movementsByItemId.get(item.id) ?? []);
 
   const incompleteItems = indexBy(
     items.filter(({ hasMoved, levels }) => hasMoved && levels.every((level) => level.date >= from)),
   );
-  const starts = incompleteItems.size > 0 ? await listStartingPoints(db, [...incompleteItems.keys()], firstDate) : [];
+  const firstLevels = [...incompleteItems.values()].map(({ id, levels: [level] }) => ({
+    itemId: id,
+    entrySequence: level?.entrySequence,
+    at: level && new Date(level.timestamp),
+  }));
+  const starts = firstLevels.length > 0 ? await listStartingPoints(db, firstLevels, firstDate) : [];
   for (const start of starts) {
     const { levels } = incompleteItems.get(start.itemId);
     if (start.entrySequence !== levels[0]?.entrySequence) levels.unshift(start);
@@ -94,10 +99,10 @@ export const calculateUsageLines = async (context, restaurant, { from, to }) => 
 };
 
 /**
- * Forecasts the use of each active item of `restaurant` from its last count to the start of the business date
- * `getEndDate(item)`, or to now if that is later. Returns `{ item, method, qty, dayCount }` per item.
+ * Returns the active `items` of `restaurant` and `forecastUse(item, endDate)`. That gives `{ method, qty, dayCount }`:
+ * the use from the item's last count to the start of the business date `endDate`, or to now if that is later.
  */
-export const forecastItemUse = async (context, restaurant, getEndDate) => {
+export const loadUseForecast = async (context, restaurant) => {
   const today = getBusinessDate(context.now, restaurant);
   const lastDay = getDayNumber(today);
   const recipeWindow = { nodeId: restaurant.id, ...getRecentPeriod(today, RECIPE_RATE_DAY_COUNT) };
@@ -109,14 +114,15 @@ export const forecastItemUse = async (context, restaurant, getEndDate) => {
   const forecastSales = createSalesForecast(salesByDay, lastDay);
   const currentPosition = getPosition(context.now.getTime(), today);
 
-  return items.map((item) => {
+  const forecastUse = (item, endDate) => {
     const lastLevel = item.levels.at(-1);
     const start = lastLevel ? getPosition(lastLevel.timestamp, lastLevel.date) : currentPosition;
-    const end = Math.max(getDayNumber(getEndDate(item)), currentPosition, start);
+    const end = Math.max(getDayNumber(endDate), currentPosition, start);
     const sales = forecastSales?.(start, end) ?? null;
     const recentUse = sales !== null && recipeSales > 0 ? findRecipeUse(recipeResult, item) : null;
     const recipeUse = recentUse === null ? null : (Number(recentUse) * sales) / recipeSales;
     const span = { recipeUse, sales, dayCount: end - start, lastDay };
-    return { item, dayCount: span.dayCount, ...estimateUse(span, item.intervals, item.dailyUse) };
-  });
+    return { dayCount: span.dayCount, ...estimateUse(span, item.intervals, item.dailyUse) };
+  };
+  return { items, forecastUse };
 };
