@@ -20,14 +20,11 @@ export const findNextDeliveryDate = (today, { leadDays = 1, deliveryWeekdays = [
 
 /** Rounds `neededQty` up to a whole unit (`qty`) and, given a `packSize`, to whole packs (`packCount`, `orderQty`). */
 export const roundUpOrder = (neededQty, packSize) => {
-  const qty = clampToZero(neededQty).round(0, Big.roundUp);
-  if (!packSize) return { qty: roundQuantity(qty), packCount: null, orderQty: roundQuantity(qty) };
-  const packCount = qty.div(packSize).round(0, Big.roundUp);
-  return {
-    qty: roundQuantity(qty),
-    packCount: packCount.toNumber(),
-    orderQty: roundQuantity(packCount.times(packSize)),
-  };
+  const units = clampToZero(neededQty).round(0, Big.roundUp);
+  const qty = roundQuantity(units);
+  if (!packSize) return { qty, packCount: null, orderQty: qty };
+  const packCount = units.div(packSize).round(0, Big.roundUp);
+  return { qty, packCount: packCount.toNumber(), orderQty: roundQuantity(packCount.times(packSize)) };
 };
 
 /** max(0, par level + forecast usage - on hand), rounded up. Negative stock counts as zero. */

@@ -1,26 +1,35 @@
 import sql from "sql-template-tag";
 import { addDays } from "#core/common/time.js";
-import { selectRows } from "#server/platform/columns.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 
-export const listUsageItems = (db, nodeId) =>
+/** Lists the active items. `firstSequence` names an item's earliest entry, if the restaurant has none before `since`. */
+export const listUsageItems = (db, { nodeId, since }) =>
   db.queryRows(sql`
     SELECT id, catalog_entry_id, name, unit, par_level, on_hand, purchase_cost, supplier_id, pack_name,
-      pack_size, daily_use, last_moved_at IS NOT NULL AS has_moved
+      pack_size, daily_use, last_moved_at IS NOT NULL AS has_moved,
+      CASE WHEN NOT EXISTS (SELECT FROM stock_days WHERE node_id = ${nodeId} AND date < ${since}) THEN (
+        SELECT entry_sequence FROM stock_movements WHERE item_id = items.id ORDER BY at, id LIMIT 1
+      ) END AS first_sequence
     FROM items WHERE node_id = ${nodeId} AND voided_at IS NULL ORDER BY name, id`);
 
-const parseLevelMovement = (text) => {
-  const [entrySequence, timestamp, date, qty, unitCost, isCount, isReversal, isOpeningStock] = text.split(" ");
-  return {
-    entrySequence: Number(entrySequence),
-    timestamp: Number(timestamp),
-    date,
-    qty,
-    unitCost,
-    isCount: isCount === "t",
-    isReversal: isReversal === "t",
-    isOpeningStock: isOpeningStock === "t",
-  };
+const MOVEMENT_FIELD_COUNT = 8;
+
+const parseLevelMovements = (text) => {
+  const fields = text.split(" ");
+  const movements = [];
+  for (let index = 0; index < fields.length; index += MOVEMENT_FIELD_COUNT) {
+    movements.push({
+      entrySequence: Number(fields[index]),
+      timestamp: Number(fields[index + 1]),
+      date: fields[index + 2],
+      qty: fields[index + 3],
+      unitCost: fields[index + 4],
+      isCount: fields[index + 5] === "t",
+      isReversal: fields[index + 6] === "t",
+      isOpeningStock: fields[index + 7] === "t",
+    });
+  }
+  return movements;
 };
 
 /**
@@ -29,7 +38,7 @@ const parseLevelMovement = (text) => {
  */
 export const loadLevelMovements = async (db, { nodeId, from, to }) => {
   const rows = await db.queryRows(sql`
-    SELECT item_id, string_agg(movement, ',') AS movements FROM (
+    SELECT item_id, string_agg(movement, ' ') AS movements FROM (
       SELECT item_id, concat_ws(' ', entry_sequence, (date_part('epoch', at) * 1000)::bigint, date, qty, unit_cost,
         kind = 'count', role = 'reversal', account = 'opening') AS movement
       FROM stock_movements
@@ -38,26 +47,17 @@ export const loadLevelMovements = async (db, { nodeId, from, to }) => {
       ORDER BY item_id, id
     ) ordered_movements
     GROUP BY item_id`);
-  return new Map(rows.map(({ itemId, movements }) => [itemId, movements.split(",").map(parseLevelMovement)]));
+  return new Map(rows.map(({ itemId, movements }) => [itemId, parseLevelMovements(movements)]));
 };
 
 /**
  * Lists each item's last unvoided count before the business date `before`, or else its first unvoided movement.
- * `firstLevels` are `{ itemId, entrySequence, at }`. An item that has no movement before that level is left out.
  * The bound on `at` holds for any zone and day start, and lets the index skip later movements.
  */
-export const listStartingPoints = (db, firstLevels, before) =>
+export const listStartingPoints = (db, itemIds, before) =>
   db.queryRows(sql`
     SELECT item_id, entry_sequence, date_part('epoch', at) * 1000 AS timestamp, date, kind = 'count' AS is_count
-    FROM (
-      SELECT "itemId" AS id
-      FROM (${selectRows(firstLevels, { itemId: "uuid", entrySequence: "integer", at: "timestamptz" })}) first_level
-      WHERE (
-        SELECT true FROM stock_movements
-        WHERE item_id = "itemId" AND at <= coalesce(first_level.at, 'infinity')
-          AND entry_sequence IS DISTINCT FROM "entrySequence"
-        LIMIT 1)
-    ) item, LATERAL (
+    FROM unnest(${itemIds}::uuid[]) AS item(id), LATERAL (
       (SELECT * FROM stock_movements movement
         WHERE item_id = item.id AND at < ${new Date(addDays(before, 2))} AND date < ${before}
           AND level IS NOT NULL AND ${IS_UNVOIDED_ORIGINAL}

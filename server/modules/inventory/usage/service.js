@@ -1,4 +1,5 @@
 import { groupBy, indexBy } from "#core/common/collections.js";
+import { memoize } from "#core/common/memoize.js";
 import { addDays, getBusinessDate, getRecentPeriod } from "#core/common/time.js";
 import { createPositionResolver, formatDayNumber, getDayNumber } from "#core/inventory/usage/dayPosition.js";
 import { estimateUse, explainCounts, USAGE_HISTORY_DAY_COUNT } from "#core/inventory/usage/estimates.js";
@@ -11,24 +12,26 @@ const RECIPE_RATE_DAY_COUNT = 14;
 // Reading one more week finds the earlier count of every item that is counted weekly, without a look-up per item.
 const EARLIER_COUNT_DAY_COUNT = 7;
 
+const loadLevels = async (db, period) => {
+  const movementsByItemId = await loadLevelMovements(db, period);
+  return new Map([...movementsByItemId].map(([itemId, movements]) => [itemId, buildLevels(movements)]));
+};
+
+const lacksStartingPoint = ({ hasMoved, levels, firstSequence }, from) =>
+  hasMoved && levels.every((level) => level.date >= from) && levels[0]?.entrySequence !== firstSequence;
+
 /** Returns the active items, each with `levels`: its counts in the period, after an earlier count or its first movement. */
 const loadItemLevels = async (db, { nodeId, from, to }) => {
   const firstDate = addDays(from, -EARLIER_COUNT_DAY_COUNT);
-  const [movementsByItemId, items] = await Promise.all([
-    loadLevelMovements(db, { nodeId, from: firstDate, to }),
-    listUsageItems(db, nodeId),
+  // The levels are built while PostgreSQL reads the items.
+  const [levelsByItemId, items] = await Promise.all([
+    loadLevels(db, { nodeId, from: firstDate, to }),
+    listUsageItems(db, { nodeId, since: firstDate }),
   ]);
-  for (const item of items) item.levels = buildLevels(movementsByItemId.get(item.id) ?? []);
+  for (const item of items) item.levels = levelsByItemId.get(item.id) ?? [];
 
-  const incompleteItems = indexBy(
-    items.filter(({ hasMoved, levels }) => hasMoved && levels.every((level) => level.date >= from)),
-  );
-  const firstLevels = [...incompleteItems.values()].map(({ id, levels: [level] }) => ({
-    itemId: id,
-    entrySequence: level?.entrySequence,
-    at: level && new Date(level.timestamp),
-  }));
-  const starts = firstLevels.length > 0 ? await listStartingPoints(db, firstLevels, firstDate) : [];
+  const incompleteItems = indexBy(items.filter((item) => lacksStartingPoint(item, from)));
+  const starts = incompleteItems.size > 0 ? await listStartingPoints(db, [...incompleteItems.keys()], firstDate) : [];
   for (const start of starts) {
     const { levels } = incompleteItems.get(start.itemId);
     if (start.entrySequence !== levels[0]?.entrySequence) levels.unshift(start);
@@ -52,10 +55,10 @@ const loadUsageHistory = async ({ db }, restaurant, { from, to }) => {
   const salesByDay = new Map(salesDays.map(({ date, sales }) => [getDayNumber(date), Number(sales)]));
 
   const getPosition = createPositionResolver(restaurant);
-  for (const item of items) item.intervals = buildIntervals(item.levels, getPosition);
-  for (const group of groupByWindow(items.flatMap((item) => item.intervals))) {
-    const sales = sumSales(salesByDay, group[0].firstDay, group[0].lastDay);
-    for (const interval of group) interval.sales = sales;
+  const getSalesSummer = memoize((firstDay) => memoize((lastDay) => sumSales(salesByDay, firstDay, lastDay)));
+  for (const item of items) {
+    item.intervals = buildIntervals(item.levels, getPosition);
+    for (const interval of item.intervals) interval.sales = getSalesSummer(interval.firstDay)(interval.lastDay);
   }
   return { getPosition, salesByDay, items };
 };
