@@ -49,9 +49,10 @@ export const valueTransfer = (lines) => {
 /** Merges count lines by item. The later `at` wins, and on equal times the one that comes later in the arguments. */
 export const mergeCountLines = (...lineLists) => {
   const linesByItemId = new Map();
-  for (const line of lineLists.flat()) {
+  for (const line of [].concat(...lineLists)) {
     const existing = linesByItemId.get(line.itemId);
-    if (!existing || line.at >= existing.at) linesByItemId.set(line.itemId, { ...existing, ...line });
+    if (!existing) linesByItemId.set(line.itemId, line);
+    else if (line.at >= existing.at) linesByItemId.set(line.itemId, { ...existing, ...line });
   }
   return [...linesByItemId.values()];
 };

@@ -1,22 +1,23 @@
 import sql, { join, raw } from "sql-template-tag";
 
-// Only text can hold a comma or a quote, so the other types skip pg's escaping of each element.
-const formatArray = (values) => `{${values.map((value) => value ?? "NULL").join()}}`;
+const selectColumn = (type) =>
+  type === "timestamptz"
+    ? sql`to_timestamp(unnest(${null}::bigint[]) / 1000::float8)`
+    : sql`unnest(${null}::${raw(type)}[])`;
 
-const selectColumn = (type, values) => {
-  if (type === "text") return sql`unnest(${values}::text[])`;
-  if (type !== "timestamptz") return sql`unnest(${formatArray(values)}::${raw(type)}[])`;
-  return sql`to_timestamp(unnest(${formatArray(values.map((date) => date?.getTime()))}::bigint[]) / 1000::float8)`;
+// Only text can hold a comma or a quote, so the other types skip pg's escaping of each element.
+const encodeColumn = (rows, key, type) => {
+  if (type === "text") return rows.map((row) => row[key]);
+  const values = rows.map((row) => (type === "timestamptz" ? row[key]?.getTime() : row[key]?.toString()) ?? "NULL");
+  return `{${values.join()}}`;
 };
 
 /**
- * Selects `rows` from one array parameter per column. PostgreSQL reads those about twice as fast as json_to_recordset.
+ * Returns `selectRows(rows)`, which passes one array per column. PostgreSQL reads that faster than json_to_recordset.
  * `types` maps each key to text, uuid, integer, numeric, boolean, date (a string) or timestamptz (a Date).
  */
-export const selectRows = (rows, types) => {
-  const columns = Object.entries(types).map(([key, type]) => {
-    const values = rows.map((row) => row[key]);
-    return sql`${selectColumn(type, values)} AS "${raw(key)}"`;
-  });
-  return sql`SELECT ${join(columns)}`;
+export const createRowSelector = (types) => {
+  const columns = Object.entries(types);
+  const { strings } = sql`SELECT ${join(columns.map(([key, type]) => sql`${selectColumn(type)} AS "${raw(key)}"`))}`;
+  return (rows) => sql(strings, ...columns.map(([key, type]) => encodeColumn(rows, key, type)));
 };

@@ -33,6 +33,8 @@ const accumulateMovement = (entry, { role, account, unitCost, qty, value, residu
  */
 export const createLedger = (item, history = []) => {
   const ledger = {
+    itemId: item.id,
+    nodeId: item.nodeId,
     onHand: new Big(item.onHand),
     value: new Big(item.value),
     openingCost: item.openingCost,
@@ -58,6 +60,8 @@ export const appendMovement = (ledger, entry, { role, account, qty, value, unitC
   const { kind, at, date, sourceId, level, sequence: entrySequence } = entry;
   const sequence = ledger.lastSequence;
   const movement = {
+    itemId: ledger.itemId,
+    nodeId: ledger.nodeId,
     sequence,
     entrySequence,
     kind,

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import Big from "big.js";
 import fc from "fast-check";
-import { selectRows } from "#server/platform/columns.js";
+import { createRowSelector } from "#server/platform/columns.js";
 import { startTestServer } from "../../support/server.js";
 
 const server = await startTestServer();
@@ -10,7 +10,7 @@ after(server.stop);
 
 const selectValues = async (type, values) => {
   const rows = values.map((value) => ({ value }));
-  return (await server.pool.query(selectRows(rows, { value: type }))).rows.map((row) => row.value);
+  return (await server.pool.query(createRowSelector({ value: type })(rows))).rows.map((row) => row.value);
 };
 
 for (const [type, arbitrary] of Object.entries({

@@ -22,16 +22,22 @@ const startDraft = (context, { id, nodeId, isCorrection }) => {
   });
 };
 
+const normalizeLine = (context, { itemId, counted, at: deviceTime }) => {
+  const { at, isAhead } = resolveDeviceTime(context, deviceTime);
+  return { itemId, counted: counted && roundQuantity(counted), at: at.toISOString(), isAhead };
+};
+
 /** Returns `draft` with `inputLines` merged in. Until the count is submitted, `expected` is the on-hand at saving. */
 const mergeLines = async (context, draft, inputLines) => {
-  const itemsById = await loadActiveItems(context, draft.nodeId, inputLines);
-  let { clockFlagged } = draft;
-  const newLines = inputLines.map(({ itemId, counted, at: deviceTime }) => {
+  const [itemsById, normalizedLines] = await Promise.all([
+    loadActiveItems(context, draft.nodeId, inputLines),
+    inputLines.map((line) => normalizeLine(context, line)),
+  ]);
+  const newLines = normalizedLines.map(({ itemId, counted, at }) => {
     const { name, unit, onHand } = itemsById.get(itemId);
-    const { at, isAhead } = resolveDeviceTime(context, deviceTime);
-    clockFlagged ||= isAhead;
-    return { itemId, name, unit, counted: counted && roundQuantity(counted), expected: onHand, at: at.toISOString() };
+    return { itemId, name, unit, counted, expected: onHand, at };
   });
+  const clockFlagged = draft.clockFlagged || normalizedLines.some((line) => line.isAhead);
   const lines = mergeCountLines(draft.lines, newLines);
   return { ...draft, lines, lineCount: lines.filter(isCounted).length, clockFlagged };
 };
@@ -74,7 +80,7 @@ const submitDraft = async (context, before, inputLines) => {
   const itemsById = await lockItems(context, draft.lines);
   const countedLines = draft.lines
     .filter((line) => isCounted(line) && !itemsById.get(line.itemId).voidedAt)
-    .map(({ original, ...line }) => ({ ...line, at: original?.at ?? line.at }));
+    .map((line) => (line.original ? { ...line, at: line.original.at } : line));
   if (countedLines.length === 0) throw createInventoryProblem("count_empty");
   const entries = await postStock(
     context,

@@ -6,7 +6,7 @@ import { createLedger, LEVEL_KINDS, ZERO } from "#core/inventory/ledger/state.js
 import { addDayTotals, addVarianceTotals, listMovementsSince, queueUsageChanges, writeMovements } from "./queries.js";
 
 // PostgreSQL writes one batch while the next is being calculated.
-const ITEMS_PER_BATCH = 50;
+const ITEMS_PER_BATCH = 100;
 
 /** Returns the time from which `commands` need the movements of `item`, or undefined when they need none. */
 const findHistoryStart = (item, commands) => {
@@ -57,20 +57,18 @@ export const writePosting = async ({ db, tree }, itemsById, commands) => {
 
   const applyItemCommands = (itemId) => {
     const item = itemsById.get(itemId);
-    const { nodeId } = item;
     const ledger = createLedger(item, historiesByItemId.get(itemId));
     for (const command of commandsByItemId.get(itemId)) {
-      const date = command.at && getBusinessDate(command.at, tree.nodesById.get(nodeId));
+      const date = command.at && getBusinessDate(command.at, tree.nodesById.get(item.nodeId));
       entriesByCommand.set(command, applyCommand(ledger, { date, ...command }));
     }
-    const { history, entries, postedMovements, ...state } = ledger;
-    return { state: { itemId, ...state }, movements: postedMovements.map((row) => ({ itemId, nodeId, ...row })) };
+    return ledger;
   };
 
   const movements = splitIntoBatches([...commandsByItemId.keys()], ITEMS_PER_BATCH).flatMap((itemIds) => {
-    const results = itemIds.map(applyItemCommands);
-    const batchMovements = results.flatMap((result) => result.movements);
-    writeMovements(db, { movements: batchMovements, states: results.map((result) => result.state) });
+    const ledgers = itemIds.map(applyItemCommands);
+    const batchMovements = ledgers.flatMap((ledger) => ledger.postedMovements);
+    writeMovements(db, { movements: batchMovements, states: ledgers });
     return batchMovements;
   });
   updateRollups(db, movements);

@@ -1,5 +1,5 @@
 import sql from "sql-template-tag";
-import { selectRows } from "#server/platform/columns.js";
+import { createRowSelector } from "#server/platform/columns.js";
 import { matchIds } from "#server/platform/rows.js";
 
 /** Locks the items in id order, which keeps concurrent postings from deadlocking. */
@@ -21,7 +21,7 @@ export const listMovementsSince = (db, ranges) =>
     ) movement
     ORDER BY movement.id`);
 
-const MOVEMENT_TYPES = {
+const selectMovements = createRowSelector({
   nodeId: "uuid",
   itemId: "uuid",
   at: "timestamptz",
@@ -37,9 +37,9 @@ const MOVEMENT_TYPES = {
   unitCost: "numeric",
   value: "numeric",
   residue: "numeric",
-};
+});
 
-const STATE_TYPES = {
+const selectStates = createRowSelector({
   itemId: "uuid",
   onHand: "numeric",
   openingCost: "numeric",
@@ -50,29 +50,29 @@ const STATE_TYPES = {
   lastMovedAt: "timestamptz",
   lastCountAt: "timestamptz",
   needsRecount: "boolean",
-};
+});
 
-/** Appends `movements` and stores the item `states`. The look-up of a state is linear, so pass a bounded batch. */
+const selectDays = createRowSelector({ nodeId: "uuid", date: "date" });
+
+const selectVariances = createRowSelector({ itemId: "uuid", date: "date", qty: "numeric", value: "numeric" });
+
+/** Appends `movements` and stores the item `states`. The join can be quadratic, so pass a bounded batch. */
 export const writeMovements = (db, { movements, states }) =>
   db.executeDeferred(sql`
     WITH posted AS (
       INSERT INTO stock_movements (node_id, item_id, at, date, sequence, entry_sequence, kind, role, account,
         source_id, level, qty, unit_cost, value, residue)
-      ${selectRows(movements, MOVEMENT_TYPES)}
-    ), states AS MATERIALIZED (${selectRows(states, STATE_TYPES)})
-    -- A look-up instead of a join, whose plan scans all items per state while the table has no statistics.
-    UPDATE items SET (on_hand, opening_cost, unit_cost, purchase_cost, last_sequence, baseline_sequence, last_moved_at,
-      last_count_at, needs_recount) = (
-      SELECT "onHand", "openingCost", "unitCost", "purchaseCost", "lastSequence", "baselineSequence", "lastMovedAt",
-        "lastCountAt", "needsRecount"
-      FROM states WHERE "itemId" = items.id LIMIT 1)
-    WHERE id = ANY(ARRAY(SELECT "itemId" FROM states))`);
+      ${selectMovements(movements)}
+    ), states AS MATERIALIZED (${selectStates(states)})
+    UPDATE items SET on_hand = "onHand", opening_cost = "openingCost", unit_cost = "unitCost",
+      purchase_cost = "purchaseCost", last_sequence = "lastSequence", baseline_sequence = "baselineSequence",
+      last_moved_at = "lastMovedAt", last_count_at = "lastCountAt", needs_recount = "needsRecount"
+    -- Without the second condition, the plan scans all items per state while the table has no statistics.
+    FROM states WHERE id = "itemId" AND id = ANY(ARRAY(SELECT "itemId" FROM states))`);
 
 /** Outdates the cached usage of each `{ nodeId, date }` from that date on. */
 export const queueUsageChanges = (db, days) =>
-  db.executeDeferred(
-    sql`INSERT INTO usage_changes (node_id, date) ${selectRows(days, { nodeId: "uuid", date: "date" })}`,
-  );
+  db.executeDeferred(sql`INSERT INTO usage_changes (node_id, date) ${selectDays(days)}`);
 
 /** Adds `totals` (`{ nodeId, date, netChange }` and a value per account) to stock_days, in the given order. */
 export const addDayTotals = (db, totals) =>
@@ -98,7 +98,7 @@ export const addVarianceTotals = (db, nodeId, movements) => {
   // A statement of its own, so that the next one sees the totals that the lock's previous holder wrote.
   db.executeDeferred(sql`SELECT pg_advisory_xact_lock(hashtextextended('variance:' || ${nodeId}, 0))`);
   db.executeDeferred(sql`
-    WITH posted AS (${selectRows(movements, { itemId: "uuid", date: "date", qty: "numeric", value: "numeric" })})
+    WITH posted AS (${selectVariances(movements)})
     INSERT INTO stock_variance_totals (node_id, date, items)
     SELECT ${nodeId}, day.date, ARRAY(
       SELECT (item_id, round(sum(qty), 4), round(sum(value), 2))::item_variance FROM (
