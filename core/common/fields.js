@@ -30,7 +30,10 @@ const createRuleField = (findError) =>
 
 const createStringField = (code, isValid) => createRuleField((text) => (isValid(text) ? undefined : code));
 
-export const idField = createStringField("invalid", (text) => ID_PATTERN.test(text)).transform((value) =>
+/** Whether `text` is a UUID in lower case. */
+export const isId = (text) => ID_PATTERN.test(text);
+
+export const idField = createStringField("invalid", isId).transform((value) =>
   typeof value === "string" ? value.toLowerCase() : value,
 );
 

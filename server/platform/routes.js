@@ -1,4 +1,4 @@
-import { idField } from "#core/common/fields.js";
+import { isId } from "#core/common/fields.js";
 import { PERMISSIONS } from "#core/organization/permissions.js";
 import { runInContext } from "./context.js";
 import { readBearerToken } from "./credentials.js";
@@ -43,8 +43,8 @@ const authorizeCaller = (context, { access, permission, callers = ["user"] }) =>
 const parseRequest = (route, request) => {
   const params = { ...request.params };
   for (const name of Object.keys(params).filter((key) => /^id$|Id$/.test(key))) {
-    if (!idField.isValidSync(params[name])) throw createProblem("not_found");
     params[name] = params[name].toLowerCase();
+    if (!isId(params[name])) throw createProblem("not_found");
   }
   return {
     params,

@@ -5,7 +5,7 @@ import { matchIds } from "#server/platform/rows.js";
 /** Locks the items in id order, which keeps concurrent postings from deadlocking. */
 export const lockItemRows = (db, itemIds) =>
   db.queryRows(sql`
-    SELECT id, node_id, catalog_entry_id, name, unit, opening_cost, unit_cost, purchase_cost, on_hand, value,
+    SELECT id, node_id, name, unit, opening_cost, unit_cost, purchase_cost, on_hand, value,
       last_sequence, baseline_sequence, last_moved_at, last_count_at, needs_recount, voided_at
     FROM items WHERE ${matchIds("id", itemIds)} ORDER BY id FOR NO KEY UPDATE`);
 
