@@ -43,7 +43,8 @@ export const createLedger = (item, history = []) => {
     lastSequence: item.lastSequence,
     baselineSequence: item.baselineSequence,
     lastMovedAt: item.lastMovedAt,
-    lastCountAt: item.lastCountAt,
+    // Null until a count that is the item's latest is posted.
+    lastCountAt: null,
     needsRecount: item.needsRecount,
     history,
     entries: new Map(),

@@ -20,6 +20,27 @@ test("a count sets the quantity on hand and reports its variance", async () => {
   assert.equal(await stock.readOnHand(item), 8);
 });
 
+test("a count that spans several posting batches sets every item and totals them all", async () => {
+  const stock = await createRestaurant();
+  const lines = [];
+  for (let index = 0; index < 140; index += 1) {
+    lines.push({ itemId: (await stock.createItem({ name: `Item ${index}`, onHand: 200 })).id, counted: index });
+  }
+  await stock.post(`/counts/${(await stock.post("/counts", { nodeId: stock.nodeId, lines })).id}/submit`);
+
+  const onHandByItemId = new Map((await stock.listItems()).map((item) => [item.id, Number(item.onHand)]));
+  assert.deepEqual(onHandByItemId, new Map(lines.map((line) => [line.itemId, line.counted])));
+  assert.equal((await stock.readReport("gain-loss")).total, "-36540.00");
+});
+
+test("waste leaves the time of the last count as it is", async () => {
+  const { stock, item } = await createStockedRestaurant();
+  await stock.submitCount(item, 8, getInstant("10:00"));
+  await stock.logWaste(item, 1);
+
+  assert.equal((await stock.readItem(item)).lastCountAt, getInstant("10:00"));
+});
+
 test("waste that syncs after a later count corrects the report and leaves the locked count alone", async () => {
   const { stock, item, readGainLoss } = await createStockedRestaurant();
   const count = await stock.submitCount(item, 8, getInstant("10:00"));

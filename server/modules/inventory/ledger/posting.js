@@ -5,8 +5,14 @@ import { applyCommand, needsFullHistory } from "#core/inventory/ledger/commands.
 import { createLedger, LEVEL_KINDS, ZERO } from "#core/inventory/ledger/state.js";
 import { addDayTotals, addVarianceTotals, listMovementsSince, queueUsageChanges, writeMovements } from "./queries.js";
 
-// PostgreSQL writes one batch while the next is being calculated.
-const ITEMS_PER_BATCH = 100;
+// PostgreSQL writes one batch while the next is being calculated. It is idle during the first, so that one is small.
+const FIRST_BATCH_SIZE = 30;
+const BATCH_SIZE = 100;
+
+const splitItemIds = (itemIds) => [
+  itemIds.slice(0, FIRST_BATCH_SIZE),
+  ...splitIntoBatches(itemIds.slice(FIRST_BATCH_SIZE), BATCH_SIZE),
+];
 
 /** Returns the time from which `commands` need the movements of `item`, or undefined when they need none. */
 const findHistoryStart = (item, commands) => {
@@ -65,7 +71,7 @@ export const writePosting = async ({ db, tree }, itemsById, commands) => {
     return ledger;
   };
 
-  const movements = splitIntoBatches([...commandsByItemId.keys()], ITEMS_PER_BATCH).flatMap((itemIds) => {
+  const movements = splitItemIds([...commandsByItemId.keys()]).flatMap((itemIds) => {
     const ledgers = itemIds.map(applyItemCommands);
     const batchMovements = ledgers.flatMap((ledger) => ledger.postedMovements);
     writeMovements(db, { movements: batchMovements, states: ledgers });

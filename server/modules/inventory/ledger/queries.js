@@ -6,7 +6,7 @@ import { matchIds } from "#server/platform/rows.js";
 export const lockItemRows = (db, itemIds) =>
   db.queryRows(sql`
     SELECT id, node_id, name, unit, opening_cost, unit_cost, purchase_cost, on_hand, value,
-      last_sequence, baseline_sequence, last_moved_at, last_count_at, needs_recount, voided_at
+      last_sequence, baseline_sequence, last_moved_at, needs_recount, voided_at
     FROM items WHERE ${matchIds("id", itemIds)} ORDER BY id FOR NO KEY UPDATE`);
 
 /** Lists, in posting order, the movements of each `{ itemId, since }` dated at or after `since`. */
@@ -66,7 +66,8 @@ export const writeMovements = (db, { movements, states }) =>
     ), states AS MATERIALIZED (${selectStates(states)})
     UPDATE items SET on_hand = "onHand", opening_cost = "openingCost", unit_cost = "unitCost",
       purchase_cost = "purchaseCost", last_sequence = "lastSequence", baseline_sequence = "baselineSequence",
-      last_moved_at = "lastMovedAt", last_count_at = "lastCountAt", needs_recount = "needsRecount"
+      last_moved_at = "lastMovedAt", last_count_at = coalesce("lastCountAt", last_count_at),
+      needs_recount = "needsRecount"
     -- Without the second condition, the plan scans all items per state while the table has no statistics.
     FROM states WHERE id = "itemId" AND id = ANY(ARRAY(SELECT "itemId" FROM states))`);
 
