@@ -90,6 +90,19 @@ test("a count is compared with the one before it, however old that is", async ()
   assert.equal((await stock.readReport("unexplained-loss")).data[0].unexplained, "-10.0000");
 });
 
+test("the sales since an old count are read from its date on", async () => {
+  const stock = await createRestaurant();
+  const item = await stock.createItem({ onHand: 500, at: getInstant("22:30", "2026-08-31") });
+  await postDailySales(stock, 100, "2026-09-01", "2026-09-30");
+  await postDailySales(stock, 100, "2026-11-01", "2027-01-07");
+  await stock.submitCount(item, 410, getInstant("22:30", "2026-12-30"));
+  await stock.submitCount(item, 400, getInstant("22:30", "2027-01-07"));
+
+  // 90 were used on sales of 9,000, a third of them in September. Sales since then are 800.
+  const { data } = await stock.readReport("unexplained-loss", { from: "2027-01-01" });
+  assert.equal(data[0].expectedUse, "8.0000");
+});
+
 test("the use before an item's first count starts at its first delivery", async () => {
   const stock = await createRestaurant();
   const item = await stock.createItem({ onHand: 0, dailyUse: 10 });

@@ -2,14 +2,10 @@ import sql from "sql-template-tag";
 import { addDays } from "#core/common/time.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 
-/** Lists the active items. `firstSequence` names an item's earliest entry, if the restaurant has none before `since`. */
-export const listUsageItems = (db, { nodeId, since }) =>
+export const listUsageItems = (db, nodeId) =>
   db.queryRows(sql`
     SELECT id, catalog_entry_id, name, unit, par_level, on_hand, purchase_cost, supplier_id, pack_name,
-      pack_size, daily_use, last_moved_at IS NOT NULL AS has_moved,
-      CASE WHEN NOT EXISTS (SELECT FROM stock_days WHERE node_id = ${nodeId} AND date < ${since}) THEN (
-        SELECT entry_sequence FROM stock_movements WHERE item_id = items.id ORDER BY at, id LIMIT 1
-      ) END AS first_sequence
+      pack_size, daily_use, last_moved_at IS NOT NULL AS has_moved
     FROM items WHERE node_id = ${nodeId} AND voided_at IS NULL ORDER BY name, id`);
 
 const MOVEMENT_FIELD_COUNT = 8;

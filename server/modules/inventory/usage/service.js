@@ -12,23 +12,18 @@ const RECIPE_RATE_DAY_COUNT = 14;
 // Reading one more week finds the earlier count of every item that is counted weekly, without a look-up per item.
 const EARLIER_COUNT_DAY_COUNT = 7;
 
-const loadLevels = async (db, period) => {
-  const movementsByItemId = await loadLevelMovements(db, period);
-  return new Map([...movementsByItemId].map(([itemId, movements]) => [itemId, buildLevels(movements)]));
-};
-
-const lacksStartingPoint = ({ hasMoved, levels, firstSequence }, from) =>
-  hasMoved && levels.every((level) => level.date >= from) && levels[0]?.entrySequence !== firstSequence;
+// No count precedes opening stock, and no interval ends at it.
+const lacksStartingPoint = ({ hasMoved, levels }, from) =>
+  hasMoved && !levels[0]?.isOpeningStock && levels.every((level) => level.date >= from);
 
 /** Returns the active items, each with `levels`: its counts in the period, after an earlier count or its first movement. */
 const loadItemLevels = async (db, { nodeId, from, to }) => {
   const firstDate = addDays(from, -EARLIER_COUNT_DAY_COUNT);
-  // The levels are built while PostgreSQL reads the items.
-  const [levelsByItemId, items] = await Promise.all([
-    loadLevels(db, { nodeId, from: firstDate, to }),
-    listUsageItems(db, { nodeId, since: firstDate }),
+  const [items, movementsByItemId] = await Promise.all([
+    listUsageItems(db, nodeId),
+    loadLevelMovements(db, { nodeId, from: firstDate, to }),
   ]);
-  for (const item of items) item.levels = levelsByItemId.get(item.id) ?? [];
+  for (const item of items) item.levels = buildLevels(movementsByItemId.get(item.id) ?? []);
 
   const incompleteItems = indexBy(items.filter((item) => lacksStartingPoint(item, from)));
   const starts = incompleteItems.size > 0 ? await listStartingPoints(db, [...incompleteItems.keys()], firstDate) : [];
@@ -49,9 +44,15 @@ const groupByWindow = (intervals) =>
 const loadUsageHistory = async ({ db }, restaurant, { from, to }) => {
   const nodeId = restaurant.id;
   const historyStart = addDays(from, -USAGE_HISTORY_DAY_COUNT - 1);
-  const items = await loadItemLevels(db, { nodeId, from: historyStart, to });
-  const [firstDate] = [...new Set(items.map((item) => item.levels[0]?.date)), historyStart].sort();
-  const salesDays = await listDailySales(db, { nodeId, from: firstDate, to });
+  const salesStart = addDays(historyStart, -EARLIER_COUNT_DAY_COUNT);
+  const [salesDays, items] = await Promise.all([
+    listDailySales(db, { nodeId, from: salesStart, to }),
+    loadItemLevels(db, { nodeId, from: historyStart, to }),
+  ]);
+  const [firstDate] = [...new Set(items.map((item) => item.levels[0]?.date))].sort();
+  if (firstDate < salesStart) {
+    salesDays.push(...(await listDailySales(db, { nodeId, from: firstDate, to: addDays(salesStart, -1) })));
+  }
   const salesByDay = new Map(salesDays.map(({ date, sales }) => [getDayNumber(date), Number(sales)]));
 
   const getPosition = createPositionResolver(restaurant);
