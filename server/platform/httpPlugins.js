@@ -44,11 +44,7 @@ export const registerHttpPlugins = async (app, config) => {
     exposedHeaders: ["trivet-time", "trivet-changed"],
     maxAge: 7200,
   });
-  await app.register(rateLimit, {
-    max: config.requestsPerMinute,
-    timeWindow: 60000,
-    addHeadersOnExceeding: { "x-ratelimit-limit": false, "x-ratelimit-remaining": false, "x-ratelimit-reset": false },
-  });
+  await app.register(rateLimit, { max: config.requestsPerMinute, timeWindow: 60000 });
   await app.register(compress, {
     encodings: ["gzip"],
     threshold: 8192,
