@@ -39,7 +39,7 @@ const createContext = ({ services, db, caller, storedRequest, now, effects }) =>
 export const runInContext = async (services, identity, action, { useCache = true } = {}) => {
   const client = await services.pool.connect();
   const effects = createEffects();
-  const { db, commit, rollBack, hasFailedWith } = beginTransaction(client);
+  const { db, commit, rollBack, findDeferredError } = beginTransaction(client);
   let result;
   try {
     const now = services.clock.now();
@@ -56,7 +56,9 @@ export const runInContext = async (services, identity, action, { useCache = true
       () => client.release(),
       (rollbackError) => client.release(rollbackError),
     );
-    if (!(await hasFailedWith(CALLER_NOT_CONFIRMED))) throw error;
+    // A refusal by the action counts only if the statements before it succeeded, the caller's confirmation among them.
+    const cause = (await findDeferredError()) ?? error;
+    if (cause.code !== CALLER_NOT_CONFIRMED) throw cause;
     return runInContext(services, identity, action, { useCache: false });
   }
   for (const callback of effects.commitCallbacks) await callback();

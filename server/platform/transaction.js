@@ -75,10 +75,7 @@ export const beginTransaction = (client) => {
       isEnded = true;
       return client.query("ROLLBACK");
     },
-    /** Whether the SQLSTATE `code` aborted the transaction, also when the action threw before it could notice. */
-    hasFailedWith: async (code) => {
-      await Promise.all(deferredResults);
-      return firstError?.code === code;
-    },
+    /** Waits for the deferred statements, and returns the error of the first that failed, or undefined. */
+    findDeferredError: async () => (await Promise.all(deferredResults)).find((result) => result instanceof Error),
   };
 };

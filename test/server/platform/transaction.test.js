@@ -32,6 +32,16 @@ test("the statement after a failed deferred one throws the original error", asyn
   await assert.rejects(result, DIVISION_BY_ZERO);
 });
 
+test("a failed deferred statement is reported instead of the action's later error", async () => {
+  const { id } = await server.createOrganization();
+  const result = runAsSystem(id, ({ db }) => {
+    db.executeDeferred(sql`SELECT 1 / 0`);
+    throw new Error("Refused");
+  });
+
+  await assert.rejects(result, DIVISION_BY_ZERO);
+});
+
 test("a statement first sent in an aborted transaction works in the next one", async () => {
   const { id } = await server.createOrganization();
   const selectAnswer = (db) => db.queryRow(sql`SELECT 42 AS answer`);
