@@ -52,6 +52,24 @@ test("two lines of one item are checked as their sum", async () => {
   await assert.rejects(sender.post("/transfers", body), { code: "insufficient_stock" });
 });
 
+test("simultaneous validations of an item that the receiver lacks create it once", async () => {
+  const { receiver, sendQty } = await createRestaurantPair();
+  const transfers = [await sendQty(3), await sendQty(3)];
+  await Promise.all(transfers.map((transfer) => receiver.validateTransfer(transfer, 3)));
+
+  assert.deepEqual(
+    (await receiver.listItems()).map((item) => item.onHand),
+    ["6.0000"],
+  );
+});
+
+test("a refused validation creates no item at the receiver", async () => {
+  const { receiver, sendQty } = await createRestaurantPair();
+  await assert.rejects(receiver.validateTransfer(await sendQty(5), 6), { status: 422 });
+
+  assert.deepEqual(await receiver.listItems(), []);
+});
+
 test("more than was sent cannot be received", async () => {
   const { receiver, sendQty } = await createRestaurantPair();
 
