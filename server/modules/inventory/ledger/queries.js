@@ -2,15 +2,12 @@ import sql from "sql-template-tag";
 import { createRowSelector } from "#server/platform/columns.js";
 import { matchIds } from "#server/platform/rows.js";
 
-/** What a posting reads of an item. */
-export const LEDGER_ITEM_COLUMNS = sql`
-  id, node_id, name, unit, opening_cost, unit_cost, purchase_cost, on_hand, value, last_sequence, baseline_sequence,
-  last_moved_at, needs_recount, voided_at`;
-
 /** Locks the items in id order, which keeps concurrent postings from deadlocking. */
 export const lockItemRows = (db, itemIds) =>
   db.queryRows(sql`
-    SELECT ${LEDGER_ITEM_COLUMNS} FROM items WHERE ${matchIds("id", itemIds)} ORDER BY id FOR NO KEY UPDATE`);
+    SELECT id, node_id, name, unit, opening_cost, unit_cost, purchase_cost, on_hand, value,
+      last_sequence, baseline_sequence, last_moved_at, needs_recount, voided_at
+    FROM items WHERE ${matchIds("id", itemIds)} ORDER BY id FOR NO KEY UPDATE`);
 
 /** Lists, in posting order, the movements of each `{ itemId, since }` dated at or after `since`. */
 export const listMovementsSince = (db, ranges) =>

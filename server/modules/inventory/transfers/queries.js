@@ -1,7 +1,6 @@
 import sql, { empty } from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
 import { matchIds } from "#server/platform/rows.js";
-import { LEDGER_ITEM_COLUMNS } from "../ledger/queries.js";
 import { matchStatus, selectUserName } from "../queries.js";
 
 const NAME_COLUMNS = sql`
@@ -38,20 +37,11 @@ export const insertMissingItems = (db, nodeId, itemIds) =>
     FROM items WHERE id = ANY(${itemIds}) ORDER BY catalog_entry_id
     ON CONFLICT (catalog_entry_id, node_id) WHERE voided_at IS NULL DO NOTHING`);
 
-/**
- * Locks, in id order as lockItemRows does, the active counterparts at restaurant `nodeId` of the sender's `itemIds`.
- * It locks none while one is missing: every posting creates its items before it locks any, or two could deadlock.
- */
-export const lockCounterpartRows = (db, nodeId, itemIds) =>
+/** Pairs each of the sender's `itemIds` with its active counterpart at restaurant `nodeId`, or with null. */
+export const listCounterparts = (db, nodeId, itemIds) =>
   db.queryRows(sql`
-    WITH pairs AS MATERIALIZED (
-      SELECT id AS sent_item_id, (
-        SELECT id FROM items
-        WHERE catalog_entry_id = sent.catalog_entry_id AND node_id = ${nodeId} AND voided_at IS NULL
-      ) AS counterpart_id
-      FROM items sent WHERE ${matchIds("id", itemIds)}
-    )
-    SELECT sent_item_id, item.* FROM (SELECT * FROM pairs ORDER BY counterpart_id) pair, LATERAL (
-      SELECT ${LEDGER_ITEM_COLUMNS} FROM items WHERE id = counterpart_id FOR NO KEY UPDATE
-    ) item
-    WHERE NOT EXISTS (SELECT FROM pairs WHERE counterpart_id IS NULL)`);
+    SELECT id AS item_id, (
+      SELECT id FROM items
+      WHERE catalog_entry_id = sent.catalog_entry_id AND node_id = ${nodeId} AND voided_at IS NULL
+    ) AS to_item_id
+    FROM items sent WHERE ${matchIds("id", itemIds)}`);

@@ -39,11 +39,8 @@ const createShortageProblem = ({ source, item, sentQty, lineIndex }) => {
 
 /** Takes the stock out of `source` under its items' locks. Returns one line per item, with its cost. */
 const postSentLines = async (context, { id, source, inputLines }) => {
-  const [itemsById, mergedLines] = await Promise.all([
-    lockActiveItems(context, source.id, inputLines),
-    mergeQuantityLines(inputLines, "sentQty"),
-  ]);
-  const lines = mergedLines.map(({ itemId, sentQty }) => {
+  const itemsById = await lockActiveItems(context, source.id, inputLines);
+  const lines = mergeQuantityLines(inputLines, "sentQty").map(({ itemId, sentQty }) => {
     const item = itemsById.get(itemId);
     if (exceedsOnHand(sentQty, item)) {
       const lineIndex = inputLines.findLastIndex((line) => line.itemId === itemId);

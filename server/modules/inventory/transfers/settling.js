@@ -5,9 +5,9 @@ import { mergeQuantityLines, valueTransfer } from "#core/inventory/lines.js";
 import { resolveNotices, sendNotice } from "#server/modules/inbox/service.js";
 import { createFieldProblem } from "#server/platform/problems.js";
 import { requireStatus } from "../documents.js";
-import { lockAndPostStock, postStock, requireActiveItems } from "../ledger/service.js";
+import { lockActiveItems, lockAndPostStock, postStock } from "../ledger/service.js";
 import { createInventoryProblem } from "../problems.js";
-import { insertMissingItems, lockCounterpartRows } from "./queries.js";
+import { insertMissingItems, listCounterparts } from "./queries.js";
 import { getTransferLink, lockTransfer, recordTransferChange, updateTransfer } from "./store.js";
 
 const getItemId = (line) => line.itemId;
@@ -64,50 +64,44 @@ const applyReceivedQuantities = (transfer, inputLines) => {
   return transfer.lines.map((line) => ({ ...line, receivedQty: receivedLines.get(line.itemId).receivedQty }));
 };
 
-const lockAndValueTransfer = async (context, id, { nodeId, lines }) => {
-  const transfer = await lockIncomingTransfer(context, id, nodeId);
-  context.scope.requireRestaurant(nodeId);
-  return { transfer, figures: valueTransfer(applyReceivedQuantities(transfer, lines)) };
-};
-
-/** Locks the same items at restaurant `nodeId`, created where missing. Returns them by the sender's `itemIds`. */
-const lockCounterparts = async (context, nodeId, itemIds) => {
-  let items = await lockCounterpartRows(context.db, nodeId, itemIds);
-  if (items.length < new Set(itemIds).size) {
+/** Maps the sender's items to the same items at restaurant `nodeId`. Those missing from `knownPairs` are created. */
+const ensureCounterparts = async (context, nodeId, knownPairs) => {
+  const itemIds = knownPairs.map(getItemId);
+  let pairs = knownPairs;
+  if (pairs.some((pair) => !pair.toItemId)) {
     await insertMissingItems(context.db, nodeId, itemIds);
-    items = await lockCounterpartRows(context.db, nodeId, itemIds);
+    pairs = await listCounterparts(context.db, nodeId, itemIds);
     context.publishChange("item", { nodeId });
   }
-  return indexBy(items, (item) => item.sentItemId);
+  return new Map(pairs.map((pair) => [pair.itemId, pair.toItemId]));
 };
 
-const hasArrived = (line) => Number(line.receivedQty) > 0;
-
 /** Adds what arrived to the receiver's stock at the sender's cost. The shortfall already left the sender's stock. */
-export const validateTransfer = async (context, id, input) => {
-  const { nodeId } = input;
-  context.scope.requireNode(nodeId);
-  const [{ transfer, figures }, counterpartsByItemId] = await Promise.all([
-    lockAndValueTransfer(context, id, input),
-    lockCounterparts(context, nodeId, input.lines.filter(hasArrived).map(getItemId)),
+export const validateTransfer = async (context, id, { nodeId, lines: inputLines }) => {
+  const arrivedItemIds = inputLines.filter((line) => Number(line.receivedQty) > 0).map(getItemId);
+  const [transfer, pairs] = await Promise.all([
+    lockIncomingTransfer(context, id, nodeId),
+    listCounterparts(context.db, nodeId, arrivedItemIds),
   ]);
-  const lines = figures.lines.map((line) => ({ toItemId: counterpartsByItemId.get(line.itemId)?.id ?? null, ...line }));
-  const commands = lines.filter(hasArrived).map(({ toItemId, receivedQty, unitCost }) => ({
+  context.scope.requireRestaurant(nodeId);
+  const receivedLines = applyReceivedQuantities(transfer, inputLines);
+  const arrivedLines = receivedLines.filter((line) => Number(line.receivedQty) > 0);
+  const toItemIds = await ensureCounterparts(context, nodeId, pairs);
+  const commands = arrivedLines.map(({ itemId, receivedQty, unitCost }) => ({
     action: "post",
     kind: "transferIn",
-    itemId: toItemId,
+    itemId: toItemIds.get(itemId),
     sourceId: id,
     qty: receivedQty,
     unitCost,
     at: context.now,
   }));
-  const itemsById = indexBy([...counterpartsByItemId.values()]);
-  requireActiveItems(context, nodeId, commands, itemsById);
 
+  const lines = receivedLines.map((line) => ({ toItemId: toItemIds.get(line.itemId) ?? null, ...line }));
   const action = transfer.createdBy === context.caller.userId ? "validateOwn" : "validate";
-  const [settled] = await Promise.all([
-    settleTransfer(context, action, transfer, { status: "completed", ...figures, lines }),
-    postStock(context, itemsById, commands),
+  const [, settled] = await Promise.all([
+    lockActiveItems(context, nodeId, commands).then((itemsById) => postStock(context, itemsById, commands)),
+    settleTransfer(context, action, transfer, { status: "completed", ...valueTransfer(lines) }),
   ]);
   return settled;
 };
