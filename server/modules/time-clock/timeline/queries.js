@@ -1,7 +1,8 @@
 import sql from "sql-template-tag";
-import { buildInsert, matchIds } from "#server/platform/rows.js";
+import { matchIds } from "#server/platform/rows.js";
 import { buildRevisionUpsert } from "../revisions/queries.js";
 
+// Punches travel as text, which PostgreSQL builds faster than JSON. No field holds a space or a comma.
 const parsePunch = (text) => {
   const [id, nodeId, type, at, date, dayStart, timezone] = text.split(" ");
   return { id, nodeId, type, at: Number(at), date, dayStart, timezone };
@@ -12,8 +13,6 @@ export const selectEmployeeId = (userId) => sql`(SELECT id FROM employees WHERE 
 
 /** Reads in one round trip all that a change to an employee's punches is checked against. */
 export const selectTimeline = async (db, { employeeId, start, end, punchIds }) => {
-  const existingIds =
-    punchIds.length > 0 ? sql`ARRAY(SELECT id FROM punches WHERE ${matchIds("id", punchIds)})` : sql`'{}'::uuid[]`;
   const { packedPunches, ...timeline } = await db.queryRow(sql`
     SELECT
       (SELECT string_agg(punch, ',') FROM (
@@ -27,7 +26,7 @@ export const selectTimeline = async (db, { employeeId, start, end, punchIds }) =
         FROM closed_workweeks
         WHERE employee_id = ${employeeId} AND week_start BETWEEN ${start} AND ${end} AND open_date IS NOT NULL
       ) AS adjustment_days,
-      ${existingIds} AS existing_ids`);
+      ARRAY(SELECT id FROM punches WHERE ${matchIds("id", punchIds)}) AS existing_ids`);
   return { punches: packedPunches?.split(",").map(parsePunch) ?? [], ...timeline };
 };
 
@@ -41,17 +40,12 @@ const buildRevisions = (days) =>
   buildRevisionUpsert(sql`
     SELECT "nodeId" AS node_id, date FROM json_to_recordset(${JSON.stringify(days)}) AS day("nodeId" uuid, date date)`);
 
-export const insertPunches = (db, punches, revisedDays) => {
-  // One punch is the usual case, and a list of values is quicker to read than JSON.
-  const insert =
-    punches.length === 1
-      ? buildInsert("punches", { ...punches[0], versions: JSON.stringify(punches[0].versions) })
-      : sql`
-        INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, timezone, source, device_at,
-          received_at, clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
-        SELECT * FROM ${buildPunchRows(punches)}`;
-  db.executeDeferred(sql`WITH revisions AS (${buildRevisions(revisedDays)}) ${insert}`);
-};
+export const insertPunches = (db, punches, revisedDays) =>
+  db.executeDeferred(sql`
+    WITH revisions AS (${buildRevisions(revisedDays)})
+    INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, timezone, source, device_at, received_at,
+      clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
+    SELECT * FROM ${buildPunchRows(punches)}`);
 
 export const updatePunches = (db, punches, revisedDays) =>
   db.queryRows(sql`

@@ -6,7 +6,7 @@ import { lockExistingOwnEmployee, lockOwnEmployee } from "../../people/self/serv
 import { getPayCalendar } from "../spans/service.js";
 import { insertPunches, selectEmployeeId, selectTimeline, updatePunches } from "./queries.js";
 
-/** Reads the workweeks around `times` in every zone of the organization, so that the employee's need not be known. */
+/** Reads the workweeks around `times` in every zone of the organization, so the employee's zone is not needed. */
 const readStoredTimeline = (context, employeeId, { times, punchIds = [] }) => {
   const timezones = [...new Set(context.tree.nodes.map((node) => node.timezone))];
   const findWorkweeks = (time) => timezones.map((timezone) => getPayCalendar(context).findWorkweek(time, timezone));
