@@ -1,8 +1,7 @@
 import Big from "big.js";
 
 // Big.roundHalfUp rounds ties away from zero. Rounding before toFixed avoids "-0.00".
-const roundTo = (value, scale) =>
-  (value instanceof Big ? value : new Big(value)).round(scale, Big.roundHalfUp).toFixed(scale);
+const roundTo = (value, scale) => new Big(value).round(scale, Big.roundHalfUp).toFixed(scale);
 
 export const roundAmount = (value) => roundTo(value, 2);
 

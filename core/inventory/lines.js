@@ -34,6 +34,7 @@ export const calculatePriceRise = (previousCost, unitCost) => {
 export const valueTransferLine = (line) => {
   const { sentQty, receivedQty, unitCost } = line;
   const value = calculateLineValue(sentQty, unitCost);
+  // Node 20 is slow to add keys after a spread, and these must replace the line's earlier figures.
   if (receivedQty === null) return Object.assign({}, line, { value });
   // The loss is a difference of rounded values, so that sent value = received value + loss to the cent.
   const lossValue = roundAmount(new Big(value).minus(calculateLineValue(receivedQty, unitCost)));
@@ -49,7 +50,7 @@ export const valueTransfer = (lines) => {
 /** Merges count lines by item. The later `at` wins, and on equal times the one that comes later in the arguments. */
 export const mergeCountLines = (...lineLists) => {
   const linesByItemId = new Map();
-  for (const line of [].concat(...lineLists)) {
+  for (const line of lineLists.flat()) {
     const existing = linesByItemId.get(line.itemId);
     if (!existing) linesByItemId.set(line.itemId, line);
     else if (line.at >= existing.at) linesByItemId.set(line.itemId, { ...existing, ...line });

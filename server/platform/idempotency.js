@@ -18,6 +18,7 @@ export const readIdempotencyKey = ({ method, headers }) => (method === "GET" ? u
 
 /**
  * Runs `action` once per caller and `key`, and returns its first `{ result, topics }` on every repeat.
+ * The first response also has `resultJson` when its result is an object.
  * `context` must have been opened with `key`, which makes a simultaneous repeat wait for the first transaction.
  */
 export const runIdempotently = async (context, { key, request }, action) => {
@@ -34,6 +35,7 @@ export const runIdempotently = async (context, { key, request }, action) => {
 
   const response = await action();
   if (!(response.result instanceof Problem)) {
+    // A count's result is large, so it is serialized once for both storing and sending.
     const resultJson = JSON.stringify(response.result);
     const responseJson = `{"topics":${JSON.stringify(response.topics)}${resultJson ? `,"result":${resultJson}` : ""}}`;
     context.idempotency = { callerId: getActorId(caller), key, requestHash: hashRequest(), response: responseJson };
