@@ -1,4 +1,5 @@
 import { buildUpload } from "../../dev/apiClient.js";
+import { visitDuringScroll } from "../support/browser.js";
 import { expect, test } from "./fixtures.js";
 
 const ITEM_NAMES = Array.from({ length: 400 }, (_, index) => `Item ${1000 + index}`);
@@ -44,6 +45,14 @@ test("a long list keeps its scroll position while one of its records is open", a
   await scrollToLastRow(page);
   await page.getByText(ITEM_NAMES.at(-1)).click();
   await page.getByRole("button", { name: "Back" }).click();
+
+  await expect(getRows(page).filter({ hasText: ITEM_NAMES.at(-2) })).toBeInViewport();
+});
+
+test("a long list shows its rows after a record was opened during a scroll", async ({ page }) => {
+  await scrollToLastRow(page);
+  const lastRow = page.getByText(ITEM_NAMES.at(-1));
+  await visitDuringScroll(lastRow, lastRow);
 
   await expect(getRows(page).filter({ hasText: ITEM_NAMES.at(-2) })).toBeInViewport();
 });

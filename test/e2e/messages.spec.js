@@ -1,5 +1,5 @@
 import sharp from "sharp";
-import { getVisibleText, openAppAs, waitForOfflineShell } from "../support/browser.js";
+import { getVisibleText, openAppAs, visitDuringScroll, waitForOfflineShell } from "../support/browser.js";
 import { startServerProcess } from "../support/serverProcess.js";
 import { startSmtpServer } from "../support/smtpServer.js";
 import { createTeam, listTexts, postMessage } from "../server/messages/fixtures.js";
@@ -81,6 +81,18 @@ test("scrolling up loads older messages", async ({ page, openApp, team }) => {
     await page.mouse.wheel(0, -3000);
     await expect(getMessage(page, "Message 1")).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [100] });
+});
+
+test("a reader who opens the details during a scroll can still jump to the newest", async ({ page, openApp, team }) => {
+  for (let index = 1; index <= 15; index += 1) await postMessage(team.manager, team.direct, `Message ${index}\n\n\n.`);
+  await openApp(team.crew, `/messages/${team.direct.id}`);
+  const olderMessage = getMessage(page, "Message 3 .");
+  await olderMessage.scrollIntoViewIfNeeded();
+
+  await visitDuringScroll(olderMessage, page.getByRole("button", { name: "Details" }));
+
+  await expect(olderMessage).toBeInViewport();
+  await expect(page.getByRole("button", { name: "Go to the newest message" })).toBeVisible();
 });
 
 test("an arriving message does not move a reader who has scrolled back", async ({ page, openApp, team }) => {

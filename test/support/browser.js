@@ -48,6 +48,30 @@ export const selectOption = async (page, label, optionName) => {
 /** Like page.getByText, without the text of inactive screens, which stay mounted and hidden. */
 export const getVisibleText = (page, text, options) => page.getByText(text, options).filter({ visible: true });
 
+/**
+ * Scrolls the list around `row`, follows `link` at once, and goes back just after the list has reported the end of that
+ * scroll. It runs in the page, because Playwright's own steps are too slow to keep that order.
+ */
+export const visitDuringScroll = async (row, link) =>
+  row.evaluate(
+    async (rowElement, linkElement) => {
+      const wait = (delayMs) => new Promise((resolve) => setTimeout(resolve, delayMs));
+      const findBackButton = () =>
+        [...document.querySelectorAll("[aria-label=Back]")].find((button) => button.checkVisibility());
+      let list = rowElement;
+      while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement;
+      list.scrollTop -= 1;
+      await new Promise((resolve) => list.addEventListener("scroll", resolve, { once: true }));
+      linkElement.click();
+      do await wait(100);
+      while (list.checkVisibility() || !findBackButton());
+      findBackButton().click();
+      // A list acts on a scroll event again after 100 ms.
+      await wait(300);
+    },
+    await link.elementHandle(),
+  );
+
 /** Opens `path` without reloading the app, as the browser's history buttons do. */
 export const navigateInApp = (page, path) =>
   page.evaluate(async (url) => {

@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 import Column from "#atoms/Column";
+import { renderListScrollView } from "#atoms/ListScrollView";
 import EmptyState from "#molecules/EmptyState";
 import QueryState from "#molecules/QueryState";
 import TableRow from "#molecules/TableRow";
@@ -59,6 +60,7 @@ const RecordList = ({
           numColumns={columnCount}
           keyExtractor={(record) => String(getKey(record))}
           renderItem={renderItem}
+          renderScrollComponent={renderListScrollView}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           // Otherwise a record added at the top would be scrolled out of view.

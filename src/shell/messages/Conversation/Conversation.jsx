@@ -2,6 +2,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, FlatList, View } from "react-native";
 import IconButton from "#atoms/IconButton";
+import { renderListScrollView } from "#atoms/ListScrollView";
 import EmptyState from "#molecules/EmptyState";
 import InlineMessage from "#molecules/InlineMessage";
 import QueryState from "#molecules/QueryState";
@@ -76,6 +77,7 @@ const Conversation = ({ channel }) => {
             data={listedRows}
             keyExtractor={getRowKey}
             renderItem={renderRow}
+            renderScrollComponent={renderListScrollView}
             initialNumToRender={20}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={POSITION_ANCHOR}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Animated, FlatList, Platform, View } from "react-native";
 import Column from "#atoms/Column";
+import { renderListScrollView } from "#atoms/ListScrollView";
 import Row from "#atoms/Row";
 import Text from "#atoms/Text";
 import { buildGridRows } from "#core/schedule/grid.js";
@@ -65,6 +66,7 @@ const WeekGrid = ({ week, restaurant, today, onAddShift, onPressShift, onDropShi
         data={rows.length > 0 ? [HEADING_ITEM, ...rows] : []}
         keyExtractor={(item) => String(item.employeeId)}
         renderItem={renderItem}
+        renderScrollComponent={renderListScrollView}
         initialNumToRender={16}
         windowSize={5}
         stickyHeaderIndices={rows.length > 0 ? STICKY_INDICES : undefined}
