@@ -1,5 +1,6 @@
 import Fastify, { LogController } from "fastify";
 import { LIMITS } from "#core/common/limits.js";
+import { createChangePublisher } from "./platform/changePublisher.js";
 import { handleError } from "./platform/errorHandler.js";
 import { registerHttpPlugins } from "./platform/httpPlugins.js";
 import { importModuleFiles } from "./platform/modules.js";
@@ -21,8 +22,18 @@ export const buildApp = async ({ config, db, mail, sms, media, clock = systemClo
     trustProxy: config.trustProxy,
     frameworkErrors: handleError,
   });
-  const services = { config, pool: db, mail, sms, media, clock, log: app.log };
+  const services = {
+    config,
+    pool: db,
+    changePublisher: createChangePublisher(db),
+    mail,
+    sms,
+    media,
+    clock,
+    log: app.log,
+  };
   app.decorate("services", services);
+  app.addHook("onClose", services.changePublisher.stop);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request, reply) => handleError(createProblem("not_found"), request, reply));
 

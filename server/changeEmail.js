@@ -1,6 +1,7 @@
 // `npm run change-email -- old@example.com new@example.com` moves an account whose mailbox is lost to a new address.
 import { emailField } from "#core/common/fields.js";
 import { changeUserEmail } from "./modules/organization/users/emailRecovery.js";
+import { createChangePublisher } from "./platform/changePublisher.js";
 import { runInContext } from "./platform/context.js";
 import { createPool } from "./platform/database.js";
 
@@ -11,7 +12,8 @@ const runCommand = async (addresses) => {
   if (!process.env.DATABASE_URL) throw new Error("DATABASE_URL is not set");
 
   const [oldEmail, newEmail] = addresses.map((address) => emailField.cast(address));
-  const services = { pool: createPool(process.env.DATABASE_URL), clock: { now: () => new Date() } };
+  const pool = createPool(process.env.DATABASE_URL);
+  const services = { pool, changePublisher: createChangePublisher(pool), clock: { now: () => new Date() } };
   try {
     const { user, organization } = await runInContext(services, {}, (context) =>
       changeUserEmail(context, oldEmail, newEmail),
@@ -20,7 +22,8 @@ const runCommand = async (addresses) => {
       `${user.displayName} of ${organization.name} now signs in as ${newEmail}. Their devices are signed out.`,
     );
   } finally {
-    await services.pool.end();
+    await services.changePublisher.stop();
+    await pool.end();
   }
 };
 

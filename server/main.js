@@ -23,6 +23,8 @@ const startServer = async () => {
     // A keep-alive connection that was busy when closing began would otherwise stay open after its response.
     setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await Promise.all([app.close(), worker.stop()]);
+    // A job can have published a change after the app had closed.
+    await app.services.changePublisher.stop();
     await db.end();
   });
   await app.listen({ host: config.host, port: config.port });

@@ -40,11 +40,12 @@ export const runInContext = async (services, identity, action, { useCache = true
   const client = await services.pool.connect();
   const effects = createEffects();
   const { db, commit, rollBack, findDeferredError } = beginTransaction(client);
+  let context;
   let result;
   try {
     const now = services.clock.now();
     const { caller, storedRequest } = await identifyCaller(db, identity, { now, useCache });
-    const context = createContext({ services, db, caller, storedRequest, now, effects });
+    context = createContext({ services, db, caller, storedRequest, now, effects });
     if (identity.orgId) context.bindOrganization(identity.orgId);
     if (identity.orgId || caller.orgId) await context.loadScope(caller.treeVersion);
     result = await action(context);
@@ -61,6 +62,6 @@ export const runInContext = async (services, identity, action, { useCache = true
     if (cause.code !== CALLER_NOT_CONFIRMED) throw cause;
     return runInContext(services, identity, action, { useCache: false });
   }
-  for (const callback of effects.commitCallbacks) await callback();
+  await effects.runCommitEffects(context);
   return result;
 };

@@ -1,26 +1,35 @@
 import sql, { empty } from "sql-template-tag";
 import { splitIntoBatches } from "#core/common/collections.js";
 import { getActorId } from "./callers.js";
+import { buildNotify } from "./changePublisher.js";
 import { buildInsert } from "./rows.js";
 
 // A NOTIFY payload holds under 8,000 bytes, so long id lists are split over several events.
 const IDS_PER_EVENT = 100;
 
+const addressEvent = (event, userIds) =>
+  userIds ? splitIntoBatches(userIds, IDS_PER_EVENT).map((batch) => ({ ...event, userIds: batch })) : [event];
+
+const serializeEvents = (events, organization) =>
+  events.map((event) => JSON.stringify({ orgId: organization.id, ...event }));
+
+const buildAuditInsert = (entries) => sql`
+  INSERT INTO audit_entries (node_id, actor_id, actor_kind, at, kind, action, record_id, label, reason, before, after)
+  SELECT * FROM json_to_recordset(${JSON.stringify(entries)}) AS entry("nodeId" uuid, "actorId" uuid, "actorKind" text,
+    at timestamptz, kind text, action text, "recordId" uuid, label text, reason text, before json, after json)`;
+
 /** Collects the audit entries and events of one transaction. `methods` become part of the context. */
 export const createEffects = () => {
   const entries = [];
+  // Changes only prompt a refetch, so they follow the commit. Other events are part of it.
+  const changes = [];
   const events = [];
   const commitCallbacks = [];
   const topics = new Set();
 
-  const addEvent = (event, userIds) => {
-    if (!userIds) events.push(event);
-    else for (const batch of splitIntoBatches(userIds, IDS_PER_EVENT)) events.push({ ...event, userIds: batch });
-  };
-
   const publishChange = (topic, { nodeId, userIds } = {}) => {
     topics.add(topic);
-    addEvent({ type: "changed", topic, nodeId }, userIds);
+    changes.push(...addressEvent({ type: "changed", topic, nodeId }, userIds));
   };
 
   const methods = {
@@ -29,10 +38,10 @@ export const createEffects = () => {
     /** Makes the sockets of `userIds` (default: everyone) authenticate again before their next frame. */
     publishAccessChange: (userIds) => {
       topics.add("session");
-      addEvent({ type: "accessChanged" }, userIds);
+      events.push(...addressEvent({ type: "accessChanged" }, userIds));
     },
     /** Passes `{ type, ...ids }` to `eventHandlers[type]` of a module's socket.js, in every server process. */
-    publishEvent: (event) => addEvent(event),
+    publishEvent: (event) => void events.push(event),
     /** Audits `{ kind, action, nodeId, recordId, label, reason, before, after }` and publishes `kind` as changed. */
     recordChange: (entry) => {
       entries.push(entry);
@@ -44,22 +53,18 @@ export const createEffects = () => {
   };
 
   const writeEffects = ({ db, caller, organization, now, idempotency }) => {
-    if (entries.length === 0 && events.length === 0 && !idempotency) return;
+    if (events.length > 0) db.executeDeferred(buildNotify(serializeEvents(events, organization)));
+    if (entries.length === 0 && !idempotency) return;
     const actorId = getActorId(caller);
-    const payloads = new Set(events.map((event) => JSON.stringify({ orgId: organization.id, ...event })));
-    const entriesJson = JSON.stringify(
-      entries.map((entry) => ({ actorId, actorKind: caller.kind, at: now, ...entry })),
-    );
     db.executeDeferred(sql`
-      WITH ${idempotency ? sql`stored_request AS (${buildInsert("idempotency_keys", idempotency)}),` : empty}
-      audited AS (
-        INSERT INTO audit_entries (node_id, actor_id, actor_kind, at, kind, action, record_id, label, reason, before,
-          after)
-        SELECT * FROM json_to_recordset(${entriesJson}) AS entry("nodeId" uuid, "actorId" uuid, "actorKind" text,
-          at timestamptz, kind text, action text, "recordId" uuid, label text, reason text, before json, after json)
-      )
-      SELECT pg_notify('trivet_events', unnest(${[...payloads]}::text[]))`);
+      ${idempotency ? sql`WITH stored_request AS (${buildInsert("idempotency_keys", idempotency)})` : empty}
+      ${buildAuditInsert(entries.map((entry) => ({ actorId, actorKind: caller.kind, at: now, ...entry })))}`);
   };
 
-  return { methods, commitCallbacks, writeEffects };
+  const runCommitEffects = async ({ services, organization }) => {
+    services.changePublisher.publishChanges(serializeEvents(changes, organization));
+    for (const callback of commitCallbacks) await callback();
+  };
+
+  return { methods, writeEffects, runCommitEffects };
 };

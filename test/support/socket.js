@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { WebSocket } from "ws";
+import { runInContext } from "#server/platform/context.js";
 import { waitUntil } from "./waitUntil.js";
 
 /** Opens /socket with `token`, collects its frames, and resolves once the server has subscribed it. */
@@ -17,5 +19,14 @@ export const openSocket = async (serverUrl, token) => {
   sendFrame({ type: "ping" });
   await waitForFrame((frame) => frame.type === "pong");
   frames.length = 0;
-  return { socket, frames, closeCode, sendFrame, waitForFrame, close: () => socket.close() };
+
+  /** Waits for the "changed" frames that the in-process `server` has yet to send. A marker follows them in order. */
+  const flushChanges = async (server) => {
+    const topic = randomUUID();
+    await runInContext(server.app.services, { token }, (context) =>
+      context.publishChange(topic, { userIds: [context.caller.userId] }),
+    );
+    frames.splice(frames.indexOf(await waitForFrame((frame) => frame.topic === topic)), 1);
+  };
+  return { socket, frames, closeCode, sendFrame, waitForFrame, flushChanges, close: () => socket.close() };
 };

@@ -12,7 +12,7 @@ const FLOUR = { name: "Flour", unit: "lb", unitCost: "0.5", onHand: "50", parLev
 const createImporter = async () => {
   const { owner, restaurant } = await server.createOrganization();
   const runImport = (rows) =>
-    runInContext(server, { token: owner.token }, (context) => importItems(context, restaurant.id, rows));
+    runInContext(server.app.services, { token: owner.token }, (context) => importItems(context, restaurant.id, rows));
   return { owner, runImport, listItems: async () => (await owner.get("/items")).data };
 };
 

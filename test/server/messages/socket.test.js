@@ -11,6 +11,8 @@ after(server.stop);
 const connect = async (testContext, client) => {
   const connection = await openSocket(server.url, client.token);
   testContext.after(connection.close);
+  await connection.flushChanges(server);
+  connection.frames.length = 0;
   return connection;
 };
 
@@ -18,6 +20,7 @@ const connect = async (testContext, client) => {
 const flushFrames = async (team, connection) => {
   const { id } = await postMessage(team.owner, team.orgChannel, "Marker");
   await connection.waitForFrame((frame) => frame.id === id);
+  await connection.flushChanges(server);
   return connection.frames.filter((frame) => frame.id !== id);
 };
 

@@ -75,7 +75,9 @@ test("labor days equal the payroll, calculated or cached", async () => {
   const { id, restaurant, addSpans } = await createWorkplace(server);
   await addSpans(buildDailySpans(MONDAY, [9, 9, 9, 9, 9]));
   const listDays = () =>
-    runInContext(server, { orgId: id }, (context) => listLaborDays(context, { from: "2026-12-10", to: "2026-12-13" }));
+    runInContext(server.app.services, { orgId: id }, (context) =>
+      listLaborDays(context, { from: "2026-12-10", to: "2026-12-13" }),
+    );
 
   const expected = [
     { nodeId: restaurant.id, date: "2026-12-10", hours: "9.00", overtimeHours: "0.00", cost: "135.00" },
@@ -142,7 +144,7 @@ test("a punch invalidates a cached day without waiting for another transaction o
   await addSpans(buildDailySpans(MONDAY, [1]));
   assert.equal(await readCost(owner, restaurant.id, MONDAY), "15.00");
 
-  await runInContext(server, { orgId: id }, async ({ db }) => {
+  await runInContext(server.app.services, { orgId: id }, async ({ db }) => {
     await incrementEmployeeRevisions(db, [employee.id]);
     await addSpans([buildSpan(`${MONDAY} 20:00`, `${MONDAY} 22:00`)]);
     assert.equal(await readCost(owner, restaurant.id, MONDAY), "45.00");
@@ -185,7 +187,7 @@ test("a restaurant with changed punches is recalculated before the rest of the c
 test("the recurring task recalculates a whole chain's live days", async () => {
   const { id, countLaggingRows } = await createCachedChain();
   server.clock.advanceTime(9 * MINUTE_MS);
-  await runInContext(server, { orgId: id }, refreshLiveDays);
+  await runInContext(server.app.services, { orgId: id }, refreshLiveDays);
 
   // An entry that the task had skipped would now be too old to use, and no row would lag.
   server.clock.advanceTime(2 * MINUTE_MS);

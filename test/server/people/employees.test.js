@@ -18,7 +18,7 @@ const createInvitedEmployee = async () => {
 };
 
 const runImport = ({ owner, restaurant }, rows) =>
-  runInContext(server, { token: owner.token }, (context) => importEmployees(context, restaurant.id, rows));
+  runInContext(server.app.services, { token: owner.token }, (context) => importEmployees(context, restaurant.id, rows));
 
 test("changing payRate leaves earlier work at the old rate", async () => {
   const { owner, employee, addSpans, readPay } = await createWorkplace(server);

@@ -136,8 +136,7 @@ test("an open shift's day counts the staff by what keeps them away", async () =>
 
 test("a solution is not saved when a shift was added while it was being solved", async () => {
   const { owner, week, employees, addShift, readWeek } = await setUpStaffedRestaurant();
-  const runAsCaller = (action) =>
-    runInContext({ pool: server.pool, clock: server.clock }, { token: owner.token }, action);
+  const runAsCaller = (action) => runInContext(server.app.services, { token: owner.token }, action);
   const solution = await solveWeek({ runAsCaller, body: week });
   await addShift(employees[0]);
 
