@@ -12,13 +12,14 @@ const parsePunch = (text) => {
 export const selectEmployeeId = (userId) => sql`(SELECT id FROM employees WHERE user_id = ${userId})`;
 
 /** Reads in one round trip all that a change to an employee's punches is checked against. */
-export const selectTimeline = async (db, { employeeId, start, end, punchIds }) => {
+export const selectTimeline = async (db, { employeeId, start, end, breaksStart, punchIds }) => {
   const { packedPunches, ...timeline } = await db.queryRow(sql`
     SELECT
       (SELECT string_agg(punch, ',') FROM (
         SELECT concat_ws(' ', id, node_id, type, (date_part('epoch', at) * 1000)::bigint, date, day_start, timezone)
         FROM punches
         WHERE employee_id = ${employeeId} AND at BETWEEN ${start} AND ${end} AND NOT held AND voided_at IS NULL
+          AND (type IN ('in', 'out') OR at >= ${breaksStart})
         ORDER BY at, seq
       ) AS ordered_punches(punch)) AS packed_punches,
       lock_closed_periods(${start.toISOString().slice(0, 10)}) AS closed_periods,

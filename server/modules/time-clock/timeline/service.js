@@ -13,7 +13,9 @@ const readStoredTimeline = (context, employeeId, { times, punchIds = [] }) => {
   // A changed span can reach into the adjacent workweek, and that week's first and last spans beyond it.
   const start = Math.min(...findWorkweeks(Math.min(...times) - MAX_SPAN_MS).map((week) => week.start)) - MAX_SPAN_MS;
   const end = Math.max(...findWorkweeks(Math.max(...times) + MAX_SPAN_MS).map((week) => week.end)) + MAX_SPAN_MS;
-  return selectTimeline(context.db, { employeeId, start: new Date(start), end: new Date(end), punchIds });
+  // No changed punch can join an earlier span, so only that span's first and last punch matter.
+  const breaksStart = new Date(Math.min(...times) - MAX_SPAN_MS);
+  return selectTimeline(context.db, { employeeId, start: new Date(start), end: new Date(end), breaksStart, punchIds });
 };
 
 const createTimeline = (context, employee, stored) => {
