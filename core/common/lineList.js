@@ -2,6 +2,7 @@ import * as yup from "yup";
 import { LIMITS } from "./limits.js";
 
 const RULE_FIELD_TEST_NAMES = ["rule", "required"];
+const CAST_OPTIONS = { assert: false };
 
 const createValueCheck = (field) => {
   const { meta, tests, oneOf, notOneOf } = field.describe();
@@ -19,10 +20,19 @@ const createValueCheck = (field) => {
  */
 export const createLineListField = (fields) => {
   const element = yup.object(fields).required();
-  const valueChecks = Object.entries(fields).map(([key, field]) => ({ key, isValid: createValueCheck(field) }));
+  const columns = Object.entries(fields).map(([key, field]) => ({ key, field, isValid: createValueCheck(field) }));
 
-  const castLine = (line) => element.cast(line, { assert: false, stripUnknown: true });
-  const isValidLine = (line) => element.isType(line) && valueChecks.every(({ key, isValid }) => isValid(line[key]));
+  const castLine = (line) => {
+    if (!element.isType(line)) return element.cast(line, CAST_OPTIONS);
+    const result = {};
+    for (const { key, field } of columns) {
+      const value = field.cast(line[key], CAST_OPTIONS);
+      if (value !== undefined) result[key] = value;
+    }
+    return result;
+  };
+
+  const isValidLine = (line) => element.isType(line) && columns.every(({ key, isValid }) => isValid(line[key]));
 
   const validateLines = (lines, { path }) => {
     if (lines.every(isValidLine)) return true;

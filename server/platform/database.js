@@ -1,4 +1,5 @@
 import pg from "pg";
+import parseTimestamp from "postgres-date";
 
 const DATE_ARRAY_OID = 1182;
 const NUMERIC_ARRAY_OID = 1231;
@@ -9,6 +10,15 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 types.setTypeParser(DATE_ARRAY_OID, pg.types.getTypeParser(TEXT_ARRAY_OID));
 types.setTypeParser(NUMERIC_ARRAY_OID, pg.types.getTypeParser(TEXT_ARRAY_OID));
+
+// pg bundles an older and slower version of this parser.
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseTimestamp);
+
+// A timestamp without a zone comes from formatInstant: "2027-01-08 09:30:00.5" becomes "2027-01-08T09:30:00.500Z".
+types.setTypeParser(
+  pg.types.builtins.TIMESTAMP,
+  (text) => `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, 23).padEnd(3, "0")}Z`,
+);
 
 const ignoreError = () => {};
 

@@ -2,6 +2,7 @@
 import pg from "pg";
 import sql, { empty, join, raw } from "sql-template-tag";
 import { memoize } from "#core/common/memoize.js";
+import { encodeIds } from "./columns.js";
 
 /** Converts a camelCase name to a quoted snake_case identifier fragment. */
 export const quoteName = memoize((name) => raw(pg.escapeIdentifier(name.replace(/[A-Z]/g, "_$&").toLowerCase())));
@@ -34,14 +35,14 @@ export const updateRow = (db, table, id, values) =>
     : db.queryRow(sql`${buildUpdate(table, id, values)} RETURNING *`);
 
 /** Matches the indexed `column` with `ids`. The subquery hides their number, so PostgreSQL reuses one plan. */
-export const matchIds = (column, ids) => sql`${quoteName(column)} = ANY((SELECT ${ids}::uuid[])::uuid[])`;
+export const matchIds = (column, ids) => sql`${quoteName(column)} = ANY((SELECT ${encodeIds(ids)}::uuid[])::uuid[])`;
 
 /** Matches `column` with `nodeIds`. An index returns rows in order for `=` but not for `= ANY`. */
 export const matchNodes = (column, nodeIds) =>
   nodeIds.length === 1 ? sql`${raw(column)} = ${nodeIds[0]}` : sql`${raw(column)} = ANY(${nodeIds})`;
 
 /** Selects `column` as Date.toISOString formats it. In a long list that is cheaper than parsing it to a Date. */
-export const formatInstant = (column) => sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+export const formatInstant = (column) => sql`(${column} AT TIME ZONE 'UTC')`;
 
 /** Joins the truthy `conditions` with AND: `joinConditions([from && sql\`date >= ${from}\`])`. */
 export const joinConditions = (conditions) => join([sql`true`, ...conditions.filter(Boolean)], " AND ");

@@ -14,18 +14,15 @@ const getStatementName = (text) => {
   return statementNames.get(text);
 };
 
-const convertToCamelCase = memoize((name) => name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase()));
+const convertToCamelCase = (name) => name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
 
-const mapRows = ({ fields, rows }) => {
-  const keys = fields.map((field) => convertToCamelCase(field.name));
-  // V8 turns an object into a slow dictionary when it gains many computed keys. Copies of one template stay fast.
-  const template = Object.fromEntries(keys.map((key) => [key, null]));
-  return rows.map((values) => {
-    const record = { ...template };
-    for (let index = 0; index < keys.length; index += 1) record[keys[index]] = values[index];
-    return record;
-  });
-};
+// An object literal is built several times faster than an object with computed keys. The names come from our own SQL.
+const getRowMapper = memoize((columnNames) => {
+  const keys = columnNames.split("\0").map((name) => JSON.stringify(convertToCamelCase(name)));
+  return new Function("values", `return { ${keys.map((key, index) => `${key}: values[${index}]`).join()} };`);
+});
+
+const mapRows = ({ fields, rows }) => rows.map(getRowMapper(fields.map((field) => field.name).join("\0")));
 
 /**
  * Begins a transaction under row-level security on a pipelined pg `client`. Statements run in call order.
