@@ -1,7 +1,7 @@
-import { setTimeout as wait } from "node:timers/promises";
+import { setImmediate as yieldToEventLoop, setTimeout as wait } from "node:timers/promises";
 import sql from "sql-template-tag";
 
-const BATCH_DELAY_MS = 25;
+const BATCH_INTERVAL_MS = 25;
 const RETRY_DELAY_MS = 500;
 
 /** Builds the statement that sends each distinct one of the JSON `payloads` to every server process. */
@@ -31,9 +31,11 @@ export const createChangePublisher = (pool) => {
   };
 
   const sendUntilEmpty = async () => {
+    // The response goes out first.
+    await yieldToEventLoop();
     while (pendingPayloads.size > 0) {
-      await wait(BATCH_DELAY_MS);
       await sendBatch();
+      await wait(BATCH_INTERVAL_MS);
     }
     sending = null;
   };
