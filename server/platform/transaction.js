@@ -27,7 +27,8 @@ const mapRows = ({ fields, rows }) => rows.map(getRowMapper(fields.map((field) =
 /**
  * Begins a transaction under row-level security on a pipelined pg `client`. Statements run in call order.
  * `db` runs `sql` tagged statements and returns column names in camelCase.
- * Pass `{ prepare: false }` for a statement whose best plan depends on its parameter values.
+ * Pass `{ prepare: false }` for a statement whose best plan depends on its parameter values, and pg's `types` to
+ * parse columns as their rows arrive.
  */
 export const beginTransaction = (client) => {
   const deferredResults = [];
@@ -40,12 +41,12 @@ export const beginTransaction = (client) => {
     throw firstError;
   };
 
-  const runStatement = ({ text, values }, { prepare = true } = {}) => {
+  const runStatement = ({ text, values }, { prepare = true, types } = {}) => {
     // The other branches of a rejected Promise.all can still be running when another request has the connection.
     if (isEnded) throw new Error("A statement was issued after its transaction ended");
     if (firstError) throw firstError;
     const name = prepare ? getStatementName(text) : undefined;
-    return client.query({ name, text, values, rowMode: "array" }).catch(throwFirstError);
+    return client.query({ name, text, values, types, rowMode: "array" }).catch(throwFirstError);
   };
 
   const deferResult = (result) => deferredResults.push(result.catch((error) => (firstError ??= error)));

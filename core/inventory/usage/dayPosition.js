@@ -1,9 +1,10 @@
 // Usage estimates measure time in trading days: a day number plus the elapsed share of that day's opening hours.
+import { memoize } from "../../common/memoize.js";
 import { DAY_MS, getBusinessDayStart, MINUTE_MS, parseTimeOfDay } from "../../common/time.js";
 
 const DAY_MINUTES = 24 * 60;
 
-export const getDayNumber = (date) => Date.parse(date) / DAY_MS;
+export const getDayNumber = memoize((date) => Date.parse(date) / DAY_MS);
 
 export const formatDayNumber = (dayNumber) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
 

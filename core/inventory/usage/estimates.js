@@ -9,9 +9,14 @@ export const USAGE_HISTORY_DAY_COUNT = 56;
 const MIN_HISTORY_DAY_COUNT = 0.5;
 
 const calculateRate = (intervals, key) => {
-  const sumField = (field) => intervals.reduce((total, interval) => total + interval[field], 0);
-  if (sumField("dayCount") < MIN_HISTORY_DAY_COUNT || sumField(key) === 0) return null;
-  return Math.max(sumField("use"), 0) / sumField(key);
+  const totals = { use: 0, dayCount: 0, sales: 0 };
+  for (const { use, dayCount, sales } of intervals) {
+    totals.use += use;
+    totals.dayCount += dayCount;
+    totals.sales += sales ?? 0;
+  }
+  if (totals.dayCount < MIN_HISTORY_DAY_COUNT || totals[key] === 0) return null;
+  return Math.max(totals.use, 0) / totals[key];
 };
 
 const selectEstimate = ({ recipeUse, sales, dayCount }, history, dailyUse) => {

@@ -30,6 +30,7 @@ export const listOrderSuggestions = async (context, { nodeId }) => {
     const supplier = suppliersById.get(item.supplierId) ?? suppliersById.get(null);
     const { method, qty: forecastUsage, dayCount } = forecastUse(item, supplier.deliveryDate);
     const { id, name, unit, packName, packSize, parLevel, onHand, purchaseCost } = item;
+    const { qty, packCount, orderQty } = calculateOrderQty({ parLevel, forecastUsage, onHand, packSize });
     return {
       itemId: id,
       name,
@@ -44,7 +45,9 @@ export const listOrderSuggestions = async (context, { nodeId }) => {
       method,
       forecastDays: dayCount.toFixed(1),
       onOrder: onOrderByItemId.get(id)?.qty ?? NONE_ON_ORDER,
-      ...calculateOrderQty({ parLevel, forecastUsage, onHand, packSize }),
+      qty,
+      packCount,
+      orderQty,
     };
   });
   return { data, suppliers };

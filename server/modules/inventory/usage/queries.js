@@ -1,5 +1,7 @@
+import pg from "pg";
 import sql from "sql-template-tag";
 import { addDays } from "#core/common/time.js";
+import { buildLevels } from "#core/inventory/usage/intervals.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 
 export const listUsageItems = (db, nodeId) =>
@@ -8,7 +10,7 @@ export const listUsageItems = (db, nodeId) =>
       pack_size, daily_use, last_moved_at IS NOT NULL AS has_moved
     FROM items WHERE node_id = ${nodeId} AND voided_at IS NULL ORDER BY name, id`);
 
-const MOVEMENT_FIELD_COUNT = 8;
+const MOVEMENT_FIELD_COUNT = 9;
 
 const parseLevelMovements = (text) => {
   const fields = text.split(" ");
@@ -23,27 +25,33 @@ const parseLevelMovements = (text) => {
       isCount: fields[index + 5] === "t",
       isReversal: fields[index + 6] === "t",
       isOpeningStock: fields[index + 7] === "t",
+      id: Number(fields[index + 8]),
     });
   }
-  return movements;
+  return movements.sort((left, right) => left.id - right.id);
 };
 
+// PostgreSQL sends the groups of sorted rows one by one, so a type parser handles each while later ones are packed.
+const levelTypes = new pg.TypeOverrides();
+levelTypes.setTypeParser(pg.types.builtins.TEXT, (text) => buildLevels(parseLevelMovements(text)));
+
 /**
- * Returns a Map from item id to the movements of its counts and opening quantity in the period, in posting order.
- * They travel as one text per item, because the driver's cost is per row and per column.
+ * Returns a Map from item id to the buildLevels result of its counts and opening quantity in the period.
+ * The movements travel as one text per item, because the driver's cost is per row and per column.
  */
-export const loadLevelMovements = async (db, { nodeId, from, to }) => {
-  const rows = await db.queryRows(sql`
-    SELECT item_id, string_agg(movement, ' ') AS movements FROM (
-      SELECT item_id, concat_ws(' ', entry_sequence, (date_part('epoch', at) * 1000)::bigint, date, qty, unit_cost,
-        kind = 'count', role = 'reversal', account = 'opening') AS movement
-      FROM stock_movements
+export const loadLevels = async (db, { nodeId, from, to }) => {
+  const statement = sql`
+    SELECT item_id, string_agg(concat_ws(' ', entry_sequence, (date_part('epoch', at) * 1000)::bigint, date, qty,
+      unit_cost, kind = 'count', role = 'reversal', account = 'opening', id), ' ') AS levels
+    FROM (
+      SELECT id, item_id, entry_sequence, at, date, qty, unit_cost, kind, role, account FROM stock_movements
       WHERE node_id = ${nodeId} AND date BETWEEN ${from} AND ${to} AND account IN ('variance', 'opening')
         AND level IS NOT NULL
-      ORDER BY item_id, id
+      ORDER BY item_id
     ) ordered_movements
-    GROUP BY item_id`);
-  return new Map(rows.map(({ itemId, movements }) => [itemId, parseLevelMovements(movements)]));
+    GROUP BY item_id`;
+  const rows = await db.queryRows(statement, { types: levelTypes });
+  return new Map(rows.map(({ itemId, levels }) => [itemId, levels]));
 };
 
 /**

@@ -3,10 +3,10 @@ import { memoize } from "#core/common/memoize.js";
 import { addDays, getBusinessDate, getRecentPeriod } from "#core/common/time.js";
 import { createPositionResolver, formatDayNumber, getDayNumber } from "#core/inventory/usage/dayPosition.js";
 import { estimateUse, explainCounts, USAGE_HISTORY_DAY_COUNT } from "#core/inventory/usage/estimates.js";
-import { buildIntervals, buildLevels } from "#core/inventory/usage/intervals.js";
+import { buildIntervals } from "#core/inventory/usage/intervals.js";
 import { createSalesForecast, sumSales } from "#core/inventory/usage/salesSeries.js";
 import { calculateRecipeUse } from "#server/modules/recipes/usage/service.js";
-import { listDailySales, listStartingPoints, listUsageItems, loadLevelMovements } from "./queries.js";
+import { listDailySales, listStartingPoints, listUsageItems, loadLevels } from "./queries.js";
 
 const RECIPE_RATE_DAY_COUNT = 14;
 // Reading one more week finds the earlier count of every item that is counted weekly, without a look-up per item.
@@ -19,11 +19,11 @@ const lacksStartingPoint = ({ hasMoved, levels }, from) =>
 /** Returns the active items, each with `levels`: its counts in the period, after an earlier count or its first movement. */
 const loadItemLevels = async (db, { nodeId, from, to }) => {
   const firstDate = addDays(from, -EARLIER_COUNT_DAY_COUNT);
-  const [items, movementsByItemId] = await Promise.all([
+  const [items, levelsByItemId] = await Promise.all([
     listUsageItems(db, nodeId),
-    loadLevelMovements(db, { nodeId, from: firstDate, to }),
+    loadLevels(db, { nodeId, from: firstDate, to }),
   ]);
-  for (const item of items) item.levels = buildLevels(movementsByItemId.get(item.id) ?? []);
+  for (const item of items) item.levels = levelsByItemId.get(item.id) ?? [];
 
   const incompleteItems = indexBy(items.filter((item) => lacksStartingPoint(item, from)));
   const starts = incompleteItems.size > 0 ? await listStartingPoints(db, [...incompleteItems.keys()], firstDate) : [];
@@ -126,7 +126,8 @@ export const loadUseForecast = async (context, restaurant) => {
     const recentUse = sales !== null && recipeSales > 0 ? findRecipeUse(recipeResult, item) : null;
     const recipeUse = recentUse === null ? null : (Number(recentUse) * sales) / recipeSales;
     const span = { recipeUse, sales, dayCount: end - start, lastDay };
-    return { dayCount: span.dayCount, ...estimateUse(span, item.intervals, item.dailyUse) };
+    const { method, qty } = estimateUse(span, item.intervals, item.dailyUse);
+    return { method, qty, dayCount: span.dayCount };
   };
   return { items, forecastUse };
 };
