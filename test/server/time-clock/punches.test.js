@@ -38,6 +38,21 @@ test("punching out with no open punch is refused", async () => {
   await assert.rejects(punchNow("out"), { status: 409, code: "punch_out_of_order" });
 });
 
+test("a refused punch is not stored", async () => {
+  const { crew, punchNow } = await createCrew();
+  const punch = await punchNow("in");
+  await assert.rejects(punchNow("in"), { code: "punch_out_of_order" });
+
+  assert.deepEqual((await crew.get("/punches")).data, [punch]);
+});
+
+test("a punch with the id of a stored one is refused", async () => {
+  const { crew, restaurant, punchNow } = await createCrew();
+  const { id } = await punchNow("in");
+
+  await assert.rejects(crew.post("/punches", { id, nodeId: restaurant.id, type: "out" }), { code: "already_exists" });
+});
+
 test("the response to a punch equals the stored punch", async () => {
   const { crew, punchNow } = await createCrew();
   const punch = await punchNow("in");
@@ -125,6 +140,16 @@ test("a punch from a slightly fast device does not block the next one", async ()
   const [punchIn] = await syncToday([["in", "18:03"]]);
 
   assert.equal((await punchNow("out")).at, punchIn.at);
+});
+
+test("a punch that follows a fast device's past midnight is stored with that time and date", async () => {
+  const { crew, restaurant, sendPunches, punchNow } = await createCrew();
+  const deviceTime = parseLocalTime("2027-01-09 00:01");
+  server.clock.setTime(parseLocalTime(`${TODAY} 23:59`));
+  await sendPunches(buildQueuedPunches(restaurant.id, [["in", "2027-01-09 00:01"]]), deviceTime);
+  const { at, date } = await crew.get(`/punches/${(await punchNow("out")).id}`);
+
+  assert.deepEqual([new Date(at), date], [new Date(deviceTime), "2027-01-09"]);
 });
 
 test("approving a drift flag clears it from the board", async () => {

@@ -6,6 +6,8 @@ import { getHomeDate, presentEmployee, recordEmployeeChange } from "../employees
 /** Returns the caller's employee row, or undefined. */
 export const findOwnEmployee = ({ db, caller }) => findEmployeeByUserId(db, caller.userId);
 
+const lockExistingOwnEmployee = ({ db, caller }) => lockEmployeeByUserId(db, caller.userId);
+
 const createOwnEmployee = async (context, nodeId) => {
   const restaurant = context.scope.listRestaurants(nodeId).find((node) => !node.voidedAt);
   if (!restaurant) throw createProblem("restaurant_required");
@@ -14,9 +16,6 @@ const createOwnEmployee = async (context, nodeId) => {
   const after = await insertOwnEmployee(context.db, { ...values, hireDate: getHomeDate(context, values) });
   return after ? recordEmployeeChange(context, "create", { after }) : lockExistingOwnEmployee(context);
 };
-
-/** Locks and returns the caller's employee row, or returns undefined. */
-export const lockExistingOwnEmployee = ({ db, caller }) => lockEmployeeByUserId(db, caller.userId);
 
 /** Locks the caller's employee row. A missing one is created at `nodeId`, or at the first restaurant in scope. */
 export const lockOwnEmployee = async (context, nodeId) =>

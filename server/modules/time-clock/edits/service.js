@@ -69,14 +69,13 @@ const changePunches = async (context, ids, { action, reason, getValues }) => {
   const changedPunches = punches.map((before) =>
     appendVersion(context, { action, reason, before, after: { ...before, ...getValues(before) } }),
   );
-  const times = [...punches, ...changedPunches].map((punch) => punch.at);
-  const timeline = await loadTimeline(context, employee, { times });
+  const timeline = await loadTimeline(context, employee, { punches: [...punches, ...changedPunches] });
   const change = timeline.checkChange(changedPunches);
   requireValidChange(change, presentPunch(punches[0]));
   requireSpansInScope(context, change);
   timeline.acceptChange(change);
 
-  const rowsById = indexBy(await timeline.updatePunches(changedPunches));
+  const rowsById = indexBy(await timeline.saveChanges(changedPunches));
   for (const before of punches) {
     recordPunchChange(context, employee, { action, before, after: rowsById.get(before.id), reason });
     if (before.held && action !== "update") await resolveNotices(context, { kind: "punchHeld", recordId: before.id });

@@ -8,7 +8,7 @@ import { createTimeClockProblem } from "../problems.js";
 import { hasPunchAtNode } from "../punches/queries.js";
 import { buildPunch, presentPunch, recordPunchChange } from "../punches/records.js";
 import { requireValidChange } from "../punches/service.js";
-import { loadTimeline } from "../timeline/service.js";
+import { insertUncheckedPunches } from "../timeline/service.js";
 
 /** A visitor from another restaurant, such as a supervisor, can be corrected wherever they have punched. */
 const lockTargetEmployee = async (context, { employeeId, nodeId }) => {
@@ -26,17 +26,17 @@ const insertEntries = async (context, { nodeId, employeeId, editReason: reason }
   const restaurant = context.scope.requireRestaurant(nodeId);
   const employee = await lockTargetEmployee(context, { employeeId, nodeId });
   const punches = entries.map((entry) => {
-    const after = buildPunch(context, { employee, restaurant }, { ...entry, source: "manager" });
+    const after = buildPunch(context, restaurant, { ...entry, employeeId: employee.id, source: "manager" });
     return appendVersion(context, { action: "create", reason, after });
   });
-  const timeline = await loadTimeline(context, employee, { times: punches.map((punch) => punch.at) });
+  const timeline = await insertUncheckedPunches(context, employee, { punches });
   const change = timeline.checkChange(punches);
   checkPairing?.(change, punches);
   requireValidChange(change);
   requireSpansInScope(context, change);
   timeline.acceptChange(change);
 
-  timeline.insertPunches(punches);
+  await timeline.saveChanges();
   for (const after of punches) recordPunchChange(context, employee, { action: "create", after, reason });
   await notifyEmployee(context, employee, punches[0]);
   return punches.map(presentPunch);

@@ -9,8 +9,8 @@ import { listPublishedShifts } from "../../schedule/shifts/service.js";
 import { createTimeClockProblem } from "../problems.js";
 import { hasPunchAtNode } from "../punches/queries.js";
 import { attachSpans } from "../spans/service.js";
-import { getSyncRange, recordQueuedPunches } from "../sync/service.js";
-import { loadTimeline } from "../timeline/service.js";
+import { buildQueuedBatch, settleQueuedPunches } from "../sync/service.js";
+import { insertUncheckedPunches } from "../timeline/service.js";
 import { selectRoster } from "./queries.js";
 
 const NEXT_SHIFT_COUNT = 3;
@@ -73,8 +73,8 @@ export const syncKioskPunches = async (context, { sentAt, ...request }) => {
     throw createProblem("out_of_scope");
   }
   const punches = request.punches.map((punch) => ({ ...punch, nodeId: restaurant.id }));
-  const timeline = await loadTimeline(context, employee, getSyncRange(context, { punches, sentAt }));
-  const batch = { punches, sentAt, source: "kiosk", heldReason };
-  const { data } = await recordQueuedPunches(context, { employee, timeline }, batch);
-  return { data: data.map(({ id, heldReason }) => ({ id, heldReason })) };
+  const batch = buildQueuedBatch(context, { punches, sentAt, source: "kiosk", heldReason });
+  const timeline = await insertUncheckedPunches(context, employee, batch);
+  const rowsById = await settleQueuedPunches(context, { employee, timeline }, batch);
+  return { data: punches.map(({ id }) => ({ id, heldReason: rowsById.get(id).heldReason })) };
 };

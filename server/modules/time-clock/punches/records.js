@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { getBusinessDate } from "#core/common/time.js";
 
 /** Builds an unsaved punch at `restaurant`, stamped with its business date. `at` is a Date. */
-export const buildPunch = (context, { employee, restaurant }, { id = randomUUID(), ...values }) => ({
+export const buildPunch = (context, restaurant, { id = randomUUID(), ...values }) => ({
+  employeeId: null,
   deviceAt: null,
   clockDriftMinutes: null,
   heldReason: null,
@@ -15,7 +16,6 @@ export const buildPunch = (context, { employee, restaurant }, { id = randomUUID(
   ...values,
   id,
   nodeId: restaurant.id,
-  employeeId: employee.id,
   date: getBusinessDate(values.at, restaurant),
   dayStart: restaurant.dayStart,
   timezone: restaurant.timezone,

@@ -1,4 +1,5 @@
 import { LIMITS } from "#core/common/limits.js";
+import { getBusinessDate } from "#core/common/time.js";
 import { LONG_SPAN_MS, MAX_SPAN_MS } from "#core/time-clock/punchOrder.js";
 import { isPunchCounted } from "#core/time-clock/spans.js";
 import { requireFound } from "#server/platform/problems.js";
@@ -6,7 +7,7 @@ import { findRow } from "#server/platform/rows.js";
 import { requireActiveEmployee } from "../../people/employment/service.js";
 import { findOwnEmployee } from "../../people/self/service.js";
 import { createTimeClockProblem } from "../problems.js";
-import { lockOwnTimeline } from "../timeline/service.js";
+import { insertOwnUncheckedPunches } from "../timeline/service.js";
 import { queryPunchPage, selectEmployeePunches, selectOpenPunchIds, selectOwnPunches } from "./queries.js";
 import { buildPunch, presentPunch, recordPunchChange } from "./records.js";
 
@@ -25,18 +26,20 @@ export const recordOwnPunch = async (context, { id, nodeId, type }) => {
   context.requirePermission("time.punch");
   const { now } = context;
   const restaurant = context.scope.requireRestaurant(nodeId);
-  const { employee, timeline } = await lockOwnTimeline(context, nodeId, { times: [now] });
-  await requireActiveEmployee(context, employee);
+  const insertedPunch = buildPunch(context, restaurant, { id, type, at: now, source: "app" });
+  const { employee, timeline } = await insertOwnUncheckedPunches(context, { punches: [insertedPunch] });
+  // The refusal carries the whole record.
+  if (employee.status !== "active") await requireActiveEmployee(context, await findOwnEmployee(context));
 
   // A device whose clock is ahead, within the tolerance, can have dated the previous punch after `now`.
   const lastPunch = timeline.listPunches().findLast((punch) => punch.at - now <= LIMITS.clockToleranceMs);
   const at = lastPunch?.at > now ? new Date(lastPunch.at) : now;
-  const punch = buildPunch(context, { employee, restaurant }, { id, type, at, source: "app" });
+  const punch = { ...insertedPunch, employeeId: employee.id, at, date: getBusinessDate(at, restaurant) };
   const change = timeline.checkChange([punch]);
   requireValidChange(change, lastPunch && { id: lastPunch.id, type: lastPunch.type, at: new Date(lastPunch.at) });
   timeline.acceptChange(change);
 
-  timeline.insertPunches([punch]);
+  await timeline.saveChanges(at > now ? [punch] : []);
   recordPunchChange(context, employee, { action: type, after: punch });
   return presentPunch(punch);
 };

@@ -1,15 +1,21 @@
 import sql from "sql-template-tag";
 import { MAX_SPAN_DAYS } from "#core/time-clock/punchOrder.js";
+import { createRowSelector } from "#server/platform/columns.js";
+
+const selectDayRows = createRowSelector({ nodeId: "uuid", date: "date" });
 
 /** Builds the statement that increments the revision of each (node_id, date) row of `selectDays`, in an unlocked slot. */
-export const buildRevisionUpsert = (selectDays) => sql`
+const buildRevisionUpsert = (selectDays) => sql`
   INSERT INTO timesheet_revisions AS existing (node_id, date, slot)
   SELECT node_id, date, coalesce(
     (SELECT slot FROM timesheet_revisions WHERE node_id = day.node_id AND date = day.date
       LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED),
     gen_random_uuid())
-  FROM (SELECT DISTINCT node_id, date FROM (${selectDays}) AS input) AS day
+  FROM (SELECT DISTINCT node_id, date FROM (${selectDays}) AS input(node_id, date)) AS day
   ON CONFLICT (node_id, date, slot) DO UPDATE SET revision = existing.revision + 1`;
+
+/** `days` are `{ nodeId, date }`. */
+export const incrementDayRevisions = (db, days) => db.executeDeferred(buildRevisionUpsert(selectDayRows(days)));
 
 export const incrementRangeRevisions = (db, { from, to }) =>
   db.execute(

@@ -6,7 +6,7 @@ import { createFieldProblem } from "#server/platform/problems.js";
 import { sendNotice } from "../../inbox/service.js";
 import { selectPunchesById } from "../punches/queries.js";
 import { buildPunch, presentPunch, recordPunchChange } from "../punches/records.js";
-import { lockOwnTimeline } from "../timeline/service.js";
+import { insertOwnUncheckedPunches } from "../timeline/service.js";
 
 /** Adds `punches` to `timeline` and returns null, or returns the reason for holding them. */
 const tryAcceptPunches = (timeline, punches) => {
@@ -44,44 +44,42 @@ const requirePunchRestaurant = ({ scope }, nodeId, at) => {
   return node.type === "restaurant" && node.voidedAt > at ? node : scope.requireRestaurant(nodeId);
 };
 
-const resolvePunchTime = ({ now }, at, sentAt) =>
-  resolveDeviceTime({ deviceAt: new Date(at), sentAt: new Date(sentAt), now });
-
-/** Returns the range of the timeline that recordQueuedPunches needs. */
-export const getSyncRange = (context, { punches, sentAt }) => ({
-  times: punches.map(({ at }) => resolvePunchTime(context, at, sentAt).at),
-  punchIds: punches.map((punch) => punch.id),
-});
-
-/**
- * Stores queued punches on the `timeline` of `employee`. An id that is already stored is left as it is.
- * `heldReason` holds all of them. Returns `{ data }` in the order of `punches`.
- */
-export const recordQueuedPunches = async (context, { employee, timeline }, { punches, sentAt, source, heldReason }) => {
+/** Builds the batch of queued `punches` for insertUncheckedPunches, in time order. `heldReason` holds all of them. */
+export const buildQueuedBatch = (context, { punches, sentAt, source, heldReason = null }) => {
   const receivedPunches = punches.map(({ id, nodeId, type, at }) => {
-    const time = resolvePunchTime(context, at, sentAt);
+    const deviceAt = new Date(at);
+    const time = resolveDeviceTime({ deviceAt, sentAt: new Date(sentAt), now: context.now });
     const restaurant = requirePunchRestaurant(context, nodeId, time.at);
-    const punch = buildPunch(context, { employee, restaurant }, { id, type, source, deviceAt: new Date(at), ...time });
-    const isAfterTermination = employee.status === "terminated" && punch.date >= employee.terminationDate;
-    return { ...punch, heldReason: heldReason ?? (isAfterTermination ? "terminated" : null) };
+    return buildPunch(context, restaurant, { id, type, source, deviceAt, heldReason, ...time });
   });
-  const repeatedRows = await loadRepeatedPunches(context, employee, timeline.existingIds);
+  return { punches: sortPunches(indexBy(receivedPunches).values()), skipsRepeats: true };
+};
 
-  const newPunches = [...indexBy(receivedPunches).values()].filter(({ id }) => !timeline.existingIds.includes(id));
-  const rows = holdInvalidPunches(timeline, sortPunches(newPunches));
-  timeline.insertPunches(rows);
+const assignToEmployee = (punch, { id, status, terminationDate }) => {
+  const isAfterTermination = status === "terminated" && punch.date >= terminationDate;
+  return { ...punch, employeeId: id, heldReason: punch.heldReason ?? (isAfterTermination ? "terminated" : null) };
+};
+
+/** Accepts or holds each new punch of the inserted `batch`. Returns all its punches by id, repeats as first stored. */
+export const settleQueuedPunches = async (context, { employee, timeline }, batch) => {
+  const repeatedRows = await loadRepeatedPunches(context, employee, timeline.existingIds);
+  const newPunches = batch.punches
+    .filter(({ id }) => !timeline.existingIds.includes(id))
+    .map((punch) => assignToEmployee(punch, employee));
+  const rows = holdInvalidPunches(timeline, newPunches);
+  const heldRows = rows.filter((row) => row.heldReason);
+  await timeline.saveChanges(heldRows);
   for (const after of rows) {
     recordPunchChange(context, employee, { action: after.heldReason ? "hold" : after.type, after });
   }
-  const firstHeldRows = indexBy(rows.filter((row) => row.heldReason).reverse(), (row) => row.nodeId);
+  const firstHeldRows = indexBy(heldRows.toReversed(), (row) => row.nodeId);
   for (const row of firstHeldRows.values()) await notifyOfHeldPunch(context, employee, row);
-
-  const rowsById = indexBy([...repeatedRows, ...rows]);
-  return { data: punches.map(({ id }) => presentPunch(rowsById.get(id))) };
+  return indexBy([...repeatedRows, ...rows]);
 };
 
 export const syncOwnPunches = async (context, { punches, sentAt }) => {
   if (punches.length === 0) return { data: [] };
-  const target = await lockOwnTimeline(context, punches[0].nodeId, getSyncRange(context, { punches, sentAt }));
-  return recordQueuedPunches(context, target, { punches, sentAt, source: "app" });
+  const batch = buildQueuedBatch(context, { punches, sentAt, source: "app" });
+  const rowsById = await settleQueuedPunches(context, await insertOwnUncheckedPunches(context, batch), batch);
+  return { data: punches.map(({ id }) => presentPunch(rowsById.get(id))) };
 };

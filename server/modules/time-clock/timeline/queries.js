@@ -1,12 +1,16 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { matchIds } from "#server/platform/rows.js";
-import { buildRevisionUpsert } from "../revisions/queries.js";
 
 // Punches travel as text, which PostgreSQL builds faster than JSON. No field holds a space or a comma.
 const parsePunch = (text) => {
   const [id, nodeId, type, at, date, dayStart, timezone] = text.split(" ");
   return { id, nodeId, type, at: Number(at), date, dayStart, timezone };
 };
+
+/** Locks the user's employee, if any, and returns the columns that punching needs. */
+export const lockPunchingEmployee = (db, userId) =>
+  db.queryRow(sql`
+    SELECT id, node_id, name, status, termination_date FROM employees WHERE user_id = ${userId} FOR NO KEY UPDATE`);
 
 /** Selects the id of the user's employee, for selectTimeline. */
 export const selectEmployeeId = (userId) => sql`(SELECT id FROM employees WHERE user_id = ${userId})`;
@@ -26,31 +30,26 @@ export const selectTimeline = async (db, { employeeId, start, end, breaksStart, 
       (SELECT coalesce(json_agg(json_build_object('nodeId', open_node_id, 'date', open_date)), '[]')
         FROM closed_workweeks
         WHERE employee_id = ${employeeId} AND week_start BETWEEN ${start} AND ${end} AND open_date IS NOT NULL
-      ) AS adjustment_days,
-      ARRAY(SELECT id FROM punches WHERE ${matchIds("id", punchIds)}) AS existing_ids`);
+      ) AS adjustment_days
+      ${punchIds ? sql`, ARRAY(SELECT id FROM punches WHERE ${matchIds("id", punchIds)}) AS existing_ids` : empty}`);
   return { punches: packedPunches?.split(",").map(parsePunch) ?? [], ...timeline };
 };
 
 const buildPunchRows = (punches) => sql`
   json_to_recordset(${JSON.stringify(punches)}) AS input(
-    id uuid, "nodeId" uuid, "employeeId" uuid, type text, at timestamptz, date date, "dayStart" text, timezone text,
+    id uuid, "nodeId" uuid, type text, at timestamptz, date date, "dayStart" text, timezone text,
     source text, "deviceAt" timestamptz, "receivedAt" timestamptz, "clockDriftMinutes" integer, "heldReason" text,
     "editedBy" uuid, "editReason" text, versions jsonb, "voidedAt" timestamptz, "voidReason" text)`;
 
-const buildRevisions = (days) =>
-  buildRevisionUpsert(sql`
-    SELECT "nodeId" AS node_id, date FROM json_to_recordset(${JSON.stringify(days)}) AS day("nodeId" uuid, date date)`);
-
-export const insertPunches = (db, punches, revisedDays) =>
+export const insertPunches = (db, employeeId, { punches, skipsRepeats }) =>
   db.executeDeferred(sql`
-    WITH revisions AS (${buildRevisions(revisedDays)})
-    INSERT INTO punches (id, node_id, employee_id, type, at, date, day_start, timezone, source, device_at, received_at,
+    INSERT INTO punches (employee_id, id, node_id, type, at, date, day_start, timezone, source, device_at, received_at,
       clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
-    SELECT * FROM ${buildPunchRows(punches)}`);
+    SELECT ${employeeId}, * FROM ${buildPunchRows(punches)}
+    ${skipsRepeats ? sql`WHERE (SELECT id FROM punches WHERE id = input.id) IS NULL` : empty}`);
 
-export const updatePunches = (db, punches, revisedDays) =>
+export const updatePunches = (db, punches) =>
   db.queryRows(sql`
-    WITH revisions AS (${buildRevisions(revisedDays)})
     UPDATE punches SET type = input.type, at = input.at, date = input.date, held_reason = input."heldReason",
       edited_by = input."editedBy", edit_reason = input."editReason", versions = input.versions,
       voided_at = input."voidedAt", void_reason = input."voidReason"

@@ -2,12 +2,15 @@
 import { listDates } from "#core/common/time.js";
 import { isSpanRunning, MAX_SPAN_MS } from "#core/time-clock/punchOrder.js";
 import { applyPunchChanges, getSpanDates } from "#core/time-clock/spans.js";
-import { lockExistingOwnEmployee, lockOwnEmployee } from "../../people/self/service.js";
+import { lockOwnEmployee } from "../../people/self/service.js";
+import { incrementDayRevisions } from "../revisions/queries.js";
 import { getPayCalendar } from "../spans/service.js";
-import { insertPunches, selectEmployeeId, selectTimeline, updatePunches } from "./queries.js";
+import { insertPunches, lockPunchingEmployee, selectEmployeeId, selectTimeline, updatePunches } from "./queries.js";
 
 /** Reads the workweeks around `times` in every zone of the organization, so the employee's zone is not needed. */
-const readStoredTimeline = (context, employeeId, { times, punchIds = [] }) => {
+const readStoredTimeline = async (context, employeeId, { punches, skipsRepeats }) => {
+  const times = punches.map((punch) => punch.at);
+  const punchIds = skipsRepeats && punches.map((punch) => punch.id);
   const timezones = [...new Set(context.tree.nodes.map((node) => node.timezone))];
   const findWorkweeks = (time) => timezones.map((timezone) => getPayCalendar(context).findWorkweek(time, timezone));
   // A changed span can reach into the adjacent workweek, and that week's first and last spans beyond it.
@@ -70,25 +73,45 @@ const createTimeline = (context, employee, stored) => {
         for (const date of listDates(from, to)) revisedDays.push({ nodeId: span.nodeId, date });
       }
     },
-    insertPunches: (newPunches) => insertPunches(db, newPunches, revisedDays),
-    updatePunches: (changedPunches) => updatePunches(db, changedPunches, revisedDays),
+    /** Expires the cached labor that the accepted changes affect, and updates and returns `changedPunches`. */
+    saveChanges: (changedPunches = []) => {
+      incrementDayRevisions(db, revisedDays);
+      return changedPunches.length > 0 ? updatePunches(db, changedPunches) : [];
+    },
   };
 };
 
-/**
- * Loads the punches of `employee`, whose row must be locked, around `range.times`.
- * The timeline's `existingIds` are those of `range.punchIds` that are already stored.
- */
-export const loadTimeline = async (context, employee, range) =>
-  createTimeline(context, employee, await readStoredTimeline(context, employee.id, range));
+/** Loads the timeline of `employee`, whose row must be locked, around `batch.punches`. */
+export const loadTimeline = async (context, employee, batch) =>
+  createTimeline(context, employee, await readStoredTimeline(context, employee.id, batch));
 
-/** Locks the caller's employee, created at `nodeId` if missing, and returns `{ employee, timeline }`. */
-export const lockOwnTimeline = async (context, nodeId, range) => {
+/**
+ * Inserts `batch.punches` for the locked `employee`, and returns the timeline without them. PostgreSQL writes them
+ * while the caller checks them against it, and a refusal rolls them back.
+ * With `batch.skipsRepeats`, ids that are already stored are left out and listed in the timeline's `existingIds`.
+ */
+export const insertUncheckedPunches = async (context, employee, batch) => {
+  const [timeline] = await Promise.all([
+    loadTimeline(context, employee, batch),
+    insertPunches(context.db, employee.id, batch),
+  ]);
+  return timeline;
+};
+
+/** insertUncheckedPunches for the caller, whose employee is created if missing. Returns `{ employee, timeline }`. */
+export const insertOwnUncheckedPunches = async (context, batch) => {
+  const { db, caller } = context;
+  const lockAndInsert = async () => {
+    const employee = await lockPunchingEmployee(db, caller.userId);
+    if (employee) insertPunches(db, employee.id, batch);
+    return employee;
+  };
+  // The read is sent while the lock is awaited, so it runs between the lock and the insert.
   const [employee, stored] = await Promise.all([
-    lockExistingOwnEmployee(context),
-    readStoredTimeline(context, selectEmployeeId(context.caller.userId), range),
+    lockAndInsert(),
+    readStoredTimeline(context, selectEmployeeId(caller.userId), batch),
   ]);
   if (employee) return { employee, timeline: createTimeline(context, employee, stored) };
-  const newEmployee = await lockOwnEmployee(context, nodeId);
-  return { employee: newEmployee, timeline: await loadTimeline(context, newEmployee, range) };
+  const newEmployee = await lockOwnEmployee(context, batch.punches[0].nodeId);
+  return { employee: newEmployee, timeline: await insertUncheckedPunches(context, newEmployee, batch) };
 };
