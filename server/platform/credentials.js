@@ -1,8 +1,8 @@
-import { createHash, createHmac, randomBytes } from "node:crypto";
+import { createHmac, hash, randomBytes } from "node:crypto";
 import sql from "sql-template-tag";
 import { insertRow } from "./rows.js";
 
-export const hashText = (text) => createHash("sha256").update(text).digest("hex");
+export const hashText = (text) => hash("sha256", text);
 
 /** A keyed hash, for secrets that are too short to withstand an offline search (codes, PINs) and for signatures. */
 export const signText = (config, text) => createHmac("sha256", config.appSecret).update(text).digest("hex");

@@ -1,3 +1,5 @@
+import assert from "node:assert";
+import { OutgoingMessage } from "node:http";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import multipart from "@fastify/multipart";
@@ -5,19 +7,9 @@ import rateLimit from "@fastify/rate-limit";
 import helmet from "helmet";
 import { LIMITS } from "#core/common/limits.js";
 
-export const registerHttpPlugins = async (app, config) => {
-  const usesTls = config.publicUrl.startsWith("https:");
-  // The app accepts a reply only with this header, because captive portals answer 200 too.
-  app.addHook("onRequest", (_request, reply, done) => {
-    reply.header("trivet-time", app.services.clock.now().toISOString());
-    done();
-  });
-  // Many HTTP clients label every POST as JSON, including actions that have no body.
-  const parseJson = app.getDefaultJsonParser("error", "error");
-  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
-    parseJson(request, body || "{}", done),
-  );
-  // Built once. The Fastify plugin for helmet builds the policy again for every request.
+/** Runs helmet once, since its headers are the same for every response. Its Fastify plugin runs for each request. */
+const buildSecurityHeaders = ({ publicUrl }) => {
+  const usesTls = publicUrl.startsWith("https:");
   const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
@@ -37,7 +29,23 @@ export const registerHttpPlugins = async (app, config) => {
     xPermittedCrossDomainPolicies: false,
     xXssProtection: false,
   });
-  app.addHook("onRequest", (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
+  const response = new OutgoingMessage();
+  setSecurityHeaders({}, response, (error) => assert.ifError(error));
+  return { ...response.getHeaders() };
+};
+
+export const registerHttpPlugins = async (app, config) => {
+  const securityHeaders = buildSecurityHeaders(config);
+  app.addHook("onRequest", (_request, reply, done) => {
+    // The app accepts a reply only with trivet-time, because captive portals answer 200 too.
+    reply.headers(securityHeaders).header("trivet-time", app.services.clock.now().toISOString());
+    done();
+  });
+  // Many HTTP clients label every POST as JSON, including actions that have no body.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+    parseJson(request, body || "{}", done),
+  );
   // Any origin may call: requests carry a bearer token and no cookie.
   await app.register(cors, {
     methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],

@@ -5,13 +5,17 @@ const MAX_PREPARED_STATEMENTS = 1500;
 // JIT compilation costs more than it saves on statements of this size.
 const BEGIN_STATEMENT = "BEGIN; SET LOCAL ROLE pg_database_owner; SET LOCAL jit = off";
 
-const statementNames = new Map();
+const preparedConfigsByText = new Map();
 
-const getStatementName = (text) => {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
-    statementNames.set(text, `trivet_${statementNames.size}`);
+// pg copies a query config's own properties on every call, which is slow. It reads inherited ones in place.
+const createQueryConfig = (settings) => Object.create({ rowMode: "array", ...settings });
+
+const getPreparedConfig = (text, types) => {
+  const { size } = preparedConfigsByText;
+  if (size < MAX_PREPARED_STATEMENTS && !preparedConfigsByText.has(text)) {
+    preparedConfigsByText.set(text, createQueryConfig({ name: `trivet_${size}`, text, types }));
   }
-  return statementNames.get(text);
+  return preparedConfigsByText.get(text);
 };
 
 const convertToCamelCase = (name) => name.replace(/_([a-z])/g, (_, letter) => letter.toUpperCase());
@@ -45,8 +49,8 @@ export const beginTransaction = (client) => {
     // The other branches of a rejected Promise.all can still be running when another request has the connection.
     if (isEnded) throw new Error("A statement was issued after its transaction ended");
     if (firstError) throw firstError;
-    const name = prepare ? getStatementName(text) : undefined;
-    return client.query({ name, text, values, types, rowMode: "array" }).catch(throwFirstError);
+    const config = (prepare && getPreparedConfig(text, types)) || createQueryConfig({ text, types });
+    return client.query(config, values).catch(throwFirstError);
   };
 
   const deferResult = (result) => deferredResults.push(result.catch((error) => (firstError ??= error)));
