@@ -1,5 +1,12 @@
 import Big from "big.js";
 
+export const ZERO = new Big(0);
+
+const RATE_SCALE = 6;
+
+// big.js divides to as many places as its constructor is set to, 20 by default.
+const RateBig = Object.assign(Big(), { DP: RATE_SCALE, RM: Big.roundHalfUp });
+
 // Big.roundHalfUp rounds ties away from zero. Rounding before toFixed avoids "-0.00".
 const roundTo = (value, scale) => new Big(value).round(scale, Big.roundHalfUp).toFixed(scale);
 
@@ -7,10 +14,21 @@ export const roundAmount = (value) => roundTo(value, 2);
 
 export const roundQuantity = (value) => roundTo(value, 4);
 
-export const roundRate = (value) => roundTo(value, 6);
+export const roundRate = (value) => roundTo(value, RATE_SCALE);
+
+/** Returns `amount` / `qty` as roundRate does. */
+export const divideToRate = (amount, qty) => roundRate(new RateBig(amount).div(qty));
+
+/** Adds two Bigs. big.js copies an operand even to add zero, which most of a ledger's additions do. */
+export const addBigs = (left, right) => {
+  if (left === ZERO) return right;
+  return right === ZERO ? left : left.plus(right);
+};
+
+export const subtractBigs = (left, right) => (right === ZERO ? left : left.minus(right));
 
 /** Returns the exact sum of `values` as a Big. */
-export const sumDecimals = (values) => values.reduce((total, value) => total.plus(value), new Big(0));
+export const sumDecimals = (values) => values.reduce((total, value) => addBigs(total, new Big(value)), ZERO);
 
 /** Returns numerator / denominator * 100 with 2 decimals, or null when `denominator` is not positive. */
 export const calculatePercent = (numerator, denominator) =>

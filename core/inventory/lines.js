@@ -1,11 +1,12 @@
 import Big from "big.js";
 import { groupBy } from "../common/collections.js";
-import { calculatePercent, roundAmount, roundQuantity, roundRate, sumDecimals } from "../common/decimal.js";
+import { calculatePercent, divideToRate, roundAmount, roundQuantity, sumDecimals, ZERO } from "../common/decimal.js";
+import { calculateValue } from "./ledger/state.js";
 
 export const calculateLineValue = (qty, unitCost) => roundAmount(new Big(qty).times(unitCost));
 
 /** Sums the amount `key` of `rows`. A missing amount counts as zero. */
-export const sumAmounts = (rows, key = "value") => roundAmount(sumDecimals(rows.map((row) => row[key] ?? 0)));
+export const sumAmounts = (rows, key = "value") => roundAmount(sumDecimals(rows.map((row) => row[key] ?? ZERO)));
 
 const groupByItem = (lines) => [...groupBy(lines, (line) => line.itemId).values()];
 
@@ -21,7 +22,7 @@ export const mergePricedLines = (lines) =>
   groupByItem(lines.filter((line) => Number(line.qty) > 0)).map((group) => {
     const qty = sumDecimals(group.map((line) => line.qty));
     const cost = sumDecimals(group.map((line) => new Big(line.qty).times(line.unitCost)));
-    return { itemId: group[0].itemId, qty: roundQuantity(qty), unitCost: roundRate(cost.div(qty)) };
+    return { itemId: group[0].itemId, qty: roundQuantity(qty), unitCost: divideToRate(cost, qty) };
   });
 
 /** Returns the rise from `previousCost` to `unitCost` in percent, or null when there is none. */
@@ -32,13 +33,15 @@ export const calculatePriceRise = (previousCost, unitCost) => {
 
 /** Adds `value`, and once the line has a `receivedQty` also `lossQty` and `lossValue`. */
 export const valueTransferLine = (line) => {
-  const { sentQty, receivedQty, unitCost } = line;
-  const value = calculateLineValue(sentQty, unitCost);
+  const [sentQty, unitCost] = [new Big(line.sentQty), new Big(line.unitCost)];
+  const sentValue = calculateValue(sentQty, unitCost);
+  const value = roundAmount(sentValue);
   // Node 20 is slow to add keys after a spread, and these must replace the line's earlier figures.
-  if (receivedQty === null) return Object.assign({}, line, { value });
+  if (line.receivedQty === null) return Object.assign({}, line, { value });
+  const receivedQty = new Big(line.receivedQty);
   // The loss is a difference of rounded values, so that sent value = received value + loss to the cent.
-  const lossValue = roundAmount(new Big(value).minus(calculateLineValue(receivedQty, unitCost)));
-  return Object.assign({}, line, { value, lossQty: roundQuantity(new Big(sentQty).minus(receivedQty)), lossValue });
+  const lossValue = roundAmount(sentValue.minus(calculateValue(receivedQty, unitCost)));
+  return Object.assign({}, line, { value, lossQty: roundQuantity(sentQty.minus(receivedQty)), lossValue });
 };
 
 /** Returns the valued `lines` of a transfer with their `total` and `lossValue`. */

@@ -1,10 +1,8 @@
 import Big from "big.js";
-import { roundQuantity } from "../common/decimal.js";
+import { roundQuantity, ZERO } from "../common/decimal.js";
 import { addDays, getWeekday, listDates } from "../common/time.js";
 import { calculateLineValue } from "./lines.js";
 import { countPacks, isQuantity, joinPacks, trimDecimal } from "./quantities.js";
-
-const ZERO = new Big(0);
 
 const clampToZero = (value) => {
   const decimal = new Big(value);

@@ -1,5 +1,5 @@
 import Big from "big.js";
-import { roundAmount, roundQuantity, roundRate } from "../common/decimal.js";
+import { divideToRate, roundAmount, roundQuantity, roundRate } from "../common/decimal.js";
 import { quantityField, rateField } from "../common/fields.js";
 import { calculateLineValue, sumAmounts } from "./lines.js";
 
@@ -36,7 +36,7 @@ export const joinPacks = ({ packs, units }, packSize) => {
   return invalidPart ?? trimDecimal(roundQuantity(new Big(packs).times(packSize).plus(units ?? 0)));
 };
 
-export const calculateUnitPrice = (packPrice, packSize) => trimDecimal(roundRate(new Big(packPrice).div(packSize)));
+export const calculateUnitPrice = (packPrice, packSize) => trimDecimal(divideToRate(packPrice, packSize));
 
 /** Returns the price in cents that gives `unitCost` back, if there is one: 1.165833 * 12 is 13.99. */
 export const calculatePackPrice = (unitCost, packSize) => {

@@ -1,5 +1,5 @@
 import Big from "big.js";
-import { calculatePercent, roundAmount, roundRate, sumDecimals } from "../common/decimal.js";
+import { divideToRate, calculatePercent, roundAmount, roundRate, sumDecimals } from "../common/decimal.js";
 import { convertLineQuantity } from "./units.js";
 
 /**
@@ -44,7 +44,7 @@ export const summarizeCost = (lines, { kind, price, yieldQty }) => {
   const hasMargin = Boolean(price) && !isIncomplete;
   return {
     plateCost,
-    unitCost: roundRate(batchCost.div(yieldQty)),
+    unitCost: divideToRate(batchCost, yieldQty),
     isIncomplete,
     margin: hasMargin ? roundAmount(new Big(price).minus(plateCost)) : null,
     foodCostPct: hasMargin ? calculatePercent(plateCost, price) : null,

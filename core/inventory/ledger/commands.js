@@ -1,6 +1,7 @@
 import Big from "big.js";
+import { ZERO } from "../../common/decimal.js";
 import { postEvent, reverseEntry } from "./events.js";
-import { createLedger, INBOUND_KINDS, restateEntry, ZERO } from "./state.js";
+import { createLedger, INBOUND_KINDS, restateEntry } from "./state.js";
 
 const isInbound = (entry) => INBOUND_KINDS.includes(entry.kind);
 

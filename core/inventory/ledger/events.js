@@ -1,5 +1,5 @@
 import Big from "big.js";
-import { roundRate, sumDecimals } from "../../common/decimal.js";
+import { divideToRate, roundRate, subtractBigs, sumDecimals, ZERO } from "../../common/decimal.js";
 import {
   addEntry,
   calculateValue,
@@ -8,7 +8,6 @@ import {
   listLaterEntries,
   reconcileValue,
   restateEntry,
-  ZERO,
 } from "./state.js";
 
 /**
@@ -47,10 +46,10 @@ const offsetAtLevel = (ledger, levelEntry, changedQty) => {
   restateEntry(ledger, levelEntry, "correction", { qty, account });
 };
 
-const moveAverageCost = (ledger, { kind, qty, unitCost }) => {
+const moveAverageCost = (ledger, { kind, unitCost }, qty) => {
   const { onHand } = ledger;
-  const totalValue = onHand.times(ledger.unitCost).plus(new Big(qty).times(unitCost));
-  ledger.unitCost = roundRate(onHand.gt(ZERO) ? totalValue.div(onHand.plus(qty)) : unitCost);
+  const totalValue = onHand.times(ledger.unitCost).plus(qty.times(unitCost));
+  ledger.unitCost = onHand.gt(ZERO) ? divideToRate(totalValue, onHand.plus(qty)) : roundRate(unitCost);
   const isPurchase = kind === "receipt" && ZERO.lt(unitCost);
   if (isPurchase || ZERO.eq(ledger.purchaseCost)) ledger.purchaseCost = unitCost;
 };
@@ -67,7 +66,7 @@ const trackLevelEntry = (ledger, entry, nextLevelEntry) => {
 
 const calculateSignedQty = (ledger, event, laterEntries) => {
   if (LEVEL_KINDS.includes(event.kind)) {
-    const expected = ledger.onHand.minus(sumDecimals(laterEntries.map((entry) => entry.qty)));
+    const expected = subtractBigs(ledger.onHand, sumDecimals(laterEntries.map((entry) => entry.qty)));
     return new Big(event.level).minus(expected);
   }
   return INBOUND_KINDS.includes(event.kind) ? new Big(event.qty) : ZERO.minus(event.qty);
@@ -85,7 +84,7 @@ const postQuantity = (ledger, entry, event) => {
   const nextLevelEntry = findLevelEntry(laterEntries);
   const qty = calculateSignedQty(ledger, event, laterEntries);
   if (LEVEL_KINDS.includes(event.kind)) trackLevelEntry(ledger, entry, nextLevelEntry);
-  if (INBOUND_KINDS.includes(event.kind)) moveAverageCost(ledger, event);
+  if (INBOUND_KINDS.includes(event.kind)) moveAverageCost(ledger, event, qty);
   restateEntry(ledger, entry, "original", { qty, account: selectAccount(ledger, entry, qty) });
   if (nextLevelEntry) offsetAtLevel(ledger, nextLevelEntry, qty);
   if (ledger.onHand.lt(ZERO)) ledger.needsRecount = true;

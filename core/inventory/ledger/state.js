@@ -1,7 +1,6 @@
 // One item's ledger in memory. An entry is one stock event: its original movement and all that later adjusted it.
 import Big from "big.js";
-
-export const ZERO = new Big(0);
+import { addBigs, subtractBigs, ZERO } from "../../common/decimal.js";
 
 /** Kinds that fix the on-hand quantity at their time. */
 export const LEVEL_KINDS = ["opening", "count", "removal"];
@@ -21,9 +20,9 @@ export const addEntry = (ledger, { kind, at, date, sourceId, level }, sequence, 
 const accumulateMovement = (entry, { role, account, unitCost, qty, value, residue }) => {
   entry.account = account;
   entry.unitCost = unitCost;
-  entry.qty = entry.qty.plus(qty);
-  entry.value = entry.value.plus(value);
-  entry.residue = entry.residue.plus(residue);
+  entry.qty = addBigs(entry.qty, qty);
+  entry.value = addBigs(entry.value, value);
+  entry.residue = addBigs(entry.residue, residue);
   if (role === "reversal") entry.isVoided = true;
 };
 
@@ -51,8 +50,10 @@ export const createLedger = (item, history = []) => {
     postedMovements: [],
   };
   for (const movement of history) {
-    const { entrySequence, sequence, unitCost } = movement;
-    accumulateMovement(ledger.entries.get(entrySequence) ?? addEntry(ledger, movement, sequence, unitCost), movement);
+    const { entrySequence, sequence, role, account, unitCost } = movement;
+    const [qty, value, residue] = [movement.qty, movement.value, movement.residue].map((text) => new Big(text));
+    const entry = ledger.entries.get(entrySequence) ?? addEntry(ledger, movement, sequence, unitCost);
+    accumulateMovement(entry, { role, account, unitCost, qty, value, residue });
   }
   return ledger;
 };
@@ -79,7 +80,7 @@ export const appendMovement = (ledger, entry, { role, account, qty, value, unitC
   };
   accumulateMovement(entry, movement);
   ledger.onHand = ledger.onHand.plus(qty);
-  ledger.value = ledger.value.plus(value).plus(residue);
+  ledger.value = addBigs(ledger.value.plus(value), residue);
   if (!ledger.lastMovedAt || at > ledger.lastMovedAt) ledger.lastMovedAt = at;
   ledger.postedMovements.push(movement);
 };
@@ -96,21 +97,22 @@ export const restateEntry = (ledger, entry, role, target) => {
     role,
     unitCost,
     account,
-    qty: qty.minus(entry.qty),
-    value: value.minus(entry.value),
-    residue: residue.minus(entry.residue),
+    qty: subtractBigs(qty, entry.qty),
+    value: subtractBigs(value, entry.value),
+    residue: subtractBigs(residue, entry.residue),
   });
 };
 
 /** Adds to the last posted movement the residue that leaves the ledger's value at round(onHand * unitCost). */
 export const reconcileValue = (ledger) => {
-  const residue = calculateValue(ledger.onHand, ledger.unitCost).minus(ledger.value);
-  if (residue.eq(ZERO)) return;
+  const value = calculateValue(ledger.onHand, ledger.unitCost);
+  if (value.eq(ledger.value)) return;
+  const residue = value.minus(ledger.value);
   const movement = ledger.postedMovements.at(-1);
   const entry = ledger.entries.get(movement.entrySequence);
   movement.residue = movement.residue.plus(residue);
   entry.residue = entry.residue.plus(residue);
-  ledger.value = ledger.value.plus(residue);
+  ledger.value = value;
 };
 
 const compareByTime = (left, right) => left.at.getTime() - right.at.getTime() || left.sequence - right.sequence;

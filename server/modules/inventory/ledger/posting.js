@@ -1,9 +1,9 @@
 import { groupBy, splitIntoBatches } from "#core/common/collections.js";
-import { sumDecimals } from "#core/common/decimal.js";
+import { addBigs, ZERO } from "#core/common/decimal.js";
 import { getBusinessDate } from "#core/common/time.js";
 import { applyCommand, needsFullHistory } from "#core/inventory/ledger/commands.js";
-import { createLedger, LEVEL_KINDS, ZERO } from "#core/inventory/ledger/state.js";
-import { addDayTotals, addVarianceTotals, listMovementsSince, queueUsageChanges, writeMovements } from "./queries.js";
+import { createLedger, LEVEL_KINDS } from "#core/inventory/ledger/state.js";
+import { addVarianceTotals, listMovementsSince, queueUsageChanges, writeMovements } from "./queries.js";
 
 // PostgreSQL writes one batch while the next is being calculated. It is idle during the first, so that one is small.
 const FIRST_BATCH_SIZE = 30;
@@ -32,8 +32,12 @@ const loadHistories = async (db, itemsById, commandsByItemId) => {
 const sumDay = (movements) => {
   const [{ nodeId, date }] = movements;
   const values = { opening: ZERO, received: ZERO, transferIn: ZERO, transferOut: ZERO, waste: ZERO, variance: ZERO };
-  for (const { account, value } of movements) values[account] = values[account].plus(value);
-  const netChange = sumDecimals([...Object.values(values), ...movements.map((movement) => movement.residue)]);
+  let residues = ZERO;
+  for (const { account, value, residue } of movements) {
+    values[account] = addBigs(values[account], value);
+    residues = addBigs(residues, residue);
+  }
+  const netChange = Object.values(values).reduce(addBigs, residues);
   return { nodeId, date, netChange, ...values };
 };
 
@@ -42,15 +46,18 @@ const groupByDay = (movements) => {
   return [...groupsByKey.keys()].sort().map((key) => groupsByKey.get(key));
 };
 
-/** Locks the restaurants' variance totals in id order and then their days, so that postings cannot deadlock. */
-const updateRollups = (db, movements) => {
+/**
+ * Writes `lastBatch` and the rollups of all `movements`. It locks the restaurants' variance totals in id order and
+ * then their days, so that postings cannot deadlock.
+ */
+const finishPosting = (db, lastBatch, movements) => {
   const variances = movements.filter((movement) => movement.account === "variance");
   const variancesByNodeId = groupBy(variances, (movement) => movement.nodeId);
   for (const nodeId of [...variancesByNodeId.keys()].sort()) {
     addVarianceTotals(db, nodeId, variancesByNodeId.get(nodeId));
   }
   const days = groupByDay(movements);
-  addDayTotals(db, days.map(sumDay));
+  writeMovements(db, lastBatch, days.map(sumDay));
   const levelMovements = days.flatMap((group) => group.find(({ kind }) => LEVEL_KINDS.includes(kind)) ?? []);
   if (levelMovements.length > 0) queueUsageChanges(db, levelMovements);
 };
@@ -71,12 +78,19 @@ export const writePosting = async ({ db, tree }, itemsById, commands) => {
     return ledger;
   };
 
-  const movements = splitItemIds([...commandsByItemId.keys()]).flatMap((itemIds) => {
+  const calculateBatch = (itemIds) => {
     const ledgers = itemIds.map(applyItemCommands);
-    const batchMovements = ledgers.flatMap((ledger) => ledger.postedMovements);
-    writeMovements(db, { movements: batchMovements, states: ledgers });
-    return batchMovements;
+    return { movements: ledgers.flatMap((ledger) => ledger.postedMovements), states: ledgers };
+  };
+
+  const itemIdBatches = splitItemIds([...commandsByItemId.keys()]);
+  const earlierMovements = itemIdBatches.slice(0, -1).flatMap((itemIds) => {
+    const batch = calculateBatch(itemIds);
+    writeMovements(db, batch);
+    return batch.movements;
   });
-  updateRollups(db, movements);
+  const lastBatch = calculateBatch(itemIdBatches.at(-1));
+  const movements = earlierMovements.concat(lastBatch.movements);
+  finishPosting(db, lastBatch, movements);
   return { entries: commands.map((command) => entriesByCommand.get(command)), movements };
 };

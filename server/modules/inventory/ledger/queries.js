@@ -1,4 +1,4 @@
-import sql from "sql-template-tag";
+import sql, { empty } from "sql-template-tag";
 import { createRowSelector } from "#server/platform/columns.js";
 import { matchIds } from "#server/platform/rows.js";
 
@@ -56,10 +56,23 @@ const selectDays = createRowSelector({ nodeId: "uuid", date: "date" });
 
 const selectVariances = createRowSelector({ itemId: "uuid", date: "date", qty: "numeric", value: "numeric" });
 
-/** Appends `movements` and stores the item `states`. The join can be quadratic, so pass a bounded batch. */
-export const writeMovements = (db, { movements, states }) =>
+const buildDayUpsert = (totals) => sql`
+  INSERT INTO stock_days AS day (node_id, date, opening, received, transfer_in, transfer_out, waste, variance, net_change)
+  SELECT * FROM json_to_recordset(${JSON.stringify(totals)}) AS total("nodeId" uuid, date date, opening numeric,
+    received numeric, "transferIn" numeric, "transferOut" numeric, waste numeric, variance numeric, "netChange" numeric)
+  ON CONFLICT (node_id, date) DO UPDATE SET
+    opening = day.opening + excluded.opening, received = day.received + excluded.received,
+    transfer_in = day.transfer_in + excluded.transfer_in, transfer_out = day.transfer_out + excluded.transfer_out,
+    waste = day.waste + excluded.waste, variance = day.variance + excluded.variance,
+    net_change = day.net_change + excluded.net_change`;
+
+/**
+ * Appends `movements` and stores the item `states`. The join can be quadratic, so pass a bounded batch.
+ * Any `dayTotals` (`{ nodeId, date, netChange }` and a value per account) are added to stock_days, in the given order.
+ */
+export const writeMovements = (db, { movements, states }, dayTotals) =>
   db.executeDeferred(sql`
-    WITH posted AS (
+    WITH ${dayTotals ? sql`days AS (${buildDayUpsert(dayTotals)}),` : empty} posted AS (
       INSERT INTO stock_movements (node_id, item_id, at, date, sequence, entry_sequence, kind, role, account,
         source_id, level, qty, unit_cost, value, residue)
       ${selectMovements(movements)}
@@ -74,20 +87,6 @@ export const writeMovements = (db, { movements, states }) =>
 /** Outdates the cached usage of each `{ nodeId, date }` from that date on. */
 export const queueUsageChanges = (db, days) =>
   db.executeDeferred(sql`INSERT INTO usage_changes (node_id, date) ${selectDays(days)}`);
-
-/** Adds `totals` (`{ nodeId, date, netChange }` and a value per account) to stock_days, in the given order. */
-export const addDayTotals = (db, totals) =>
-  db.executeDeferred(sql`
-    INSERT INTO stock_days AS day (node_id, date, opening, received, transfer_in, transfer_out, waste, variance,
-      net_change)
-    SELECT * FROM json_to_recordset(${JSON.stringify(totals)}) AS total("nodeId" uuid, date date, opening numeric,
-      received numeric, "transferIn" numeric, "transferOut" numeric, waste numeric, variance numeric,
-      "netChange" numeric)
-    ON CONFLICT (node_id, date) DO UPDATE SET
-      opening = day.opening + excluded.opening, received = day.received + excluded.received,
-      transfer_in = day.transfer_in + excluded.transfer_in, transfer_out = day.transfer_out + excluded.transfer_out,
-      waste = day.waste + excluded.waste, variance = day.variance + excluded.variance,
-      net_change = day.net_change + excluded.net_change`);
 
 /** Selects `item_id, qty, value`: the restaurant's variance up to and including `date`. */
 export const selectVarianceTotals = (nodeId, date) => sql`

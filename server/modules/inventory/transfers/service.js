@@ -37,10 +37,9 @@ const createShortageProblem = ({ source, item, sentQty, lineIndex }) => {
   });
 };
 
-/** Takes the stock out of `source` under its items' locks. Returns one line per item, with its cost. */
-const postSentLines = async (context, { id, source, inputLines }) => {
-  const itemsById = await lockActiveItems(context, source.id, inputLines);
-  const lines = mergeQuantityLines(inputLines, "sentQty").map(({ itemId, sentQty }) => {
+/** Returns one line per locked item, with its cost. Throws when `source` does not have enough of one. */
+const buildSentLines = (source, inputLines, itemsById) =>
+  mergeQuantityLines(inputLines, "sentQty").map(({ itemId, sentQty }) => {
     const item = itemsById.get(itemId);
     if (exceedsOnHand(sentQty, item)) {
       const lineIndex = inputLines.findLastIndex((line) => line.itemId === itemId);
@@ -48,11 +47,6 @@ const postSentLines = async (context, { id, source, inputLines }) => {
     }
     return { itemId, name: item.name, unit: item.unit, sentQty, receivedQty: null, unitCost: item.unitCost };
   });
-  const command = { action: "post", kind: "transferOut", sourceId: id, at: context.now };
-  const commands = lines.map(({ itemId, sentQty }) => ({ itemId, qty: sentQty, ...command }));
-  await postStock(context, itemsById, commands);
-  return lines;
-};
 
 /** Takes the stock out of the source at once, and tells the receiver. */
 const sendTransfer = async (context, { id = randomUUID(), fromNodeId, toNodeId, note = null, lines: inputLines }) => {
@@ -62,8 +56,8 @@ const sendTransfer = async (context, { id = randomUUID(), fromNodeId, toNodeId, 
   if (!isActiveRestaurant(destination)) throw createProblem("restaurant_required");
   if (destination.id === source.id) throw createFieldProblem("toNodeId", "same_restaurant");
 
-  const [lines] = await Promise.all([
-    postSentLines(context, { id, source, inputLines }),
+  const [itemsById] = await Promise.all([
+    lockActiveItems(context, source.id, inputLines),
     sendNotice(context, {
       kind: "transferPending",
       params: { restaurant: source.name, destination: destination.name },
@@ -86,9 +80,13 @@ const sendTransfer = async (context, { id = randomUUID(), fromNodeId, toNodeId, 
     rejectReason: null,
     voidedAt: null,
     voidReason: null,
-    ...valueTransfer(lines),
+    ...valueTransfer(buildSentLines(source, inputLines, itemsById)),
   };
+  // PostgreSQL writes the transfer while its movements are being calculated.
   db.executeDeferred(buildInsert("transfers", { ...row, lines: JSON.stringify(row.lines) }));
+  const command = { action: "post", kind: "transferOut", sourceId: id, at: now };
+  const commands = row.lines.map(({ itemId, sentQty }) => ({ itemId, qty: sentQty, ...command }));
+  await postStock(context, itemsById, commands);
   const after = presentTransfer(context, { createdByName: caller.displayName, validatedByName: null, ...row });
   return recordTransferChange(context, { action: "create", nodeId: source.id, after });
 };
