@@ -35,8 +35,9 @@ const createContext = ({ services, db, caller, storedRequest, now, effects }) =>
  * Runs `action(context)` in one transaction under row-level security and returns its result.
  * `identity` is `{ token, idempotencyKey }` for a bearer, `{ orgId }` for background work, or `{}` for a public request.
  * When a cached caller proves outdated, `action` runs again. Its first run has then read and written nothing.
+ * The async function `convertResult` runs while the commit is awaited, and its value replaces the result.
  */
-export const runInContext = async (services, identity, action, { useCache = true } = {}) => {
+export const runInContext = async (services, identity, action, { useCache = true, convertResult } = {}) => {
   const client = await services.pool.connect();
   const effects = createEffects();
   const { db, commit, rollBack, findDeferredError } = beginTransaction(client);
@@ -50,7 +51,7 @@ export const runInContext = async (services, identity, action, { useCache = true
     if (identity.orgId || caller.orgId) await context.loadScope(caller.treeVersion);
     result = await action(context);
     effects.writeEffects(context);
-    await commit();
+    [, result] = await Promise.all([commit(), convertResult ? convertResult(result) : result]);
     client.release();
   } catch (error) {
     await rollBack().then(
@@ -60,7 +61,7 @@ export const runInContext = async (services, identity, action, { useCache = true
     // A refusal by the action counts only if the statements before it succeeded, the caller's confirmation among them.
     const cause = (await findDeferredError()) ?? error;
     if (cause.code !== CALLER_NOT_CONFIRMED) throw cause;
-    return runInContext(services, identity, action, { useCache: false });
+    return runInContext(services, identity, action, { useCache: false, convertResult });
   }
   await effects.runCommitEffects(context);
   return result;

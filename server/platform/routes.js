@@ -53,14 +53,22 @@ const parseRequest = (route, request) => {
   };
 };
 
+/** Adds `resultJson` for a plain object. Anything else, such as a file or a Problem, is left to Fastify. */
+const serializeResult = async ({ result, resultJson, topics }) => {
+  const isPlainObject = result?.constructor === Object;
+  return { result, topics, resultJson: resultJson ?? (isPlainObject && JSON.stringify(result)) };
+};
+
 const createRequestHandler = (services, route) => async (request, reply) => {
   const token = route.access === "public" ? undefined : readBearerToken(request.headers);
   if (!token && route.access !== "public") throw createProblem("not_signed_in");
-  const runAsCaller = (action, idempotencyKey) =>
-    runInContext(services, { token, idempotencyKey }, (context) => {
+  const runAsCaller = (action, { idempotencyKey, convertResult } = {}) => {
+    const runAuthorized = (context) => {
       authorizeCaller(context, route);
       return action(context);
-    });
+    };
+    return runInContext(services, { token, idempotencyKey }, runAuthorized, { convertResult });
+  };
 
   let prepared;
   if (route.prepare) {
@@ -69,18 +77,20 @@ const createRequestHandler = (services, route) => async (request, reply) => {
   }
 
   const key = route.idempotent === false ? undefined : readIdempotencyKey(request);
-  const { result, resultJson, topics } = await runAsCaller((context) => {
+  const respond = (context) => {
     const input = { prepared, request, reply, ...parseRequest(route, request) };
     const runHandler = async () => ({
       result: await route.handler(context, input),
       topics: context.listChangedTopics(),
     });
     return runIdempotently(context, { key, request }, runHandler);
-  }, key);
+  };
+  const options = { idempotencyKey: key, convertResult: serializeResult };
+  const { result, resultJson, topics } = await runAsCaller(respond, options);
   if (result instanceof Problem) throw result;
   if (topics.length > 0) reply.header("trivet-changed", topics.join());
   if (resultJson) reply.type("application/json");
-  return reply.code(route.status ?? (result === undefined ? 204 : reply.statusCode)).send(resultJson ?? result);
+  return reply.code(route.status ?? (result === undefined ? 204 : reply.statusCode)).send(resultJson || result);
 };
 
 /** Makes any route without a valid declaration stop the start, and lists the declarations in `app.routeTable`. */

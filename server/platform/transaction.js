@@ -32,7 +32,7 @@ const mapRows = ({ fields, rows }) => rows.map(getRowMapper(fields.map((field) =
  * Begins a transaction under row-level security on a pipelined pg `client`. Statements run in call order.
  * `db` runs `sql` tagged statements and returns column names in camelCase.
  * Pass `{ prepare: false }` for a statement whose best plan depends on its parameter values, and pg's `types` to
- * parse columns as their rows arrive.
+ * parse columns as their rows arrive. A prepared statement keeps the `types` of its first call.
  */
 export const beginTransaction = (client) => {
   const deferredResults = [];

@@ -6,8 +6,8 @@ export const rollBackEveryRequest = (server) => {
     connect: async () => {
       const client = await pool.connect();
       return {
-        query: (statement) =>
-          client.query(typeof statement === "string" ? statement.replace(/COMMIT$/, "ROLLBACK") : statement),
+        query: (statement, values) =>
+          client.query(typeof statement === "string" ? statement.replace(/COMMIT$/, "ROLLBACK") : statement, values),
         release: (error) => client.release(error),
       };
     },
