@@ -7,8 +7,11 @@ const RATE_SCALE = 6;
 // big.js divides to as many places as its constructor is set to, 20 by default.
 const RateBig = Object.assign(Big(), { DP: RATE_SCALE, RM: Big.roundHalfUp });
 
-// Big.roundHalfUp rounds ties away from zero. Rounding before toFixed avoids "-0.00".
-const roundTo = (value, scale) => new Big(value).round(scale, Big.roundHalfUp).toFixed(scale);
+// Big.roundHalfUp rounds ties away from zero. toFixed keeps the sign of a value that rounds to zero.
+const roundTo = (value, scale) => {
+  const text = new Big(value).toFixed(scale, Big.roundHalfUp);
+  return text.startsWith("-0.0") && Number(text) === 0 ? text.slice(1) : text;
+};
 
 export const roundAmount = (value) => roundTo(value, 2);
 

@@ -1,8 +1,12 @@
-/** Caches `calculate(key)` for as long as the returned function lives. */
+/** Caches `calculate(key)` for as long as the returned function lives. An undefined result is not kept. */
 export const memoize = (calculate) => {
   const results = new Map();
   return (key) => {
-    if (!results.has(key)) results.set(key, calculate(key));
-    return results.get(key);
+    let result = results.get(key);
+    if (result === undefined) {
+      result = calculate(key);
+      results.set(key, result);
+    }
+    return result;
   };
 };

@@ -6,9 +6,10 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Calendar dates are "YYYY-MM-DD" strings. They parse as UTC, where every day has 24 hours.
-const formatDayIndex = memoize((dayIndex) => new Date(dayIndex * DAY_MS).toISOString().slice(0, 10));
+/** Returns the date that is `dayNumber` days after 1970-01-01. */
+export const formatDayNumber = memoize((dayNumber) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10));
 
-const formatUtcDate = (timestamp) => formatDayIndex(Math.floor(timestamp / DAY_MS));
+const formatUtcDate = (timestamp) => formatDayNumber(Math.floor(timestamp / DAY_MS));
 
 export const addDays = (date, dayCount) => formatUtcDate(Date.parse(date) + dayCount * DAY_MS);
 

@@ -4,10 +4,7 @@ import { addDays, getWeekday, listDates } from "../common/time.js";
 import { calculateLineValue } from "./lines.js";
 import { countPacks, isQuantity, joinPacks, trimDecimal } from "./quantities.js";
 
-const clampToZero = (value) => {
-  const decimal = new Big(value);
-  return decimal.lt(ZERO) ? ZERO : decimal;
-};
+const clampToZero = (decimal) => (decimal.lt(ZERO) ? ZERO : decimal);
 
 /** Returns the first delivery date that an order placed on `today` can make. With no supplier that is tomorrow. */
 export const findNextDeliveryDate = (today, { leadDays = 1, deliveryWeekdays = [] } = {}) => {
@@ -16,8 +13,8 @@ export const findNextDeliveryDate = (today, { leadDays = 1, deliveryWeekdays = [
   return candidates.find((date) => deliveryWeekdays.includes(getWeekday(date))) ?? earliest;
 };
 
-/** Rounds `neededQty` up to a whole unit (`qty`) and, given a `packSize`, to whole packs (`packCount`, `orderQty`). */
-export const roundUpOrder = (neededQty, packSize) => {
+/** Rounds the Big `neededQty` up to a whole unit (`qty`) and, given a `packSize`, to whole packs (`packCount`, `orderQty`). */
+const roundUpOrder = (neededQty, packSize) => {
   const units = clampToZero(neededQty).round(0, Big.roundUp);
   const qty = roundQuantity(units);
   if (!packSize) return { qty, packCount: null, orderQty: qty };
@@ -27,7 +24,7 @@ export const roundUpOrder = (neededQty, packSize) => {
 
 /** max(0, par level + forecast usage - on hand), rounded up. Negative stock counts as zero. */
 export const calculateOrderQty = ({ parLevel, forecastUsage, onHand, packSize }) =>
-  roundUpOrder(new Big(parLevel).plus(forecastUsage).minus(clampToZero(onHand)), packSize);
+  roundUpOrder(new Big(parLevel).plus(forecastUsage).minus(clampToZero(new Big(onHand))), packSize);
 
 /** Returns the order quantities of `suggestion` less what is already on order. */
 export const subtractOnOrder = ({ qty, onOrder, packSize }) => roundUpOrder(new Big(qty).minus(onOrder), packSize);

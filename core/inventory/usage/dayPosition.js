@@ -6,8 +6,6 @@ const DAY_MINUTES = 24 * 60;
 
 export const getDayNumber = memoize((date) => Date.parse(date) / DAY_MS);
 
-export const formatDayNumber = (dayNumber) => new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
-
 /** Returns `getPosition(timestamp, date)` for restaurant `node`, where `date` is the business date of `timestamp`. */
 export const createPositionResolver = (node) => {
   const getDayMinute = (time) => (parseTimeOfDay(time) - parseTimeOfDay(node.dayStart) + DAY_MINUTES) % DAY_MINUTES;
@@ -15,13 +13,13 @@ export const createPositionResolver = (node) => {
   const openMinute = isAlwaysOpen ? 0 : getDayMinute(node.opensAt);
   const closesWithinDay = !isAlwaysOpen && getDayMinute(node.closesAt) > openMinute;
   const closeMinute = closesWithinDay ? getDayMinute(node.closesAt) : DAY_MINUTES;
-  const daysByDate = new Map();
+  const getDay = memoize((date) => ({
+    number: getDayNumber(date),
+    startsAt: getBusinessDayStart(date, node).getTime(),
+  }));
 
   return (timestamp, date) => {
-    if (!daysByDate.has(date)) {
-      daysByDate.set(date, { number: getDayNumber(date), startsAt: getBusinessDayStart(date, node).getTime() });
-    }
-    const day = daysByDate.get(date);
+    const day = getDay(date);
     const progress = ((timestamp - day.startsAt) / MINUTE_MS - openMinute) / (closeMinute - openMinute);
     return day.number + Math.min(Math.max(progress, 0), 1);
   };

@@ -1,21 +1,24 @@
 import Big from "big.js";
 import { getDayNumber } from "./dayPosition.js";
 
-/** Nets one item's count `movements`, given in posting order, into its unvoided levels in time order. */
+// All movements of an entry have its time, so this order puts them side by side.
+const compareMovements = (left, right) =>
+  left.timestamp - right.timestamp || left.entrySequence - right.entrySequence || left.id - right.id;
+
+const netMovements = (earlier, later) => ({
+  ...later,
+  qty: new Big(earlier.qty).plus(later.qty).toFixed(),
+  isReversal: earlier.isReversal || later.isReversal,
+});
+
+/** Sorts one item's count `movements` in place, and nets them into its unvoided levels in time order. */
 export const buildLevels = (movements) => {
-  const levelsBySequence = new Map();
-  for (const movement of movements) {
-    const earlier = levelsBySequence.get(movement.entrySequence);
-    const level = earlier && {
-      ...movement,
-      qty: new Big(earlier.qty).plus(movement.qty).toFixed(),
-      isReversal: earlier.isReversal || movement.isReversal,
-    };
-    levelsBySequence.set(movement.entrySequence, level ?? movement);
+  const levels = [];
+  for (const movement of movements.sort(compareMovements)) {
+    const isSameEntry = levels.at(-1)?.entrySequence === movement.entrySequence;
+    levels.push(isSameEntry ? netMovements(levels.pop(), movement) : movement);
   }
-  return [...levelsBySequence.values()]
-    .filter((level) => !level.isReversal)
-    .sort((left, right) => left.timestamp - right.timestamp);
+  return levels.filter((level) => !level.isReversal);
 };
 
 /**

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createPositionResolver, getDayNumber } from "#core/inventory/usage/dayPosition.js";
 import { estimateUse } from "#core/inventory/usage/estimates.js";
+import { buildLevels } from "#core/inventory/usage/intervals.js";
 import { createSalesForecast } from "#core/inventory/usage/salesSeries.js";
 
 const DATE = "2027-01-08";
@@ -17,6 +18,23 @@ const buildSales = (dayCount, getSales) =>
       .map((day) => [day, getSales(day)])
       .filter(([, sales]) => sales > 0),
   );
+
+test("count movements in any order net to their unvoided levels in time order", () => {
+  const levels = buildLevels([
+    { id: 5, entrySequence: 1, timestamp: 20, qty: "1.5", unitCost: "3" },
+    { id: 4, entrySequence: 2, timestamp: 20, qty: "6", isReversal: true },
+    { id: 3, entrySequence: 3, timestamp: 10, qty: "-1", unitCost: "2" },
+    { id: 2, entrySequence: 2, timestamp: 20, qty: "-6" },
+    { id: 1, entrySequence: 1, timestamp: 20, qty: "-4", unitCost: "2" },
+  ]);
+  assert.deepEqual(
+    levels.map(({ entrySequence, qty, unitCost }) => [entrySequence, qty, unitCost]),
+    [
+      [3, "-1", "2"],
+      [1, "-2.5", "3"],
+    ],
+  );
+});
 
 test("a day's progress follows its opening hours", () => {
   const hours = { dayStart: "00:00", opensAt: "10:00", closesAt: "22:00" };

@@ -1,6 +1,6 @@
 import pg from "pg";
-import sql from "sql-template-tag";
-import { addDays } from "#core/common/time.js";
+import sql, { raw } from "sql-template-tag";
+import { addDays, formatDayNumber } from "#core/common/time.js";
 import { buildLevels } from "#core/inventory/usage/intervals.js";
 import { IS_UNVOIDED_ORIGINAL } from "../ledger/queries.js";
 
@@ -10,25 +10,31 @@ export const listUsageItems = (db, nodeId) =>
       pack_size, daily_use, last_moved_at IS NOT NULL AS has_moved
     FROM items WHERE node_id = ${nodeId} AND voided_at IS NULL ORDER BY name, id`);
 
-const MOVEMENT_FIELD_COUNT = 9;
+const MOVEMENT_FIELD_COUNT = 7;
+const [COUNT_BIT, REVERSAL_BIT, OPENING_BIT] = [1, 2, 4];
+
+const MOVEMENT_FLAGS = raw(`
+  (kind = 'count')::int * ${COUNT_BIT} + (role = 'reversal')::int * ${REVERSAL_BIT}
+    + (account = 'opening')::int * ${OPENING_BIT}`);
 
 const parseLevelMovements = (text) => {
   const fields = text.split(" ");
   const movements = [];
   for (let index = 0; index < fields.length; index += MOVEMENT_FIELD_COUNT) {
+    const flags = Number(fields[index + 5]);
     movements.push({
       entrySequence: Number(fields[index]),
       timestamp: Number(fields[index + 1]),
-      date: fields[index + 2],
+      date: formatDayNumber(Number(fields[index + 2])),
       qty: fields[index + 3],
       unitCost: fields[index + 4],
-      isCount: fields[index + 5] === "t",
-      isReversal: fields[index + 6] === "t",
-      isOpeningStock: fields[index + 7] === "t",
-      id: Number(fields[index + 8]),
+      isCount: (flags & COUNT_BIT) > 0,
+      isReversal: (flags & REVERSAL_BIT) > 0,
+      isOpeningStock: (flags & OPENING_BIT) > 0,
+      id: Number(fields[index + 6]),
     });
   }
-  return movements.sort((left, right) => left.id - right.id);
+  return movements;
 };
 
 // PostgreSQL sends the groups of sorted rows one by one, so a type parser handles each while later ones are packed.
@@ -37,12 +43,13 @@ levelTypes.setTypeParser(pg.types.builtins.TEXT, (text) => buildLevels(parseLeve
 
 /**
  * Returns a Map from item id to the buildLevels result of its counts and opening quantity in the period.
- * The movements travel as one text per item, because the driver's cost is per row and per column.
+ * Their `unitCost` is empty unless `withCosts`. The movements travel as one text per item, because the driver's
+ * cost is per row and per column.
  */
-export const loadLevels = async (db, { nodeId, from, to }) => {
+export const loadLevels = async (db, { nodeId, from, to, withCosts }) => {
   const statement = sql`
-    SELECT item_id, string_agg(concat_ws(' ', entry_sequence, (date_part('epoch', at) * 1000)::bigint, date, qty,
-      unit_cost, kind = 'count', role = 'reversal', account = 'opening', id), ' ') AS levels
+    SELECT item_id, string_agg(concat_ws(' ', entry_sequence, (date_part('epoch', at) * 1000)::bigint,
+      date - '1970-01-01', qty, ${withCosts ? sql`unit_cost` : sql`''`}, ${MOVEMENT_FLAGS}, id), ' ') AS levels
     FROM (
       SELECT id, item_id, entry_sequence, at, date, qty, unit_cost, kind, role, account FROM stock_movements
       WHERE node_id = ${nodeId} AND date BETWEEN ${from} AND ${to} AND account IN ('variance', 'opening')

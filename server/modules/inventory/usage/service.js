@@ -1,7 +1,7 @@
 import { groupBy, indexBy } from "#core/common/collections.js";
 import { memoize } from "#core/common/memoize.js";
-import { addDays, getBusinessDate, getRecentPeriod } from "#core/common/time.js";
-import { createPositionResolver, formatDayNumber, getDayNumber } from "#core/inventory/usage/dayPosition.js";
+import { addDays, formatDayNumber, getBusinessDate, getRecentPeriod } from "#core/common/time.js";
+import { createPositionResolver, getDayNumber } from "#core/inventory/usage/dayPosition.js";
 import { estimateUse, explainCounts, USAGE_HISTORY_DAY_COUNT } from "#core/inventory/usage/estimates.js";
 import { buildIntervals } from "#core/inventory/usage/intervals.js";
 import { createSalesForecast, sumSales } from "#core/inventory/usage/salesSeries.js";
@@ -17,11 +17,11 @@ const lacksStartingPoint = ({ hasMoved, levels }, from) =>
   hasMoved && !levels[0]?.isOpeningStock && levels.every((level) => level.date >= from);
 
 /** Returns the active items, each with `levels`: its counts in the period, after an earlier count or its first movement. */
-const loadItemLevels = async (db, { nodeId, from, to }) => {
+const loadItemLevels = async (db, { nodeId, from, to, withCosts }) => {
   const firstDate = addDays(from, -EARLIER_COUNT_DAY_COUNT);
   const [items, levelsByItemId] = await Promise.all([
     listUsageItems(db, nodeId),
-    loadLevels(db, { nodeId, from: firstDate, to }),
+    loadLevels(db, { nodeId, from: firstDate, to, withCosts }),
   ]);
   for (const item of items) item.levels = levelsByItemId.get(item.id) ?? [];
 
@@ -41,13 +41,13 @@ const groupByWindow = (intervals) =>
   ]);
 
 /** Returns `{ getPosition, salesByDay, items }` for `restaurant`. Each item has its `intervals` with sales. */
-const loadUsageHistory = async ({ db }, restaurant, { from, to }) => {
+const loadUsageHistory = async ({ db }, restaurant, { from, to, withCosts }) => {
   const nodeId = restaurant.id;
   const historyStart = addDays(from, -USAGE_HISTORY_DAY_COUNT - 1);
   const salesStart = addDays(historyStart, -EARLIER_COUNT_DAY_COUNT);
   const [salesDays, items] = await Promise.all([
     listDailySales(db, { nodeId, from: salesStart, to }),
-    loadItemLevels(db, { nodeId, from: historyStart, to }),
+    loadItemLevels(db, { nodeId, from: historyStart, to, withCosts }),
   ]);
   const [firstDate] = [...new Set(items.map((item) => item.levels[0]?.date))].sort();
   if (firstDate < salesStart) {
@@ -95,7 +95,7 @@ const addRecipeUse = async (context, items, { nodeId, from }) => {
 
 /** Returns the explainCounts lines of the active items of `restaurant` in the period, each with its `itemId`. */
 export const calculateUsageLines = async (context, restaurant, { from, to }) => {
-  const { items } = await loadUsageHistory(context, restaurant, { from, to });
+  const { items } = await loadUsageHistory(context, restaurant, { from, to, withCosts: true });
   await addRecipeUse(context, items, { nodeId: restaurant.id, from });
   return items.flatMap(({ id, intervals, dailyUse }) =>
     explainCounts(intervals, { from, dailyUse }).map((line) => ({ itemId: id, ...line })),

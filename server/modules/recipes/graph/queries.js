@@ -1,12 +1,13 @@
 import sql from "sql-template-tag";
+import { matchIds } from "#server/platform/rows.js";
 
 /** Lists the unvoided recipes at `nodeIds`, the recipes `recipeIds`, and every sub-recipe that they use. */
 export const listRecipesWithSubRecipes = (db, { nodeIds, recipeIds }) =>
   db.queryRows(sql`
     WITH RECURSIVE reachable AS (
-      SELECT id FROM recipes WHERE node_id = ANY(${nodeIds}) AND voided_at IS NULL
+      SELECT id FROM recipes WHERE ${matchIds("node_id", nodeIds)} AND voided_at IS NULL
       UNION
-      SELECT unnest(${recipeIds}::uuid[])
+      SELECT id FROM recipes WHERE ${matchIds("id", recipeIds)}
       UNION
       -- Without the array, the planner expects 1,000 sub-recipes each and allocates a hash table to match.
       SELECT unnest(ARRAY(
