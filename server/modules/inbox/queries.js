@@ -1,18 +1,19 @@
 import sql from "sql-template-tag";
 import { queryPage } from "#server/platform/paging.js";
-import { joinConditions } from "#server/platform/rows.js";
+import { joinConditions, matchIds } from "#server/platform/rows.js";
+
+const matchAudience = ({ userIds, nodeIds = [], permission }) =>
+  userIds
+    ? matchIds("id", userIds.filter(Boolean))
+    : sql`${matchIds("node_id", nodeIds)} AND role_id IN (SELECT id FROM roles WHERE ${permission} = ANY(permissions))`;
 
 export const insertNotices = (db, { kind, params, link, nodeId, recordId, createdAt }, audience) =>
   db.queryRows(sql`
     INSERT INTO notices (user_id, kind, params, link, node_id, record_id, created_at)
-    SELECT users.id, ${kind}, ${params}, ${link}, ${nodeId}, ${recordId}, ${createdAt}
-    FROM users JOIN roles ON roles.id = users.role_id
-    WHERE users.status <> 'disabled' AND NOT ${kind} = ANY(users.muted_notice_kinds)
-      AND users.id IS DISTINCT FROM ${audience.excludedUserId} AND ${
-        audience.userIds
-          ? sql`users.id = ANY(${audience.userIds})`
-          : sql`users.node_id = ANY(${audience.nodeIds}) AND ${audience.permission} = ANY(roles.permissions)`
-      }
+    SELECT id, ${kind}, ${params}, ${link}, ${nodeId}, ${recordId}, ${createdAt}
+    FROM users
+    WHERE status <> 'disabled' AND NOT ${kind} = ANY(muted_notice_kinds)
+      AND id IS DISTINCT FROM ${audience.excludedUserId} AND ${matchAudience(audience)}
     RETURNING user_id`);
 
 export const queryNoticePage = (db, userId, query) =>

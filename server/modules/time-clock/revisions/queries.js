@@ -1,8 +1,5 @@
 import sql from "sql-template-tag";
 import { MAX_SPAN_DAYS } from "#core/time-clock/punchOrder.js";
-import { createRowSelector } from "#server/platform/columns.js";
-
-const selectDayRows = createRowSelector({ nodeId: "uuid", date: "date" });
 
 /** Builds the statement that increments the revision of each (node_id, date) row of `selectDays`, in an unlocked slot. */
 const buildRevisionUpsert = (selectDays) => sql`
@@ -14,8 +11,11 @@ const buildRevisionUpsert = (selectDays) => sql`
   FROM (SELECT DISTINCT node_id, date FROM (${selectDays}) AS input(node_id, date)) AS day
   ON CONFLICT (node_id, date, slot) DO UPDATE SET revision = existing.revision + 1`;
 
-/** `days` are `{ nodeId, date }`. */
-export const incrementDayRevisions = (db, days) => db.executeDeferred(buildRevisionUpsert(selectDayRows(days)));
+/** `days` are `{ nodeId, date }`. JSON hides their number, so PostgreSQL reuses one plan. */
+export const incrementDayRevisions = (db, days) =>
+  db.executeDeferred(
+    buildRevisionUpsert(sql`SELECT * FROM json_to_recordset(${JSON.stringify(days)}) AS day("nodeId" uuid, date date)`),
+  );
 
 export const incrementRangeRevisions = (db, { from, to }) =>
   db.execute(
