@@ -1,10 +1,5 @@
 import { getRandomBytes } from "expo-crypto";
+import { v7 } from "uuid";
 
-/** Returns a version 4 UUID. randomUUID is unavailable in browsers on plain HTTP. */
-export const createId = () => {
-  const bytes = getRandomBytes(16);
-  bytes[6] = (bytes[6] & 0x0f) | 0x40;
-  bytes[8] = (bytes[8] & 0x3f) | 0x80;
-  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
-  return hex.replace(/^(.{8})(.{4})(.{4})(.{4})/, "$1-$2-$3-$4-");
-};
+/** Returns a time-ordered UUID, as the server does. Hermes has no crypto global for uuid to use. */
+export const createId = () => v7({ random: getRandomBytes(16) });

@@ -114,6 +114,19 @@ test("terminating ends access, and rehiring restores it", async () => {
   assert.equal((await (await server.signIn(crew.email)).get("/employees/me")).status, "active");
 });
 
+test("a terminated employee cannot punch, although their user is enabled again", async () => {
+  const { owner, employee, crew } = await createInvitedEmployee();
+  await owner.post(`/employees/${employee.id}/terminate`);
+  await owner.patch(`/users/${crew.user.id}`, { status: "active" });
+  const enabledCrew = await server.signIn(crew.email);
+  const current = await enabledCrew.get("/employees/me");
+
+  await assert.rejects(enabledCrew.post("/punches", { nodeId: employee.nodeId, type: "in" }), {
+    code: "employee_terminated",
+    current,
+  });
+});
+
 test("terminating reopens future shifts", async () => {
   const { owner, employee, restaurant } = await createWorkplace(server);
   const span = buildSpan("2027-01-09 09:00", "2027-01-09 15:00");

@@ -1,10 +1,10 @@
-import { randomUUID } from "node:crypto";
 import { getBusinessDate } from "#core/common/time.js";
 import { calculateAssetFigures } from "#core/equipment/assetLife.js";
 import { matchAssetRows } from "#core/equipment/assetMatching.js";
 import { isUploadedManual } from "#core/equipment/schemas.js";
 import { attachMedia } from "#server/modules/media/service.js";
 import { createCollection } from "#server/platform/collection.js";
+import { createId } from "#server/platform/ids.js";
 import { createFieldProblem } from "#server/platform/problems.js";
 import { updateRow } from "#server/platform/rows.js";
 import { createEquipmentProblem } from "../problems.js";
@@ -143,7 +143,7 @@ export const importAssets = async (context, nodeId, rows) => {
 
   const matches = matchAssetRows(rows, await lockImportTargets(db, nodeId));
   // Ascending ids make rows with equal names match the same assets, in the same order, on a second run.
-  const newIds = rows.map(() => randomUUID()).sort();
+  const newIds = rows.map(() => createId()).sort();
   const ids = matches.map((asset, index) => asset?.id ?? newIds[index]);
   await upsertAssets(
     db,

@@ -1,8 +1,8 @@
 import Big from "big.js";
-import { randomUUID } from "node:crypto";
 import { mergeQuantityLines, valueTransfer } from "#core/inventory/lines.js";
 import { exceedsOnHand } from "#core/inventory/quantities.js";
 import { resolveNotices, sendNotice } from "#server/modules/inbox/service.js";
+import { createId } from "#server/platform/ids.js";
 import { createFieldProblem, createProblem, requireFound } from "#server/platform/problems.js";
 import { buildInsert } from "#server/platform/rows.js";
 import { lockActiveItems, lockAndPostStock, postStock } from "../ledger/service.js";
@@ -49,7 +49,7 @@ const buildSentLines = (source, inputLines, itemsById) =>
   });
 
 /** Takes the stock out of the source at once, and tells the receiver. */
-const sendTransfer = async (context, { id = randomUUID(), fromNodeId, toNodeId, note = null, lines: inputLines }) => {
+const sendTransfer = async (context, { id = createId(), fromNodeId, toNodeId, note = null, lines: inputLines }) => {
   const { db, now, caller } = context;
   const source = context.scope.requireRestaurant(fromNodeId);
   const destination = requireFound(context.tree.nodesById.get(toNodeId));

@@ -1,6 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { roundAmount, roundQuantity } from "#core/common/decimal.js";
 import { exceedsOnHand } from "#core/inventory/quantities.js";
+import { createId } from "#server/platform/ids.js";
 import { createProblem, requireFound } from "#server/platform/problems.js";
 import { buildInsert, updateRow } from "#server/platform/rows.js";
 import { lockActiveItems, lockItems, postStock, resolveDeviceTime } from "../ledger/service.js";
@@ -23,7 +23,7 @@ const readWasteEntry = async (context, id) => {
 };
 
 /** Deducts the waste from stock. More than is on hand is accepted, and flags the item for a recount. */
-const createWasteEntry = async (context, { id = randomUUID(), ...values }) => {
+const createWasteEntry = async (context, { id = createId(), ...values }) => {
   const { nodeId, itemId, qty, reason, note = null } = values;
   context.scope.requireRestaurant(nodeId);
   const { at, isAhead } = resolveDeviceTime(context, values.at);

@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { DEFAULT_ROLES } from "#core/organization/permissions.js";
+import { createId } from "#server/platform/ids.js";
 import { insertRow, updateRow } from "#server/platform/rows.js";
 import { getRootNode, lockAccess } from "../access/service.js";
 import { createOrganizationProblem } from "../problems.js";
@@ -12,7 +12,7 @@ export const createOrganization = async (context, { name, timezone, restaurantNa
   const session = await readCallerSession(context);
   if (session.user) return createOrganizationProblem("already_member", { current: session });
 
-  const orgId = randomUUID();
+  const orgId = createId();
   context.bindOrganization(orgId);
   await insertRow(db, "organizations", { id: orgId, name, timezone, createdAt: now });
   const root = await insertRow(db, "nodes", { type: "organization", name });

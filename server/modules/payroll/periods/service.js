@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { addDays, getBusinessDate } from "#core/common/time.js";
 import { buildClosedWeeks, reconcilePayPieces } from "#core/payroll/closedPay.js";
 import { createCollection } from "#server/platform/collection.js";
+import { createId } from "#server/platform/ids.js";
 import { listPunchFlags } from "../../time-clock/board/service.js";
 import { reviseAllTimesheets } from "../../time-clock/revisions/service.js";
 import { insertClosedWeeks } from "../closed-pay/queries.js";
@@ -80,7 +80,7 @@ const storeClosedPay = async (context, periodId, range) => {
   await insertPendingWeeks();
 };
 
-const closePeriod = async (context, { id = randomUUID(), ...values }) => {
+const closePeriod = async (context, { id = createId(), ...values }) => {
   const { nodeId, from, to } = values;
   const restaurants = context.scope.listRestaurants(nodeId);
   if (restaurants.some((restaurant) => to >= getBusinessDate(context.now, restaurant))) {

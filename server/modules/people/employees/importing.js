@@ -1,6 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { groupBy, indexBy, normalizeSearchText } from "#core/common/collections.js";
 import { roundAmount } from "#core/common/decimal.js";
+import { createId } from "#server/platform/ids.js";
 import { loadPayRates, savePayRates } from "../rates/service.js";
 import { lockRestaurantEmployees, upsertEmployees } from "./queries.js";
 import { buildCurrentRateChange, findCurrentRate, getHomeDate, recordEmployeeChange } from "./records.js";
@@ -23,7 +23,7 @@ const mergeRows = (existingEmployees, rows, defaults) => {
     const namesakes = employeesByName.get(getNameKey(row)) ?? [];
     let employee = findNamesake(namesakes, row);
     if (!employee) {
-      employee = { ...BLANK_FIELDS, ...defaults, id: randomUUID(), name: row.name };
+      employee = { ...BLANK_FIELDS, ...defaults, id: createId(), name: row.name };
       employeesByName.set(getNameKey(row), [...namesakes, employee]);
     }
     for (const field of IMPORTED_FIELDS) employee[field] = row[field] || employee[field];

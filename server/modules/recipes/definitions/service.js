@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
 import { getNameKey } from "#core/recipes/menu.js";
 import { listSubRecipeIds } from "#core/recipes/nesting.js";
 import { createCollection } from "#server/platform/collection.js";
+import { createId } from "#server/platform/ids.js";
 import { requireFound } from "#server/platform/problems.js";
 import { insertRow, updateRow } from "#server/platform/rows.js";
 import { costRecipes } from "../costs/service.js";
@@ -66,7 +66,7 @@ const buildColumnValues = async (context, changes, before) => {
   return { ...changes, ...derivedValues, lines };
 };
 
-const createRecipe = async (context, { id = randomUUID(), ...values }) => {
+const createRecipe = async (context, { id = createId(), ...values }) => {
   await lockRecipeGraph(context.db);
   const after = await insertRow(context.db, "recipes", await buildColumnValues(context, { ...values, id }));
   collection.recordChange(context, "create", { after });

@@ -1,6 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { indexBy } from "#core/common/collections.js";
 import { planRecipeImport } from "#core/recipes/importPlan.js";
+import { createId } from "#server/platform/ids.js";
 import { createFieldProblem } from "#server/platform/problems.js";
 import { costRecipes } from "../costs/service.js";
 import { lockRecipeGraph } from "../graph/queries.js";
@@ -13,7 +13,7 @@ const loadPlan = async (context, nodeId, rows) => {
   const node = scope.requireNode(nodeId);
   const recipesById = await loadRecipeGraph(db, { nodeIds: scope.listInheritedNodeIds(nodeId) });
   const entries = await listCatalog(db, scope.listNodeIds(nodeId));
-  return { recipesById, ...planRecipeImport(rows, { node, recipesById, entries, createId: randomUUID }) };
+  return { recipesById, ...planRecipeImport(rows, { node, recipesById, entries, createId }) };
 };
 
 const countChanges = (recipes) => {

@@ -1,11 +1,11 @@
 // A batch is the set of draft shifts that one auto-schedule or one copy adds to a week. The latest can be undone.
-import { randomUUID } from "node:crypto";
 import { groupBy, indexBy } from "#core/common/collections.js";
 import { addDays, countDaysBetween, getBusinessDate, HOUR_MS } from "#core/common/time.js";
 import { SCHEDULE_LIMITS } from "#core/schedule/limits.js";
 import { getWeekPeriod, moveShiftToDate } from "#core/schedule/localTime.js";
 import { convertToSpan } from "#core/schedule/spans.js";
 import { checkAssignment } from "#core/schedule/warnings.js";
+import { createId } from "#server/platform/ids.js";
 import { createScheduleProblem } from "../problems.js";
 import { loadRoster } from "../roster/service.js";
 import { lockSchedule } from "../shifts/queries.js";
@@ -29,7 +29,7 @@ const openConflictingShifts = (roster, shifts) => {
   const employeesById = indexBy(roster.employees);
   const shiftsByEmployeeId = new Map(roster.shiftsByEmployeeId);
   return shifts.map((values) => {
-    const shift = { ...values, id: randomUUID(), nodeId: roster.restaurant.id };
+    const shift = { ...values, id: createId(), nodeId: roster.restaurant.id };
     const employee = employeesById.get(shift.employeeId);
     const warnings = employee ? checkAssignment({ ...roster, shiftsByEmployeeId }, employee, shift) : ["inactive"];
     if (warnings.some((warning) => OPENING_WARNINGS.includes(warning))) return { ...shift, employeeId: null };
@@ -41,7 +41,7 @@ const openConflictingShifts = (roster, shifts) => {
 /** Deletes `replacedShifts`, inserts `shifts` as drafts, and keeps what undo needs. The schedule must be locked. */
 export const saveBatch = async (context, { restaurant, weekStart, kind, shifts, replacedShifts = [] }) => {
   if (shifts.length === 0 && replacedShifts.length === 0) return;
-  const batch = { id: randomUUID(), nodeId: restaurant.id, weekStart, kind };
+  const batch = { id: createId(), nodeId: restaurant.id, weekStart, kind };
   const convertToDrafts = (spans) => spans.map((shift) => convertToDraft(restaurant, shift));
   await deleteShifts(
     context.db,

@@ -1,9 +1,9 @@
 // Building, auditing and presenting punch rows, for the services of this module.
-import { randomUUID } from "node:crypto";
 import { getBusinessDate } from "#core/common/time.js";
+import { createId } from "#server/platform/ids.js";
 
 /** Builds an unsaved punch at `restaurant`, stamped with its business date. `at` is a Date. */
-export const buildPunch = (context, restaurant, { id = randomUUID(), ...values }) => ({
+export const buildPunch = (context, restaurant, { id = createId(), ...values }) => ({
   employeeId: null,
   deviceAt: null,
   clockDriftMinutes: null,
