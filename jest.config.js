@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   "immer",
   "d3-",
   "internmap",
+  "uuid",
 ];
 
 const createProject = (platform) => ({
