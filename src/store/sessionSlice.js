@@ -17,6 +17,9 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionReceived: (state, { payload: { user, role, scope, organization } }) => {
       Object.assign(state, { status: user ? "member" : "newcomer", user, role, scope, organization });
+      // The default is stored too, so that a new or renamed restaurant that sorts first does not take its place.
+      const restaurantIds = (scope?.nodes ?? []).filter((node) => node.type === "restaurant").map((node) => node.id);
+      if (!restaurantIds.includes(state.restaurantId)) state.restaurantId = restaurantIds[0] ?? null;
     },
     // The user's data stays until sessionCleared, so that screens can unmount without reading null.
     sessionEnded: (state) => {

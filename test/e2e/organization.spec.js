@@ -173,3 +173,17 @@ test.describe("settings", () => {
     await expect(getButton(page, "Send code")).toBeVisible();
   });
 });
+
+test("a new restaurant whose name sorts first does not replace the one on screen", async ({
+  page,
+  organization: { owner, restaurant, addNode },
+  openApp,
+}) => {
+  await openApp(owner, "/inventory");
+  await expect(getVisibleText(page, "Stock value")).toBeVisible();
+  await addNode({ name: "Airport" });
+  await page.getByRole("button", { name: "switch restaurant" }).click();
+
+  await expect(page.getByRole("option", { name: "Airport" })).toBeVisible();
+  await expect(page.getByRole("option", { selected: true })).toContainText(restaurant.name);
+});
