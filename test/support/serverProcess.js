@@ -13,6 +13,7 @@ export const startServerProcess = async ({
   port = 0,
   entry = PRODUCTION_ENTRY,
   nodeArguments = [],
+  settings = {},
 }) => {
   const child = spawn(process.execPath, [...nodeArguments, entry], {
     env: {
@@ -24,6 +25,7 @@ export const startServerProcess = async ({
       APP_SECRET: DEV_APP_SECRET,
       HOST: "127.0.0.1",
       PORT: String(port),
+      ...settings,
     },
   });
   const exited = once(child, "exit");
