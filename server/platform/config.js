@@ -1,3 +1,4 @@
+import proxyAddr from "@fastify/proxy-addr";
 import * as yup from "yup";
 import { LIMITS } from "#core/common/limits.js";
 
@@ -18,8 +19,16 @@ const settingsSchema = yup.object({
   TRUST_PROXY: yup.string().default("false"),
 });
 
-/** Fastify accepts a boolean, a hop count or a comma-separated list of proxy addresses. */
-const parseTrustProxy = (text) => (/^(true|false|\d+)$/.test(text) ? JSON.parse(text) : text);
+const isPrivateAddress = proxyAddr.compile(["loopback", "linklocal", "uniquelocal"]);
+
+/**
+ * Converts a boolean, a hop count or a comma-separated list of proxy addresses to Fastify's trustProxy.
+ * Fastify ignores a hop count, since a direct client could forge the hops. Here the peer must have a private address.
+ */
+const parseTrustProxy = (text) => {
+  if (/^\d+$/.test(text)) return (address, hop) => hop < Number(text) && (hop > 0 || isPrivateAddress(address));
+  return /^(true|false)$/.test(text) ? text === "true" : text;
+};
 
 /** Validates `environment` and throws one error that names every missing or invalid setting. */
 export const readConfig = (environment) => {
