@@ -188,6 +188,17 @@ test("another user's punch id is refused and reveals nothing", async () => {
   await assert.rejects(colleague.post("/punches/sync", { sentAt: NOW, punches }), { status: 422 });
 });
 
+test("of two users who send one punch id at once, exactly one is accepted", async () => {
+  const { crew, addUser, buildToday } = await createCrew();
+  const users = [crew, await addUser("crew")];
+  for (let minute = 10; minute < 30; minute += 1) {
+    const body = { sentAt: NOW, punches: buildToday([["out", `09:${minute}`]]) };
+    const results = await Promise.allSettled(users.map((user) => user.post("/punches/sync", body)));
+
+    assert.deepEqual(results.map(({ status }) => status).sort(), ["fulfilled", "rejected"]);
+  }
+});
+
 test("a queued punch out of order is held, and the others count", async () => {
   const { syncToday, readHours } = await createCrew();
   const punches = await syncToday([

@@ -15,6 +15,13 @@ export const lockPunchingEmployee = (db, userId) =>
 /** Selects the id of the user's employee, for selectTimeline. */
 export const selectEmployeeId = (userId) => sql`(SELECT id FROM employees WHERE user_id = ${userId})`;
 
+// The insert is sent before these ids are known, so they reach it through a setting that ends with the transaction.
+// An id that someone else stores in between is not skipped, and fails the insert.
+const selectExistingIds = (ids) => sql`
+  set_config('trivet.existing_punch_ids', ARRAY(SELECT id FROM punches WHERE ${matchIds("id", ids)})::text, true)::uuid[]`;
+
+const IS_NEW_ID = sql`id <> ALL((SELECT current_setting('trivet.existing_punch_ids')::uuid[])::uuid[])`;
+
 /** Reads in one round trip all that a change to an employee's punches is checked against. */
 export const selectTimeline = async (db, { employeeId, start, end, breaksStart, punchIds }) => {
   const { packedPunches, ...timeline } = await db.queryRow(sql`
@@ -31,7 +38,7 @@ export const selectTimeline = async (db, { employeeId, start, end, breaksStart, 
         FROM closed_workweeks
         WHERE employee_id = ${employeeId} AND week_start BETWEEN ${start} AND ${end} AND open_date IS NOT NULL
       ) AS adjustment_days
-      ${punchIds ? sql`, ARRAY(SELECT id FROM punches WHERE ${matchIds("id", punchIds)}) AS existing_ids` : empty}`);
+      ${punchIds ? sql`, ${selectExistingIds(punchIds)} AS existing_ids` : empty}`);
   return { punches: packedPunches?.split(",").map(parsePunch) ?? [], ...timeline };
 };
 
@@ -46,7 +53,7 @@ export const insertPunches = (db, employeeId, { punches, skipsRepeats }) =>
     INSERT INTO punches (employee_id, id, node_id, type, at, date, day_start, timezone, source, device_at, received_at,
       clock_drift_minutes, held_reason, edited_by, edit_reason, versions, voided_at, void_reason)
     SELECT ${employeeId}, * FROM ${buildPunchRows(punches)}
-    ${skipsRepeats ? sql`WHERE (SELECT id FROM punches WHERE id = input.id) IS NULL` : empty}`);
+    ${skipsRepeats ? sql`WHERE ${IS_NEW_ID}` : empty}`);
 
 export const updatePunches = (db, punches) =>
   db.queryRows(sql`
