@@ -87,6 +87,9 @@ test("in a 1,000-item count, a stepper tap re-renders one row", async ({
   const renderedLabels = await getButton(page, "More: Item 1001").evaluate(async (button) => {
     const getProps = (input) => input[Object.keys(input).find((key) => key.startsWith("__reactProps"))];
     const inputs = [...document.querySelectorAll("input[aria-label^='Item']")];
+    // Replies from start-up can be waiting for the next render. This tap draws them, and none can arrive before the next.
+    document.querySelector("[aria-label='More: Item 1000']").click();
+    await Promise.resolve();
     const previousProps = inputs.map(getProps);
     button.click();
     await Promise.resolve();
