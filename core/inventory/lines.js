@@ -1,7 +1,6 @@
 import Big from "big.js";
 import { groupBy } from "../common/collections.js";
 import { calculatePercent, divideToRate, roundAmount, roundQuantity, sumDecimals, ZERO } from "../common/decimal.js";
-import { calculateValue } from "./ledger/state.js";
 
 export const calculateLineValue = (qty, unitCost) => roundAmount(new Big(qty).times(unitCost));
 
@@ -33,15 +32,13 @@ export const calculatePriceRise = (previousCost, unitCost) => {
 
 /** Adds `value`, and once the line has a `receivedQty` also `lossQty` and `lossValue`. */
 export const valueTransferLine = (line) => {
-  const [sentQty, unitCost] = [new Big(line.sentQty), new Big(line.unitCost)];
-  const sentValue = calculateValue(sentQty, unitCost);
-  const value = roundAmount(sentValue);
+  const { sentQty, receivedQty, unitCost } = line;
+  const value = calculateLineValue(sentQty, unitCost);
   // Node 20 is slow to add keys after a spread, and these must replace the line's earlier figures.
-  if (line.receivedQty === null) return Object.assign({}, line, { value });
-  const receivedQty = new Big(line.receivedQty);
+  if (receivedQty === null) return Object.assign({}, line, { value });
   // The loss is a difference of rounded values, so that sent value = received value + loss to the cent.
-  const lossValue = roundAmount(sentValue.minus(calculateValue(receivedQty, unitCost)));
-  return Object.assign({}, line, { value, lossQty: roundQuantity(sentQty.minus(receivedQty)), lossValue });
+  const lossValue = roundAmount(new Big(value).minus(calculateLineValue(receivedQty, unitCost)));
+  return Object.assign({}, line, { value, lossQty: roundQuantity(new Big(sentQty).minus(receivedQty)), lossValue });
 };
 
 /** Returns the valued `lines` of a transfer with their `total` and `lossValue`. */

@@ -1,5 +1,5 @@
 import Big from "big.js";
-import { divideToRate, calculatePercent, roundAmount, roundRate, sumDecimals } from "../common/decimal.js";
+import { calculatePercent, divideToRate, roundAmount, roundRate, sumDecimals } from "../common/decimal.js";
 import { convertLineQuantity } from "./units.js";
 
 /**
